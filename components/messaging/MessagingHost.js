@@ -1,0 +1,3 @@
+export function MessagingHost() {
+  return null;
+}

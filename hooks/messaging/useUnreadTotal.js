@@ -1,0 +1,3 @@
+export function useUnreadTotal() {
+  return 0;
+}
