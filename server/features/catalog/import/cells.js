@@ -1,0 +1,90 @@
+import { cleanCode, isCourseCode, MAX_LENGTH } from '#domain/catalog.js';
+import {
+  cleanName,
+  isAcademicTitle,
+  isPlaceholder,
+  mayBeSeveralNames,
+} from '#domain/personName.js';
+import { isStorable, toWesternDigits } from '#domain/text.js';
+
+const MAX_CELL_LENGTH = 2000;
+// The slash of "N/A", "A/Prof." and "د/" parts nobody.
+const BETWEEN_PEOPLE =
+  /[;؛|\r\n]|(?<!(?:^|[\s./;])\p{L}\.?)\/|\s(?:&|and|\+)\s/iu;
+const NAME = /^[\p{L}\p{M} .,'’‘`´ʼ()"“”‐‑–-]+$/u;
+const NO_VALUE = /^(?:[-–—.?]*|n\/?a|#n\/a|nan|null|none|tb[ad])$/i;
+const CODE_AND_TITLE =
+  /^([a-z&-]{2,8}[ -]?[a-z]?\d{2,7}[a-z]?|\d{5,9})(?:\s*[-–—:]\s+|:|\s+)(\p{L}{2}.+)$/iu;
+
+/** Text on one line, or '' for the ways in which files say "nothing". */
+export function tidy(value = '') {
+  const text = value.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+  return NO_VALUE.test(text) ? '' : text.normalize('NFC');
+}
+
+/** Gives `{ name }`, or `{ reason, value }` for a skip. */
+export function readName(written) {
+  const value = written.trim();
+  if (value.length > MAX_LENGTH.name * 2) return { reason: 'too_long', value };
+  const name = cleanName(value.replace(/^a\/\s*(?=prof)/i, ''));
+  if (isPlaceholder(name)) return { reason: 'placeholder', value };
+  if (name.length > MAX_LENGTH.name) return { reason: 'too_long', value };
+  if (!NAME.test(name) || !isStorable(name)) {
+    return { reason: 'not_a_name', value };
+  }
+  return { name };
+}
+
+/** The same for each person in a cell that may hold several. */
+export function readNameCell(cell) {
+  if (cell.length > MAX_CELL_LENGTH) {
+    return [{ reason: 'too_long', value: cell }];
+  }
+  return cell
+    .split(BETWEEN_PEOPLE)
+    .filter((part) => part.trim() !== '')
+    .map((part) =>
+      mayBeSeveralNames(part)
+        ? { reason: 'several_names', value: part.trim() }
+        : readName(part)
+    );
+}
+
+/** "MTH" and "110" give "MTH 110"; "0103" and "103" give "0103103". */
+function joinCode({ code, subject, number }) {
+  const rest = toWesternDigits(number || code);
+  const prefix = toWesternDigits(subject);
+  if (/^\p{L}/u.test(code) || (code && !prefix)) return code;
+  // A subject may also be spelt out, as in "Mathematics", or be the whole code.
+  if (!/^[\p{L}\d&-]{1,6}$/u.test(prefix)) {
+    return rest || (/\d/.test(prefix) ? prefix : '');
+  }
+  if (rest === '') return /\p{L}.*\d/u.test(prefix) ? prefix : '';
+  const isWhole = rest.toUpperCase().startsWith(prefix.toUpperCase());
+  if (isWhole && rest.length > prefix.length + 1) return rest;
+  return /^\d+$/.test(prefix) ? prefix + rest : `${prefix} ${rest}`;
+}
+
+/** Gives `{ code, title }`, `{ reason, value }` for a skip, or null for no course. */
+export function readCourse(row) {
+  const written = joinCode({
+    code: tidy(row.code),
+    subject: tidy(row.subject),
+    number: tidy(row.number),
+  });
+  const ownTitle = tidy(row.title);
+  const [, codeAlone = written, titleBeside = ''] =
+    CODE_AND_TITLE.exec(written) ?? [];
+  const title = isAcademicTitle(ownTitle) ? '' : ownTitle;
+  if (written === '') return title ? { reason: 'no_code', value: title } : null;
+
+  const code = cleanCode(codeAlone);
+  // A title such as "Physics 1" in the place of a code must not become one.
+  if (!isCourseCode(code) || !/\d\d/.test(code)) {
+    return { reason: 'bad_code', value: written };
+  }
+  if (title.length > MAX_LENGTH.title || written.length > MAX_LENGTH.title) {
+    return { reason: 'too_long', value: title || written };
+  }
+  return { code, title: title || titleBeside };
+}

@@ -1,0 +1,93 @@
+import { ImportRefusal } from '../problems.js';
+import { recogniseHeader } from './headers.js';
+
+export const HEADER_SEARCH_ROWS = 50;
+
+const UNIVERSITY_FIELDS = [
+  ...['slug', 'name', 'nameAr', 'aliases', 'emirate', 'city'],
+  ...['websiteDomain', 'emailDomains', 'logoUrl'],
+];
+const ROSTER_FIELDS = [
+  ...['university', 'professor', 'coProfessor', 'firstName', 'middleName'],
+  ...['lastName', 'department', 'code', 'subject', 'number', 'title'],
+];
+
+/** Maps each field to the columns that carry its surest header. */
+function findFields(cells) {
+  const fields = {};
+  const ranks = {};
+  cells.forEach((cell, index) => {
+    const { field, rank } = recogniseHeader(cell) ?? {};
+    if (!field || rank > ranks[field]) return;
+    fields[field] = rank === ranks[field] ? [...fields[field], index] : [index];
+    ranks[field] = rank;
+  });
+  return fields;
+}
+
+/** Gives the vague headers the meaning that the other columns leave to them. */
+function settleRoster(found) {
+  const fields = { ...found };
+  if (fields.subject) fields.number ??= fields.bareNumber;
+  if (fields.course) {
+    const hasCode = fields.code || fields.number;
+    fields[hasCode ? 'title' : 'code'] ??= fields.course;
+  }
+  const hasCode = Boolean(fields.code || fields.number || fields.subject);
+  // Without a course beside it, "Title" is the professor's.
+  if (!hasCode) delete fields.title;
+  if (!fields.firstName || !fields.lastName || fields.professor) {
+    delete fields.firstName;
+    delete fields.middleName;
+    delete fields.lastName;
+  }
+  if (fields.professor || fields.lastName) return { fields };
+
+  fields.professor = fields.name ?? fields.faculty;
+  const isUnclear = fields.name && hasCode && !fields.title;
+  return { fields, unclearColumn: isUnclear ? fields.name[0] : undefined };
+}
+
+const pick = (fields, names) =>
+  Object.fromEntries(
+    names.filter((name) => fields[name]).map((name) => [name, fields[name]])
+  );
+
+/** What a row means as a header, or null if it cannot be one. */
+export function readHeader(cells) {
+  const found = findFields(cells);
+  const header = { cells, score: Object.keys(found).length };
+  if (found.slug && found.name && found.emirate) {
+    const fields = pick(found, UNIVERSITY_FIELDS);
+    return { ...header, kind: 'universities', fields };
+  }
+  const { fields, unclearColumn } = settleRoster(found);
+  const { professor, lastName, code, number } = fields;
+  if (!professor && !lastName && !code && !number) return null;
+  const used = pick(fields, ROSTER_FIELDS);
+  return { ...header, kind: 'roster', fields: used, unclearColumn };
+}
+
+/** The likeliest header among the first rows, below any title rows. */
+export function findHeader(rows) {
+  let best = null;
+  rows.slice(0, HEADER_SEARCH_ROWS).forEach((cells, index) => {
+    const header = readHeader(cells);
+    if (header && header.score > (best?.score ?? 0)) {
+      best = { ...header, index };
+    }
+  });
+  return best;
+}
+
+/** Each named column with the field that it fills, or null if it is ignored. */
+export function describeColumns({ cells, fields, unclearColumn }) {
+  if (unclearColumn !== undefined) {
+    throw new ImportRefusal('unclear_column', { value: cells[unclearColumn] });
+  }
+  const fieldAt = (index) =>
+    Object.keys(fields).find((field) => fields[field].includes(index)) ?? null;
+  return cells
+    .map((cell, index) => ({ header: cell.trim(), field: fieldAt(index) }))
+    .filter(({ header }) => header !== '');
+}

@@ -1,0 +1,71 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { ImportRefusal } from '../problems.js';
+import { findHeader, HEADER_SEARCH_ROWS } from './columns.js';
+import { openTable } from './table.js';
+
+// Tab comes first: in a file of one column, a comma belongs to the name.
+const SEPARATORS = ['\t', ',', ';', '|', '؛'];
+const UNREADABLE = /[\0\uFFFD]/;
+const LINE_BREAKS = /\r\n?|\n/g;
+
+/** Calls `visit(cells, line)` for each record, keeping none of them. */
+function eachRecord(bytes, options, visit) {
+  let line = 1;
+  try {
+    parse(bytes, {
+      bom: true,
+      ltrim: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      on_record(cells) {
+        const text = cells.join(' ');
+        if (UNREADABLE.test(text)) {
+          throw new ImportRefusal('not_text', { line });
+        }
+        visit(cells, line);
+        line += 1 + (text.match(LINE_BREAKS)?.length ?? 0);
+        return null;
+      },
+      ...options,
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new ImportRefusal('bad_quotes', { line });
+  }
+}
+
+/** The separator is the one under which most headers are understood. */
+function findLayout(bytes) {
+  let best = null;
+  let refusal = new ImportRefusal('empty');
+  for (const delimiter of SEPARATORS) {
+    const rows = [];
+    try {
+      eachRecord(bytes, { delimiter, to: HEADER_SEARCH_ROWS }, (cells) =>
+        rows.push(cells)
+      );
+    } catch (error) {
+      if (error.reason !== 'bad_quotes') throw error;
+    }
+    const header = findHeader(rows);
+    if (header?.score > (best?.header.score ?? 0)) best = { delimiter, header };
+    const opening = rows.flat().join('').trim();
+    if (opening === '') continue;
+    const isJson = /^(?:\[\s*)*\{/.test(opening);
+    refusal = new ImportRefusal(isJson ? 'json_not_utf8' : 'no_header');
+  }
+  if (!best) throw refusal;
+  return best;
+}
+
+/** CSV, TSV and their relatives. */
+export function readDelimited(bytes, sink) {
+  const { delimiter, header } = findLayout(bytes);
+  const table = openTable(header, sink);
+  let index = 0;
+  eachRecord(bytes, { delimiter }, (cells, line) => {
+    if (index++ > header.index) table.addRow(cells, { line });
+  });
+  return { format: 'csv', columns: table.columns };
+}

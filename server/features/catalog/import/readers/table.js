@@ -1,0 +1,70 @@
+import { describeColumns, readHeader } from './columns.js';
+
+const isBlank = (cell) => cell.trim() === '';
+
+// Spreadsheets guard leading zeros as ="0103" or '0103, and data tools write 110 as 110.0.
+const unguard = (value) =>
+  value.replace(/^="(.*)"$|^'(\d.*)$|^(\d+)\.0$/, '$1$2$3');
+
+function toRosterRow(value, cellsOf) {
+  const givenNames = `${value('firstName')} ${value('middleName')}`.trim();
+  return {
+    university: value('university'),
+    nameCells: [...cellsOf('professor'), ...cellsOf('coProfessor')],
+    names: [`${givenNames} ${value('lastName')}`.trim()],
+    department: value('department'),
+    code: unguard(value('code')),
+    subject: unguard(value('subject')),
+    number: unguard(value('number')),
+    title: value('title'),
+  };
+}
+
+function toUniversity(value) {
+  const list = (field) => value(field).split('|').filter(Boolean);
+  return {
+    id: value('slug'),
+    name: value('name'),
+    nameAr: value('nameAr'),
+    aliases: list('aliases'),
+    emirate: value('emirate'),
+    city: value('city'),
+    websiteDomain: value('websiteDomain'),
+    emailDomains: list('emailDomains'),
+    logoUrl: value('logoUrl'),
+  };
+}
+
+/** Reads the rows below a header, from text or from a sheet, into `sink`. */
+export function openTable(firstHeader, sink) {
+  let header = firstHeader;
+  const columns = describeColumns(header);
+
+  // Joined files and printed reports repeat the header, perhaps in another order.
+  function takeHeader(cells) {
+    const opening = cells.find((cell) => !isBlank(cell)).trim();
+    if (!columns.some((column) => column.header === opening)) return false;
+    const next = readHeader(cells);
+    if (!next || next.score < Math.min(2, header.score)) return false;
+    header = next;
+    return true;
+  }
+
+  function addRow(cells, place) {
+    if (cells.every(isBlank) || takeHeader(cells)) return;
+    if (!cells.slice(header.cells.length).every(isBlank)) {
+      sink.skipRow(place, 'extra_cells');
+      return;
+    }
+    const cellsOf = (field) =>
+      (header.fields[field] ?? []).map((index) => cells[index] ?? '');
+    const value = (field) => cells[header.fields[field]?.[0]]?.trim() ?? '';
+    if (header.kind === 'roster') {
+      sink.addRow(place, toRosterRow(value, cellsOf));
+    } else {
+      sink.addUniversity(place, toUniversity(value));
+    }
+  }
+
+  return { columns, addRow };
+}

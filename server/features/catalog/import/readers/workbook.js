@@ -1,0 +1,62 @@
+import { Unzip, UnzipInflate } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import { ImportRefusal, LIMITS } from '../problems.js';
+import { findHeader, HEADER_SEARCH_ROWS } from './columns.js';
+import { openTable } from './table.js';
+
+// A slice this small cannot unpack to more than a few megabytes.
+const SLICE_BYTES = 4096;
+
+/** Unpacks without keeping anything, since the sizes that a zip declares can lie. */
+function checkUnpackedSize(bytes) {
+  let size = 0;
+  const zip = new Unzip((entry) => {
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      size += chunk.length;
+    };
+    if (entry.originalSize > LIMITS.workbookBytes) size = Infinity;
+    entry.start();
+  });
+  zip.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    const end = at + SLICE_BYTES;
+    zip.push(bytes.subarray(at, end), end >= bytes.length);
+    if (size > LIMITS.workbookBytes) throw new ImportRefusal('too_large');
+  }
+}
+
+async function readSheets(bytes) {
+  try {
+    checkUnpackedSize(bytes);
+    return await readExcelFile(bytes, { parseNumber: String });
+  } catch (error) {
+    if (error instanceof ImportRefusal) throw error;
+    throw new ImportRefusal('bad_workbook');
+  }
+}
+
+const toText = (row) =>
+  row.map((cell) =>
+    cell instanceof Date ? `${cell.toJSON()}` : String(cell ?? '')
+  );
+
+/** Every sheet that has a header. Cover sheets and notes have none. */
+export async function readWorkbook(bytes, sink) {
+  const sheets = await readSheets(bytes);
+  let columns = null;
+  for (const { sheet, data } of sheets) {
+    const header = findHeader(data.slice(0, HEADER_SEARCH_ROWS).map(toText));
+    if (!header) {
+      if (data.length > 0) sink.skipRow({ sheet, line: 1 }, 'no_header');
+      continue;
+    }
+    const table = openTable(header, sink);
+    columns ??= table.columns;
+    for (let index = header.index + 1; index < data.length; index += 1) {
+      table.addRow(toText(data[index]), { sheet, line: index + 1 });
+    }
+  }
+  if (!columns) throw new ImportRefusal('no_header');
+  return { format: 'xlsx', columns };
+}
