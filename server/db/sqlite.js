@@ -1,0 +1,44 @@
+import Database from 'better-sqlite3';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
+import { SqliteDriver } from './sqliteDriver.js';
+
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  // SQLite rolls schema changes back, so a killed migration leaves no half.
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function connect(file) {
+  const handle = new Database(file);
+  handle.pragma('journal_mode = WAL');
+  handle.pragma('synchronous = FULL');
+  handle.pragma('foreign_keys = ON');
+  // Erased messages and accounts must not linger in the file's free space.
+  handle.pragma('secure_delete = ON');
+  handle.pragma('cache_size = -32000');
+  handle.pragma('journal_size_limit = 67108864');
+  return handle;
+}
+
+export function openSqlite(file) {
+  const writer = connect(file);
+  const reader = writer.memory ? writer : connect(file);
+  return {
+    db: new Kysely({
+      dialect: {
+        createAdapter: () => new AtomicMigrationsAdapter(),
+        createDriver: () => new SqliteDriver(writer, reader),
+        createIntrospector: (db) => new SqliteIntrospector(db),
+        createQueryCompiler: () => new SqliteQueryCompiler(),
+      },
+    }),
+    // One server process serves a SQLite file, so there is nobody to tell.
+    openChannel: () => ({ send() {}, close() {} }),
+  };
+}

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+
+const optionalText = z.string().nullable();
+
+/** A user as they see themselves. Nobody else receives this shape. */
+export const ownUser = z.object({
+  id: z.string(),
+  email: z.string(),
+  phone: optionalText,
+  displayName: z.string(),
+  avatarUrl: optionalText,
+  universityId: z.string(),
+  university: z.object({
+    id: z.string(),
+    name: z.string(),
+    nameAr: optionalText,
+    emirate: z.string(),
+    logoUrl: optionalText,
+    emailDomains: z.array(z.string()),
+  }),
+  major: optionalText,
+  year: z.int().nullable(),
+  bio: optionalText,
+  courseIds: z.array(z.string()),
+  courses: z.array(
+    z.object({ id: z.string(), code: z.string(), title: z.string() })
+  ),
+  language: z.string(),
+  role: z.enum(['student', 'tutor', 'admin']),
+  tier: z.enum(['free', 'pro', 'max']),
+  tierExpiresAt: optionalText,
+  verified: z.boolean(),
+  onboarded: z.boolean(),
+  suspended: z.boolean(),
+  findable: z.boolean(),
+  messagePolicy: z.string(),
+  showOnline: z.boolean(),
+  readReceipts: z.boolean(),
+  notifications: z.boolean(),
+  lastSeenAt: optionalText,
+  termsAcceptedAt: z.string(),
+  createdAt: z.string(),
+});
+
+export const signedIn = z.object({ token: z.string(), user: ownUser });

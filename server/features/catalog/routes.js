@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { EMIRATES } from '#domain/emirates.js';
+import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
+import { listUniversities } from './queries.js';
+
+const universitySummary = z.object({
+  id: z.string(),
+  name: z.string(),
+  nameAr: z.string().nullable(),
+  emirate: z.string(),
+  city: z.string(),
+  logoUrl: z.string().nullable(),
+});
+
+export function universityRoutes(app, { db }) {
+  app.get('/universities', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Universities by name',
+      querystring: pageQuery(textKey, textKey).extend({
+        emirate: z.enum(EMIRATES).optional(),
+      }),
+      response: { 200: pageOf(universitySummary) },
+    },
+    handler: async ({ query }) =>
+      toPage(await listUniversities(db, query), query.limit, (row) => [
+        row.sortKey,
+        row.id,
+      ]),
+  });
+}

@@ -1,0 +1,7 @@
+import * as z from 'zod';
+import { id } from '#domain/fields.js';
+
+export const idParams = z.object({ id });
+
+/** The response of a route that has nothing to say. Its handler returns nothing. */
+export const noContent = { 204: z.null() };

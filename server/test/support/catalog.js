@@ -1,0 +1,51 @@
+import { transaction } from '#server/db/transaction.js';
+import { nextRevision } from '#server/features/catalog/queries.js';
+import { newId } from '#server/support/ids.js';
+import { UNIVERSITY } from './client.js';
+
+const insertEntry = (server, table, entry) =>
+  transaction(server.context, async ({ db }) =>
+    db
+      .insertInto(table)
+      .values({
+        id: newId(),
+        universityId: UNIVERSITY,
+        ...entry,
+        revision: await nextRevision(db),
+      })
+      .returningAll()
+      .executeTakeFirst()
+  );
+
+let courseNumber = 100;
+
+export const addCourse = (
+  server,
+  { code = `MTH ${++courseNumber}`, title = 'Calculus I', ...rest } = {}
+) =>
+  insertEntry(server, 'courses', {
+    code,
+    codeKey: code.replace(/[\s-]/g, '').toLowerCase(),
+    title,
+    ...rest,
+  });
+
+/** A professor who teaches `courses`, as an import would have added them. */
+export async function addProfessor(
+  server,
+  { name = 'Huda Al-Tarifi', courses = [], ...rest } = {}
+) {
+  const professor = await insertEntry(server, 'professors', {
+    name,
+    nameKey: name.toLowerCase(),
+    department: 'Mathematics',
+    ...rest,
+  });
+  for (const course of courses) {
+    await server.context.db
+      .insertInto('professorCourses')
+      .values({ professorId: professor.id, courseId: course.id })
+      .execute();
+  }
+  return professor;
+}
