@@ -1,3 +1,5 @@
+import { toWesternDigits } from '../text.js';
+
 // Folding removes the differences that never tell two names apart: case, accents,
 // apostrophes, punctuation, spacing, and Arabic letter variants and digits.
 
@@ -26,21 +28,16 @@ const VARIANT = new RegExp(`[${Object.keys(LETTERS).join('')}]`, 'g');
 // Decomposition turns accents, Arabic vowel signs and the hamza on أ إ آ ؤ ئ into marks.
 // U+0640 is the tatweel, which only stretches a word.
 const SILENT = /[\p{M}\p{Cf}\u0640'`‘’ʼʻʾʿ′]/gu;
-const EASTERN_DIGIT = /[٠-٩۰-۹]/g;
 const SEPARATORS = /[^\p{L}\p{N}]+/gu;
-
-// Both runs of Eastern digits start at a multiple of sixteen.
-const toWesternDigit = (digit) => String(digit.charCodeAt(0) % 16);
 
 /** "  Hélène  Al-Sa'adeh " becomes "helene al saadeh". Fit for sorting and comparing. */
 export function fold(text) {
-  return text
+  return toWesternDigits(text)
     .replace(/´/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(SILENT, '')
     .replace(VARIANT, (letter) => LETTERS[letter])
-    .replace(EASTERN_DIGIT, toWesternDigit)
     .replace(SEPARATORS, ' ')
     .trim();
 }
