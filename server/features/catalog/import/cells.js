@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { cleanCode, isCourseCode, MAX_LENGTH } from '#domain/catalog.js';
 import {
   cleanName,
@@ -5,7 +6,7 @@ import {
   isPlaceholder,
   mayBeSeveralNames,
 } from '#domain/personName.js';
-import { isStorable, toWesternDigits } from '#domain/text.js';
+import { toWesternDigits } from '#domain/text.js';
 
 const MAX_CELL_LENGTH = 2000;
 // The slash of "N/A", "A/Prof." and "د/" parts nobody.
@@ -16,22 +17,25 @@ const NO_VALUE = /^(?:[-–—.?]*|n\/?a|#n\/a|nan|null|none|tb[ad])$/i;
 const CODE_AND_TITLE =
   /^([a-z&-]{2,8}[ -]?[a-z]?\d{2,7}[a-z]?|\d{5,9})(?:\s*[-–—:]\s+|:|\s+)(\p{L}{2}.+)$/iu;
 
+const plain = (value) =>
+  stripVTControlCharacters(value)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+
 /** Text on one line, or '' for the ways in which files say "nothing". */
 export function tidy(value = '') {
-  const text = value.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+  const text = plain(value);
   return NO_VALUE.test(text) ? '' : text.normalize('NFC');
 }
 
 /** Gives `{ name }`, or `{ reason, value }` for a skip. */
 export function readName(written) {
-  const value = written.trim();
+  const value = plain(written);
   if (value.length > MAX_LENGTH.name * 2) return { reason: 'too_long', value };
   const name = cleanName(value.replace(/^a\/\s*(?=prof)/i, ''));
   if (isPlaceholder(name)) return { reason: 'placeholder', value };
   if (name.length > MAX_LENGTH.name) return { reason: 'too_long', value };
-  if (!NAME.test(name) || !isStorable(name)) {
-    return { reason: 'not_a_name', value };
-  }
+  if (!NAME.test(name)) return { reason: 'not_a_name', value };
   return { name };
 }
 

@@ -10,6 +10,7 @@ const UNIVERSITY_FIELDS = [
 const ROSTER_FIELDS = [
   ...['university', 'professor', 'coProfessor', 'firstName', 'middleName'],
   ...['lastName', 'department', 'code', 'subject', 'number', 'title'],
+  'subjectName',
 ];
 
 /** Maps each field to the columns that carry its surest header. */

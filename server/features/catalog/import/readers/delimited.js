@@ -5,7 +5,8 @@ import { openTable } from './table.js';
 
 // Tab comes first: in a file of one column, a comma belongs to the name.
 const SEPARATORS = ['\t', ',', ';', '|', '؛'];
-const UNREADABLE = /[\0\uFFFD]/;
+// Bytes that were no UTF-8, or a NUL that is more than padding after a value.
+const UNREADABLE = /\uFFFD|\0[^\0 ]/;
 const LINE_BREAKS = /\r\n?|\n/g;
 
 /** Calls `visit(cells, line)` for each record, keeping none of them. */

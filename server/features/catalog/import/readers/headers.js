@@ -19,6 +19,7 @@ const HEADERS = {
   code: 'course code, subject course, module code, unit code, class code, code, course id, رمز المساق, رمز المقرر, رمز المادة, كود المساق, كود المقرر, كود المادة, الرمز',
   subject:
     'subject, subject code, subj, course subject, course prefix, prefix, رمز التخصص, الموضوع',
+  subjectName: 'subject description, subject desc, subject area',
   number:
     'course number, course no, course num, course nbr, catalog number, catalogue number, catalog no, catalog nbr, crse, رقم المساق, رقم المقرر, رقم المادة',
   // On its own, "No." counts the rows.
@@ -56,7 +57,10 @@ const MAX_HEADER_LENGTH = 80;
 
 /** The field that a header names. A bilingual header may hold both names. */
 export function recogniseHeader(header) {
-  if (header.length > MAX_HEADER_LENGTH) return undefined;
+  // A line of damaged JSON, such as `"faculty": [`, is no header.
+  if (header.length > MAX_HEADER_LENGTH || /["[{]/.test(header)) {
+    return undefined;
+  }
   const halves = header.split(/ \/ |\n| - /);
   return (
     KNOWN.get(headerKey(header)) ??

@@ -1,7 +1,8 @@
+import { fold } from '#domain/search/fold.js';
 import { listOf, textOf } from './jsonValues.js';
 
 const isInUae = (institution) =>
-  ['AE', ''].includes(textOf(institution.country_code).toUpperCase());
+  ['ae', ''].includes(fold(textOf(institution.country_code)));
 
 /** An OpenAlex author. Other spellings are left out: they could be other people. */
 export const openAlex = {

@@ -13,6 +13,7 @@ function toRosterRow(value, cellsOf) {
     nameCells: [...cellsOf('professor'), ...cellsOf('coProfessor')],
     names: [`${givenNames} ${value('lastName')}`.trim()],
     department: value('department'),
+    subjectName: value('subjectName'),
     code: unguard(value('code')),
     subject: unguard(value('subject')),
     number: unguard(value('number')),
