@@ -145,7 +145,7 @@ export class NameIndex {
     }
   }
 
-  #prepare({ words, penalty }, search) {
+  #prepare({ words, penalty, isPartial = false }, search) {
     const terms = words.map((text) => {
       if (!search.terms.has(text)) {
         search.terms.set(text, new Term(text, this.#vocabulary));
@@ -157,6 +157,7 @@ export class NameIndex {
       lastTerm: terms[terms.length - 1],
       terms: terms.sort((a, b) => b.text.length - a.text.length),
       penalty,
+      isPartial,
     };
   }
 

@@ -10,6 +10,8 @@ const NEARLY_EXACT = 0.95;
 const LEAST_CLOSENESS = 0.65;
 // Once a name fits well, look-alikes this far behind it are noise.
 const LARGEST_GAP = 0.2;
+// A name that fits every word this well hides those that fit only some.
+const FAIRLY_CLOSE = 0.8;
 const MAX_WORDS = 30;
 
 const byScore = (a, b) => b.score - a.score || (a.id < b.id ? -1 : 1);
@@ -28,7 +30,8 @@ export class Ranking {
   }
 
   /** `terms` come longest first, so that an initial cannot take a full word's place. */
-  consider(entry, { terms, firstTerm, lastTerm, penalty }, loosely) {
+  consider(entry, reading, loosely) {
+    const { terms, firstTerm, lastTerm, penalty, isPartial } = reading;
     const { words } = entry;
     const count = Math.min(words.length, MAX_WORDS);
     let taken = 0;
@@ -67,18 +70,19 @@ export class Ranking {
     if (covered === count && closeness >= NEARLY_EXACT) bonus += WHOLE_NAME;
     if (entry.group.id === this.#prefer) bonus += PREFERRED;
     const score = closeness + bonus + (COVERAGE * covered) / count;
-    this.#keep(entry.id, score, closeness);
+    if (score >= this.#lowestKept) {
+      this.#keep({ id: entry.id, score, closeness, isPartial });
+    }
   }
 
-  #keep(id, score, closeness) {
-    if (score < this.#lowestKept) return;
-    if (score <= (this.#hits.get(id)?.score ?? 0)) return;
-    this.#hits.set(id, { id, score, closeness });
-    this.bestCloseness = Math.max(this.bestCloseness, closeness);
+  #keep(hit) {
+    if (hit.score <= (this.#hits.get(hit.id)?.score ?? 0)) return;
+    this.#hits.set(hit.id, hit);
+    this.bestCloseness = Math.max(this.bestCloseness, hit.closeness);
 
     if (this.#hits.size >= this.#limit * 2 + 100) {
       const best = this.#best();
-      this.#hits = new Map(best.map((hit) => [hit.id, hit]));
+      this.#hits = new Map(best.map((kept) => [kept.id, kept]));
       this.#lowestKept = best[best.length - 1].score;
     }
   }
@@ -95,7 +99,11 @@ export class Ranking {
 /** Sorts hits, of one index or of several, and drops those far behind the closest. */
 export function withoutStragglers(hits) {
   const best = Math.max(...hits.map((hit) => hit.closeness));
+  const hasFullMatch = hits.some(
+    (hit) => !hit.isPartial && hit.closeness >= FAIRLY_CLOSE
+  );
   return hits
     .filter((hit) => hit.closeness >= best - LARGEST_GAP)
+    .filter((hit) => !(hit.isPartial && hasFullMatch))
     .sort(byScore);
 }

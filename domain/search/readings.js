@@ -40,5 +40,6 @@ export function shortenedReadings(words) {
   return readings.map((reading) => ({
     words: reading,
     penalty: WORD_LEFT_OUT,
+    isPartial: true,
   }));
 }

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { precompile } from '#server/db/precompile.js';
+
+const selectRevision = precompile((db) =>
+  db.selectFrom('catalogState').select('revision')
+);
+
+export const currentRevision = async (db) =>
+  (await selectRevision(db))[0].revision;
+
+/** Rows stamped after revision `since`, up to `until`, that follow the row `last`. */
+const changed = (query, { since, until, last, limit }) =>
+  query
+    .select(['id', 'revision'])
+    .where(
+      last
+        ? sql`(revision, id) > (${last.revision}, ${last.id})`
+        : sql`revision > ${since}`
+    )
+    .where('revision', '<=', until)
+    .orderBy('revision')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+
+export const changedUniversities = (db, range) =>
+  changed(
+    db
+      .selectFrom('universities')
+      .select(['name', 'nameAr', 'aliases', 'emirate', 'city']),
+    range
+  );
+
+/** `aliases` is joined by line breaks, which no name holds. */
+export const changedProfessors = (db, range) =>
+  changed(
+    db.selectFrom('professors').select((eb) => [
+      'name',
+      'department',
+      'universityId',
+      'status',
+      eb
+        .selectFrom('professorAliases as alias')
+        .select(sql`string_agg(alias.name, ${sql.lit('\n')})`.as('names'))
+        .whereRef('alias.professorId', '=', 'professors.id')
+        .as('aliases'),
+    ]),
+    range
+  );
+
+export const changedCourses = (db, range) =>
+  changed(
+    db
+      .selectFrom('courses')
+      .select(['code', 'title', 'universityId', 'mergedInto']),
+    range
+  );

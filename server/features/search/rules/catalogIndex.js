@@ -1,0 +1,78 @@
+import { foldCompact } from '#domain/search/fold.js';
+import { NameIndex } from '#domain/search/nameIndex.js';
+import { withoutStragglers } from '#domain/search/ranking.js';
+import { splitWords, withoutFillers } from '#domain/search/words.js';
+
+const LISTED_STATUSES = ['active', 'locked'];
+// In a mixed list, Khalifa University comes before the many professors named Khalifa.
+const LEAD = { professor: 0, university: 0.04, course: 0 };
+
+function acronymOf(name) {
+  const words = withoutFillers(splitWords(name));
+  return words.length > 2 ? words.map((word) => word[0]).join('') : null;
+}
+
+/** The catalogue's names in memory: what each kind of entry can be found by. */
+export class CatalogIndex {
+  #emirates = new Map();
+  #indexes = {
+    professor: new NameIndex({ kind: 'person' }),
+    university: new NameIndex({ kind: 'thing' }),
+    course: new NameIndex({ kind: 'thing' }),
+  };
+
+  setUniversity({ id, name, nameAr, aliases, emirate, city }) {
+    const { professor, university, course } = this.#indexes;
+    const names = [name, nameAr, ...aliases.split('|')].filter(Boolean);
+    this.#emirates.set(id, emirate);
+    professor.describeGroup(id, names);
+    course.describeGroup(id, names);
+    university.describeGroup(id, [emirate, city]);
+    university.set(id, {
+      names: [...names, acronymOf(name)].filter(Boolean),
+      group: id,
+    });
+  }
+
+  setProfessor({ id, name, aliases, department, universityId, status }) {
+    const { professor } = this.#indexes;
+    if (!LISTED_STATUSES.includes(status)) return professor.delete(id);
+    professor.set(id, {
+      names: [name, ...(aliases?.split('\n') ?? [])],
+      context: department ? [department] : [],
+      group: universityId,
+    });
+  }
+
+  setCourse({ id, code, title, universityId, mergedInto }) {
+    const { course } = this.#indexes;
+    if (mergedInto) return course.delete(id);
+    // "CS-UH 1001" is also typed "csuh1001".
+    const codes = new Set(
+      [code, foldCompact(code)].map((form) => splitWords(form).join(' '))
+    );
+    course.set(id, {
+      names: [...codes].map((form) => `${form} ${title}`),
+      group: universityId,
+    });
+  }
+
+  /** The best `limit` matches as `{ type, id, score, closeness }`. */
+  find({ q, type, emirate, universityId, prefer, limit }) {
+    const accept = (_id, group) =>
+      (!universityId || group === universityId) &&
+      (!emirate || this.#emirates.get(group) === emirate);
+    const types = type ? [type] : Object.keys(this.#indexes);
+    const hits = types.flatMap((each) =>
+      this.#indexes[each]
+        .search(q, { accept, prefer, limit })
+        .map((hit) => ({ ...hit, type: each, score: hit.score + LEAD[each] }))
+    );
+    return withoutStragglers(hits).slice(0, limit);
+  }
+
+  similarProfessors({ name, universityId, excludeId, limit = 5 }) {
+    const accept = (id, group) => group === universityId && id !== excludeId;
+    return this.#indexes.professor.search(name, { accept, limit });
+  }
+}

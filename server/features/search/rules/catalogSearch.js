@@ -1,0 +1,70 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  changedCourses,
+  changedProfessors,
+  changedUniversities,
+  currentRevision,
+} from '../queries/changes.js';
+import { CatalogIndex } from './catalogIndex.js';
+
+// A few milliseconds of work, after which other requests get their turn.
+const BATCH = 250;
+
+/**
+ * An index that follows the catalogue's revision. Each search first checks that number, so
+ * it sees every committed change, whichever process made it.
+ */
+export class CatalogSearch {
+  #db;
+  #index = new CatalogIndex();
+  #revision = -1;
+  #reading = null;
+
+  constructor(db) {
+    this.#db = db;
+  }
+
+  async find(query) {
+    await this.catchUp();
+    return this.#index.find(query);
+  }
+
+  /** Professors of one university who may be `name`, as `{ id, closeness }`. */
+  async similarProfessors(query) {
+    await this.catchUp();
+    return this.#index.similarProfessors(query);
+  }
+
+  async catchUp() {
+    const latest = await currentRevision(this.#db);
+    while (this.#revision < latest) {
+      this.#reading ??= this.#readUntil(latest).finally(() => {
+        this.#reading = null;
+      });
+      await this.#reading;
+    }
+  }
+
+  async #readUntil(until) {
+    const index = this.#index;
+    await this.#read(changedUniversities, until, (row) =>
+      index.setUniversity(row)
+    );
+    await this.#read(changedProfessors, until, (row) =>
+      index.setProfessor(row)
+    );
+    await this.#read(changedCourses, until, (row) => index.setCourse(row));
+    this.#revision = until;
+  }
+
+  async #read(changed, until, apply) {
+    const range = { since: this.#revision, until, limit: BATCH };
+    let rows = await changed(this.#db, range);
+    rows.forEach(apply);
+    while (rows.length === BATCH) {
+      await nextTurn();
+      rows = await changed(this.#db, { ...range, last: rows.at(-1) });
+      rows.forEach(apply);
+    }
+  }
+}
