@@ -16,7 +16,7 @@ const SWAPS = [
   [0.1, 'q:kQ S:C'],
   [0.15, 'g:j d:D t:T v:w D:zT'],
   [0.25, 'g:qG s:zT k:KC Q:C q:G j:Z z:Z K:C'],
-  [0.35, 'b:p f:v d:z c:CjzQk K:hHq T:zd j:y Q:j'],
+  [0.35, 'b:p f:v d:z c:CjzQk K:hHq T:zd j:y Q:js'],
   [0.5, 's:SC d:t g:kQ j:CS q:C'],
   [0.7, 'm:n b:v'],
   // Arabic letters that dialects and typists confuse
@@ -30,7 +30,7 @@ const SWAPS = [
   [0.04, 'p:ب v:ف g:جغ C:ش z:ظ'],
   [0.1, 'k:ق g:ق z:ذض T:ذظتط D:د v:و C:ك Z:جزچ q:ك Q:ق'],
   [0.2, 's:ثز d:ذظ t:ث C:خ c:جچصث G:قج K:ك S:چ g:ك j:ي q:غچ'],
-  [0.35, 's:ش Q:جچش c:شكز j:خهغ h:خ k:خ t:ة w:ف z:سص K:ح'],
+  [0.35, 's:ش Q:جچشس c:شكز j:خهغ h:خ k:خ t:ة w:ف z:سص K:ح'],
   [0.5, 't:دشچ d:ت p:ف b:ف v:ب G:ف'],
   // Across scripts: vowels
   [0, 'aA:اآ iI:يى uUo:و A:ع'],
