@@ -26,14 +26,15 @@ const acceptAll = () => true;
  * query, or 'thing', whose "of" and "in" are ignored everywhere.
  */
 export class NameIndex {
-  #vocabulary = new Vocabulary();
+  #vocabulary;
   #entriesById = new Map();
   #groups = new Map();
   #contexts = new Map();
   #pass = 0;
   #isPerson;
 
-  constructor({ kind = 'person' } = {}) {
+  constructor({ kind = 'person', vocabulary = new Vocabulary() } = {}) {
+    this.#vocabulary = vocabulary;
     this.#isPerson = kind === 'person';
   }
 
@@ -97,7 +98,7 @@ export class NameIndex {
       tryAll(regroupedReadings(words, this.#vocabulary));
     }
     if (ranking.bestCloseness < PLAUSIBLE) {
-      this.#matchLoosely(plain[0], search);
+      plain.forEach((reading) => this.#matchLoosely(reading, search));
       tryAll(shortenedReadings(words));
     }
     return ranking.results();
