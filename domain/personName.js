@@ -22,6 +22,7 @@ const LEADING_WORD = /^([\p{L}\p{M}]+)(?:\s*[./]+[\s-]*|\s+)/u;
 const MARKER = /\(\s*(?:p|s|primary|main)\s*\)|\*/gi;
 const TRAILING_NOTE = /\s[([][^()[\]]*[)\]]\s*$|\(\s*\)/;
 const EMAIL = /[<([]?[^\s<([,]+@[^\s>)\],]+[>)\]]?/g;
+const NAME_WORD = /^[\p{L}\p{M}'’.()‐‑-]+$/u;
 const INVISIBLE = /[\p{Cf}\u0640]/gu;
 
 const compact = (word) => fold(word).replace(/ /g, '');
@@ -71,6 +72,7 @@ function mendCapitals(name) {
   return wordsOf(name)
     .map((word, index) => {
       if (/^(?:ii|iii|iv)$/i.test(word) && index > 1) return word.toUpperCase();
+      if (!NAME_WORD.test(word)) return word;
       const isShouted = word.length > 3 && word === word.toUpperCase();
       const isLower =
         word === word.toLowerCase() && (index === 0 || !PARTICLES.has(word));

@@ -13,20 +13,40 @@ export async function nextRevision(db) {
   return revision;
 }
 
-export async function listUniversityIds(db) {
-  const rows = await db.selectFrom('universities').select('id').execute();
-  return rows.map(({ id }) => id);
+export async function currentRevision(db) {
+  const { revision } = await db
+    .selectFrom('catalogState')
+    .select('revision')
+    .executeTakeFirst();
+  return revision;
 }
 
-export const listUniversities = (db, { emirate, cursor, limit }) =>
+/** Links a professor to a reviewed course, unless the catalogue already does. */
+export const addReviewLink = (db, { professorId, courseId }) =>
   db
-    .selectFrom('universities')
-    .selectAll()
-    .$if(Boolean(emirate), (query) => query.where('emirate', '=', emirate))
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`("sortKey", id)`, '>', sql`(${sql.join(cursor)})`)
-    )
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit(limit + 1)
+    .insertInto('professorCourses')
+    .values({ professorId, courseId, origin: 'review' })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
+
+/** Ends a link that only reviews made. Any other link stays. */
+export const endReviewLink = (db, { professorId, courseId }) =>
+  db
+    .deleteFrom('professorCourses')
+    .where('professorId', '=', professorId)
+    .where('courseId', '=', courseId)
+    .where('origin', '=', 'review')
+    .execute();
+
+/** For `.$call()`: the page that follows `cursor` in the order of `columns`. */
+export const pageBy =
+  (columns, { cursor, limit }) =>
+  (query) => {
+    const keys = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
+    const rest = cursor
+      ? query.where(keys, '>', sql`(${sql.join(cursor)})`)
+      : query;
+    return columns
+      .reduce((ordered, column) => ordered.orderBy(column), rest)
+      .limit(limit + 1);
+  };

@@ -1,16 +1,8 @@
 import * as z from 'zod';
 import { EMIRATES } from '#domain/emirates.js';
 import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
+import { universitySummary } from '../responses.js';
 import { listUniversities } from './queries.js';
-
-const universitySummary = z.object({
-  id: z.string(),
-  name: z.string(),
-  nameAr: z.string().nullable(),
-  emirate: z.string(),
-  city: z.string(),
-  logoUrl: z.string().nullable(),
-});
 
 export function universityRoutes(app, { db }) {
   app.get('/universities', {

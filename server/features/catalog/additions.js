@@ -1,0 +1,24 @@
+import { startOfGulfDay } from '#domain/time.js';
+import { audit } from '#server/features/moderation/audit.js';
+import { spend } from '#server/support/limits.js';
+import { ADDITIONS } from './limits.js';
+import { enqueue } from './queue/queries.js';
+
+/**
+ * Accounts for a new professor or course, and gives the columns of its origin.
+ * `by` is `{ student }` or `{ moderator }`. Nothing records which student.
+ */
+export async function recordAddition(tx, by, type, id, name) {
+  if (by.moderator) {
+    await audit(tx, by.moderator, `${type}.added`, { type, id, name });
+    return { addedByStudent: 0 };
+  }
+  await spend(tx, ADDITIONS, by.student.id);
+  await enqueue(tx.db, {
+    kind: 'addition',
+    entryType: type,
+    entryId: id,
+    day: startOfGulfDay(tx.clock.now()),
+  });
+  return { addedByStudent: 1 };
+}

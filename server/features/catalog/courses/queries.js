@@ -1,0 +1,41 @@
+import { pageBy } from '../queries.js';
+
+const selectCourses = (db) =>
+  db
+    .selectFrom('courses')
+    .innerJoin('universities', 'universities.id', 'courses.universityId')
+    .selectAll('courses')
+    .select([
+      'universities.name as universityName',
+      'universities.nameAr as universityNameAr',
+    ]);
+
+export const findCourse = (db, id) =>
+  selectCourses(db).where('courses.id', '=', id).executeTakeFirst();
+
+/** The rows with these codes, those that point at another course included. */
+export const findCoursesByKey = (db, universityId, codeKeys) =>
+  db
+    .selectFrom('courses')
+    .select(['id', 'code', 'codeKey', 'title', 'mergedInto'])
+    .where('universityId', '=', universityId)
+    .where('codeKey', 'in', codeKeys)
+    .execute();
+
+export function listCourses(db, { universityId, cursor, limit }) {
+  const order = ['universityId', 'codeKey'];
+  const from = universityId ? 1 : 0;
+  return selectCourses(db)
+    .where('mergedInto', 'is', null)
+    .$if(Boolean(universityId), (query) =>
+      query.where('universityId', '=', universityId)
+    )
+    .$call(pageBy(order.slice(from), { cursor: cursor?.slice(from), limit }))
+    .execute();
+}
+
+export const insertCourse = (db, row) =>
+  db.insertInto('courses').values(row).execute();
+
+export const updateCourse = (db, id, changes) =>
+  db.updateTable('courses').set(changes).where('id', '=', id).execute();

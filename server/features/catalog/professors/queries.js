@@ -1,0 +1,108 @@
+import { departmentKey } from '#domain/catalog.js';
+import { pageBy } from '../queries.js';
+
+export const LISTED_STATUSES = ['active', 'locked'];
+
+const selectProfessors = (db) =>
+  db
+    .selectFrom('professors')
+    .innerJoin('universities', 'universities.id', 'professors.universityId')
+    .selectAll('professors')
+    .select([
+      'universities.name as universityName',
+      'universities.nameAr as universityNameAr',
+    ]);
+
+export const findProfessor = (db, id) =>
+  selectProfessors(db).where('professors.id', '=', id).executeTakeFirst();
+
+export const findProfessors = (db, ids) =>
+  ids.length === 0
+    ? []
+    : selectProfessors(db).where('professors.id', 'in', ids).execute();
+
+export function listProfessors(
+  db,
+  { universityId, department, cursor, limit }
+) {
+  const order = ['professors.universityId', 'nameKey', 'professors.id'];
+  // Within one university, the rest of the cursor follows either index.
+  const from = universityId ? 1 : 0;
+  return selectProfessors(db)
+    .where('status', 'in', LISTED_STATUSES)
+    .$if(Boolean(universityId), (query) =>
+      query.where('professors.universityId', '=', universityId)
+    )
+    .$if(Boolean(department), (query) =>
+      query.where('departmentKey', '=', departmentKey(department))
+    )
+    .$call(pageBy(order.slice(from), { cursor: cursor?.slice(from), limit }))
+    .execute();
+}
+
+export const listDepartments = (db, universityId, page) =>
+  db
+    .selectFrom('professors')
+    .select(({ fn }) => [
+      'departmentKey',
+      fn.min('department').as('name'),
+      fn.countAll().as('professorCount'),
+    ])
+    .where('universityId', '=', universityId)
+    .where('status', 'in', LISTED_STATUSES)
+    .groupBy('departmentKey')
+    .$call(pageBy(['departmentKey'], { ...page, cursor: page.cursor ?? [''] }))
+    .execute();
+
+const NAMESAKE_COLUMNS = [
+  'professors.id',
+  'professors.department',
+  'professors.departmentKey',
+  'professors.departmentOrigin',
+  'professors.status',
+];
+
+/**
+ * Maps each name key to the university's professors who have or had that name.
+ * `ownDepartments` holds the key of every department that was one's own.
+ */
+export async function findNamesakes(db, universityId, nameKeys) {
+  const people = db
+    .selectFrom('professors')
+    .where('professors.universityId', '=', universityId)
+    .where('professors.status', '!=', 'merged')
+    .leftJoin('professorAliases as past', 'past.professorId', 'professors.id')
+    .select([...NAMESAKE_COLUMNS, 'past.departmentKey as pastDepartment']);
+  const byName = await people
+    .select('professors.nameKey')
+    .where('professors.nameKey', 'in', nameKeys)
+    .execute();
+  const byAlias = await db
+    .selectFrom('professorAliases as alias')
+    .crossJoin('professors')
+    .innerJoin('professorAliases as past', 'past.professorId', 'professors.id')
+    .select([...NAMESAKE_COLUMNS, 'past.departmentKey as pastDepartment'])
+    .select('alias.nameKey')
+    .where('alias.nameKey', 'in', nameKeys)
+    .whereRef('professors.id', '=', 'alias.professorId')
+    .where('professors.universityId', '=', universityId)
+    .where('professors.status', '!=', 'merged')
+    .execute();
+
+  const namesakes = new Map();
+  for (const row of [...byName, ...byAlias]) {
+    if (!namesakes.has(row.nameKey)) namesakes.set(row.nameKey, []);
+    const others = namesakes.get(row.nameKey);
+    let person = others.find(({ id }) => id === row.id);
+    if (!person) others.push((person = { ...row, ownDepartments: [] }));
+    const own = row.departmentOrigin === 'subject' ? '' : row.departmentKey;
+    person.ownDepartments.push(...[own, row.pastDepartment].filter(Boolean));
+  }
+  return namesakes;
+}
+
+export const insertProfessor = (db, row) =>
+  db.insertInto('professors').values(row).execute();
+
+export const updateProfessor = (db, id, changes) =>
+  db.updateTable('professors').set(changes).where('id', '=', id).execute();
