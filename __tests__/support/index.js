@@ -1,0 +1,54 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, renderRouter, waitFor } from 'expo-router/testing-library';
+import { Alert } from 'react-native';
+import { beginSession } from '@/stores/session';
+import { setLanguage } from '@/stores/settings';
+import { fakeServer } from './fakeServer';
+import { student } from './people';
+
+export {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+export { fakeServer, listOf, refusal } from './fakeServer';
+export { student, university } from './people';
+
+const META = {
+  demo: false,
+  mail: true,
+  assistant: true,
+  purchases: true,
+  contactEmail: 'help@example.test',
+};
+
+/**
+ * Launches the whole app at `url`, signed in as `student` with the fields of
+ * `user` (null: signed out), against a fake server. Timers are fake.
+ */
+export async function openApp(
+  url,
+  { user = {}, answers, language = 'en' } = {}
+) {
+  const me = user && { ...student, ...user };
+  const requests = fakeServer({ 'GET /meta': META, 'GET /me': me, ...answers });
+  setLanguage(language);
+  if (me) await beginSession({ token: 'token', user: me });
+
+  const app = renderRouter('./app', { initialUrl: url });
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  return { requests, pathname: app.getPathname, unmount: app.unmount };
+}
+
+export const setOnline = (online) =>
+  act(async () => onlineManager.setOnline(online));
+
+/** Presses a button of the dialog that `confirm` opened. */
+export async function answerDialog(label) {
+  await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
+  const [, , buttons] = Alert.alert.mock.lastCall;
+  Alert.alert.mockClear();
+  await act(async () => buttons.find(({ text }) => text === label).onPress());
+}

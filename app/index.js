@@ -1,0 +1,4 @@
+/** `/` has no page of its own: the route guard sends each visitor onward. */
+export default function Index() {
+  return null;
+}

@@ -1,0 +1,86 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createStyles } from '@/hooks/useTheme';
+import { absoluteUrl } from '@/lib/api/urls';
+import { initialsOf } from '@/lib/initials';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A photo over initials, or over `icon` when there is no name. `square` suits a logo. */
+export function Avatar({
+  name,
+  url,
+  initials = initialsOf(name ?? ''),
+  icon = 'person',
+  size = 44,
+  square,
+  online,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: size / (square ? 4 : 2),
+  };
+  const fontSize = size * Math.min(0.38, 1.1 / initials.length);
+
+  return (
+    <View style={shape}>
+      <View aria-hidden style={[styles.face, shape]}>
+        {initials ? (
+          <Text
+            variant="heading"
+            color="brand"
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: size * 0.6 }}
+          >
+            {initials}
+          </Text>
+        ) : (
+          <Icon name={icon} size={size * 0.55} color="brand" />
+        )}
+        {url ? (
+          <Image
+            source={absoluteUrl(url)}
+            recyclingKey={url}
+            alt=""
+            contentFit={square ? 'contain' : 'cover'}
+            style={[StyleSheet.absoluteFill, square && styles.logo]}
+          />
+        ) : null}
+      </View>
+      {online && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('ui.online')}
+          style={styles.dot}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  face: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderCurve: 'continuous',
+    backgroundColor: colors.brandSoft,
+  },
+  logo: { backgroundColor: colors.surface },
+  dot: {
+    position: 'absolute',
+    end: -1,
+    bottom: -1,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.brand,
+  },
+}));

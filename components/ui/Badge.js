@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { TONES } from '@/constants/colors';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { useColors } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A short status or count. `spoken` is read out in place of a bare number. */
+export function Badge({ label, icon, tone = 'neutral', spoken, style }) {
+  const colors = useColors();
+  const { ink, ground } = TONES[tone];
+
+  return (
+    <View
+      accessible
+      role={spoken ? 'img' : undefined}
+      aria-label={spoken}
+      style={[styles.badge, { backgroundColor: colors[ground] }, style]}
+    >
+      {icon && <Icon name={icon} size={14} color={ink} />}
+      <Text variant="caption" color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.full,
+  },
+  label: { fontWeight: '600', flexShrink: 1 },
+});

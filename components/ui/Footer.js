@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { createStyles } from '@/hooks/useTheme';
+
+/** A bar at the foot of a screen, above the home bar, that rides on the keyboard. */
+export function Footer({ style, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <View
+        style={[styles.footer, { paddingBottom: bottom + SPACE.md }, style]}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { useDirection } from '@/hooks/useLocale';
+import { useColors } from '@/hooks/useTheme';
+import { Glyph } from './Glyph';
+
+const DIRECTIONAL =
+  /^(chevron-|arrow-(back|forward)|send|reply|undo|log(in|out)|star-half|open-in-new)/;
+
+/** A decorative icon by its Material name. Those that point are mirrored in Arabic. */
+export function Icon({ name, size = 22, color = 'text', style }) {
+  const colors = useColors();
+  const isMirrored = useDirection() === 'rtl' && DIRECTIONAL.test(name);
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.box,
+        { width: size, height: size },
+        isMirrored && styles.mirrored,
+        style,
+      ]}
+    >
+      <Glyph name={name} size={size} color={colors[color]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

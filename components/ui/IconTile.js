@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { Avatar } from './Avatar';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { Column } from './Layout';
+import { SectionTitle } from './SectionTitle';
+import { Text } from './Text';
+
+export function IconTile({ icon, label, count, ...props }) {
+  return (
+    <View style={styles.cell}>
+      <Card flush style={styles.tile} {...props}>
+        <Avatar icon={icon} size={40} square />
+        <Text variant="label" center>
+          {label}
+        </Text>
+        {count > 0 && <Badge label={count} tone="solid" style={styles.count} />}
+      </Card>
+    </View>
+  );
+}
+
+/** A titled grid of `IconTile`s, three to a row. */
+export function TileGroup({ title, children }) {
+  return (
+    <Column>
+      <SectionTitle title={title} />
+      <View style={styles.grid}>{children}</View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACE.md / 2,
+  },
+  cell: { width: '33.33%', padding: SPACE.md / 2 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
+  },
+  count: { position: 'absolute', top: SPACE.xs, end: SPACE.xs },
+});

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * `trailing` is drawn inside the pressed area. A control goes in `actions`,
+ * beside it, because a screen reader cannot reach a button within a button.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  destructive,
+  lines = 2,
+  children,
+  style,
+  ...props
+}) {
+  const Surface = props.href || props.onPress ? Touchable : View;
+  const hasChevron = Boolean(props.href) && !trailing && !actions;
+
+  const row = (
+    <Surface
+      style={[styles.row, actions && styles.besideActions, style]}
+      {...props}
+    >
+      {icon ? (
+        <Icon name={icon} color={destructive ? 'danger' : 'brand'} />
+      ) : (
+        leading
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant={icon || !subtitle ? 'body' : 'heading'}
+          color={destructive ? 'danger' : 'text'}
+          numberOfLines={lines}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="muted" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
+    </Surface>
+  );
+
+  if (!actions) return row;
+  return (
+    <View style={styles.withActions}>
+      {row}
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.md,
+  },
+  texts: { flex: 1 },
+  besideActions: { flex: 1, paddingEnd: SPACE.xs },
+  withActions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingEnd: SPACE.md,
+  },
+});

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Button } from './Button';
+import { QueryState } from './QueryState';
+import { SkeletonRows } from './Skeleton';
+
+const keyOf = (item) => item.id;
+// A new first row must be seen, not scrolled past.
+const FROM_THE_TOP = { disabled: true };
+
+/**
+ * The rows of a query with all five states, pull to refresh, and paging as it
+ * scrolls. `cards` spaces and insets the rows. Other props go to FlashList.
+ */
+export function PagedList({
+  query,
+  items = query.data?.items,
+  renderItem,
+  header,
+  footer,
+  empty,
+  skeleton,
+  cards,
+  onRefresh = query.refetch,
+  as: List = FlashList,
+  ...props
+}) {
+  const insets = useSafeAreaInsets();
+  const refresh = usePullToRefresh(onRefresh);
+
+  function loadMore() {
+    if (
+      query.hasNextPage &&
+      !query.isFetchNextPageError &&
+      !query.isFetchingNextPage
+    )
+      query.fetchNextPage();
+  }
+
+  function renderRow({ item, index }) {
+    const row = renderItem(item, index);
+    return cards ? <View style={styles.card}>{row}</View> : row;
+  }
+
+  return (
+    <List
+      data={items ?? []}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={
+        List === FlashList ? FROM_THE_TOP : undefined
+      }
+      refreshControl={<RefreshControl {...refresh} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState
+          query={query}
+          skeleton={skeleton}
+          empty={empty}
+          isEmpty={() => true}
+        >
+          {() => null}
+        </QueryState>
+      }
+      ListFooterComponent={<ListEnd query={query}>{footer}</ListEnd>}
+      {...props}
+    />
+  );
+}
+
+function ListEnd({ query, children }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <SkeletonRows count={2} />;
+  if (query.isFetchNextPageError) {
+    return (
+      <Button
+        variant="plain"
+        label={t('common.retry')}
+        onPress={() => query.fetchNextPage()}
+      />
+    );
+  }
+  return query.data && !query.hasNextPage ? children : null;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: GUTTER, paddingTop: SPACE.md },
+});

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TONES } from '@/constants/colors';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { useFormat } from '@/hooks/useLocale';
+import { useColors } from '@/hooks/useTheme';
+import { Text } from './Text';
+
+function toneOf(score) {
+  if (score >= 3.5) return TONES.brand;
+  return score >= 2.5 ? TONES.warning : TONES.danger;
+}
+
+/** A score out of five, or a dash for null. `neutral` is for difficulty and workload. */
+export function ScoreChip({ value, large, neutral, style }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const format = useFormat();
+  const score = value == null ? null : format.score(value);
+  const { ink, ground } = score && !neutral ? toneOf(value) : TONES.neutral;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={score ? t('ui.outOfFive', { score }) : t('ui.noScore')}
+      style={[
+        styles.chip,
+        large && styles.large,
+        { backgroundColor: colors[ground] },
+        style,
+      ]}
+    >
+      <Text
+        variant={large ? 'display' : 'heading'}
+        color={ink}
+        style={styles.number}
+      >
+        {score ?? '–'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minWidth: 44,
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sm,
+    borderCurve: 'continuous',
+  },
+  large: { minWidth: 76, minHeight: 68, borderRadius: RADIUS.md },
+  number: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+});

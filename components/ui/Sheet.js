@@ -1,0 +1,156 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, GUTTER, RADIUS, SPACE } from '@/constants/layout';
+import { createStyles } from '@/hooks/useTheme';
+import { trackSheet } from '@/stores/overlays';
+import { Directed } from './Directed';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { InSheetContext } from './SheetContext';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+const TALL = ['92%'];
+
+/**
+ * A bottom sheet as high as its content, which scrolls. A `tall` one has a fixed
+ * height and holds a `SheetList`. The modal around it gives Android's back
+ * button, the browser's Escape key and a focus trap.
+ */
+export function Sheet({ open, ...sheet }) {
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={sheet.title}
+      onRequestClose={sheet.onClose}
+    >
+      <Directed>
+        <SheetBody {...sheet} />
+      </Directed>
+    </Modal>
+  );
+}
+
+function SheetBody({ title, tall, flush, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const id = useId();
+  useEffect(() => trackSheet(id), [id]);
+
+  const heading = (
+    <Row style={styles.heading}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="title"
+        numberOfLines={2}
+        style={styles.fill}
+      >
+        {title}
+      </Text>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        color="muted"
+        onPress={onClose}
+      />
+    </Row>
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.scrim}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <View style={styles.column}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableDynamicSizing={!tall}
+          snapPoints={tall ? TALL : undefined}
+          topInset={insets.top + SPACE.xl}
+          keyboardBehavior={tall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
+        >
+          <InSheetContext value>
+            {tall ? (
+              <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+                {heading}
+                {children}
+              </View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {heading}
+                <View
+                  style={[
+                    !flush && styles.padded,
+                    { paddingBottom: insets.bottom + GUTTER },
+                  ]}
+                >
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </InSheetContext>
+        </BottomSheet>
+      </View>
+      <ToastHost sheetId={id} />
+    </GestureHandlerRootView>
+  );
+}
+
+// The library's own background and handle speak English whatever the language.
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.border,
+  },
+  heading: {
+    paddingStart: GUTTER,
+    paddingEnd: SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
+  padded: { paddingHorizontal: GUTTER, gap: SPACE.lg },
+}));

@@ -1,0 +1,72 @@
+import { toast, useToaster } from '@backpackapp-io/react-native-toast';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, RADIUS, SPACE, TARGET } from '@/constants/layout';
+import { createStyles } from '@/hooks/useTheme';
+import { useOverlays } from '@/stores/overlays';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const HEADER_HEIGHT = 60;
+
+/** Draws the current toast. Each sheet has a host too, and the topmost one draws. */
+export function ToastHost({ sheetId }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTopmost = useOverlays(({ sheetIds }) => sheetIds.at(-1) === sheetId);
+  const current = useToaster().toasts.find(({ visible }) => visible);
+  if (!current || !isTopmost) return null;
+  const { icon, action } = current.meta;
+
+  function act() {
+    toast.remove();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.layer, { top: insets.top + HEADER_HEIGHT }]}>
+      <View role="alert" style={styles.toast}>
+        <Icon name={icon} size={20} color="background" />
+        <Text variant="detail" color="background" style={styles.message}>
+          {current.message}
+        </Text>
+        {action && (
+          <Touchable onPress={act} style={styles.action}>
+            <Text variant="label" color="brandSoft">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  layer: {
+    position: 'absolute',
+    start: GUTTER,
+    end: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: GUTTER,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.text,
+    boxShadow: '0 4px 16px #00000033',
+    pointerEvents: 'box-none',
+  },
+  message: { flexShrink: 1, paddingVertical: SPACE.md, pointerEvents: 'none' },
+  action: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    justifyContent: 'center',
+    paddingStart: SPACE.sm,
+  },
+}));

@@ -1,0 +1,47 @@
+export const PALETTES = {
+  light: {
+    scheme: 'light',
+    brand: '#00734D',
+    onBrand: '#FFFFFF',
+    brandSoft: '#E3F2EC',
+    background: '#FFFFFF',
+    surface: '#FFFFFF',
+    fill: '#F1F4F3',
+    text: '#131A17',
+    muted: '#56635E',
+    border: '#DCE2DF',
+    star: '#C77700',
+    warning: '#7A4B00',
+    warningSoft: '#FFF3D6',
+    danger: '#B3261E',
+    dangerSoft: '#FCE9E7',
+    scrim: '#00000066',
+  },
+  dark: {
+    scheme: 'dark',
+    brand: '#4CC79A',
+    onBrand: '#06231A',
+    brandSoft: '#17332A',
+    background: '#121514',
+    surface: '#1C201F',
+    fill: '#272C2A',
+    text: '#ECEFEE',
+    muted: '#A3AEAA',
+    border: '#353C39',
+    star: '#FFC247',
+    warning: '#FFD27A',
+    warningSoft: '#3A2E12',
+    danger: '#FFB4AB',
+    dangerSoft: '#43201D',
+    scrim: '#000000A6',
+  },
+};
+
+/** Pairs of palette names that keep a contrast of 4.5 in both schemes. */
+export const TONES = {
+  neutral: { ink: 'muted', ground: 'fill' },
+  brand: { ink: 'brand', ground: 'brandSoft' },
+  solid: { ink: 'onBrand', ground: 'brand' },
+  warning: { ink: 'warning', ground: 'warningSoft' },
+  danger: { ink: 'danger', ground: 'dangerSoft' },
+};

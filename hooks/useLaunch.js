@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import { i18n } from '@/lib/i18n';
+import { watchConnectivity } from '@/lib/query/connectivity';
+import { keepQueriesSaved, restoreQueries } from '@/lib/query/persistence';
+import { restoreSavedStores } from '@/stores/savedStore';
+import { restoreSession } from '@/stores/session';
+import { useSettings } from '@/stores/settings';
+
+function followLanguage({ language }) {
+  if (language !== i18n.language) i18n.changeLanguage(language);
+}
+
+async function restore() {
+  await restoreSavedStores();
+  await restoreSession();
+  await restoreQueries();
+}
+
+/** Restores what the device has saved. True once the first screen may draw. */
+export function useLaunch() {
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    followLanguage(useSettings.getState());
+    const stops = [
+      useSettings.subscribe(followLanguage),
+      watchConnectivity(),
+      keepQueriesSaved(),
+    ];
+    // Unreadable storage still leaves an app that can sign in again.
+    restore()
+      .catch(console.warn)
+      .then(() => setReady(true));
+    return () => stops.forEach((stop) => stop());
+  }, []);
+
+  return isReady;
+}

@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react';
+import { isOnline, onConnectivityChange } from '@/lib/query/connectivity';
+
+export const useOnline = () =>
+  useSyncExternalStore(onConnectivityChange, isOnline);

@@ -1,0 +1,2 @@
+/** Names the browser's tab; a phone has nothing to name. */
+export function usePageTitle() {}

@@ -1,0 +1,26 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+
+// A row that moved between two requests can arrive on both pages.
+function flatten({ pages }) {
+  const seen = new Set();
+  const items = pages
+    .flatMap((page) => page.items)
+    .filter(({ id }) => id === undefined || (!seen.has(id) && seen.add(id)));
+  return { ...pages[0], items };
+}
+
+/**
+ * A list that the server pages as `{ items, nextCursor }`. `data` is the first
+ * page's body with the items of all pages. `keepPrevious` keeps the last rows on
+ * screen while a changed key loads.
+ */
+export function usePagedQuery({ fetchPage, keepPrevious, ...options }) {
+  return useInfiniteQuery({
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    select: flatten,
+    ...options,
+  });
+}

@@ -1,0 +1,7 @@
+export function appendFile(form, { uri, name, mimeType }) {
+  form.append('file', {
+    uri,
+    name,
+    type: mimeType ?? 'application/octet-stream',
+  });
+}

@@ -1,0 +1,3 @@
+export async function appendFile(form, { uri, name, file }) {
+  form.append('file', file ?? (await (await fetch(uri)).blob()), name);
+}

@@ -1,0 +1,19 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { ar, en } from '@/locales';
+import { directionOf, isolateIn } from './direction';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en }, ar: { translation: ar } },
+  initAsync: false,
+  interpolation: {
+    // React needs no HTML escaping. The hook serves instead to keep a Latin name
+    // from reordering an Arabic sentence, and the reverse.
+    escape: (value) => isolateIn(directionOf(i18n.language), String(value)),
+  },
+});

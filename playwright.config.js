@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const chromiumOnPath = process.env.PATH.split(path.delimiter)
+  .flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+      path.join(folder, name)
+    )
+  )
+  .find(existsSync);
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/buildApp.js',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Asia/Dubai',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    // With none found, Playwright looks for the one that it installs itself.
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath,
+    },
+  },
+});
