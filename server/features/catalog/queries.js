@@ -50,3 +50,14 @@ export const pageBy =
       .reduce((ordered, column) => ordered.orderBy(column), rest)
       .limit(limit + 1);
   };
+
+/** Maps each of `ids` that was merged to the entry that it became. */
+export async function findMerges(db, table, ids) {
+  const rows = await db
+    .selectFrom(table)
+    .select(['id', 'mergedInto'])
+    .where('mergedInto', 'is not', null)
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map(({ id, mergedInto }) => [id, mergedInto]));
+}

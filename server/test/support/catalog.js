@@ -1,5 +1,9 @@
 import { transaction } from '#server/db/transaction.js';
 import { nextRevision } from '#server/features/catalog/queries.js';
+import {
+  courseColumns,
+  professorColumns,
+} from '#server/features/catalog/rows.js';
 import { newId } from '#server/support/ids.js';
 import { UNIVERSITY } from './client.js';
 
@@ -24,21 +28,22 @@ export const addCourse = (
   { code = `MTH ${++courseNumber}`, title = 'Calculus I', ...rest } = {}
 ) =>
   insertEntry(server, 'courses', {
-    code,
-    codeKey: code.replace(/[\s-]/g, '').toLowerCase(),
-    title,
+    ...courseColumns({ code, title }),
     ...rest,
   });
 
 /** A professor who teaches `courses`, as an import would have added them. */
 export async function addProfessor(
   server,
-  { name = 'Huda Al-Tarifi', courses = [], ...rest } = {}
+  {
+    name = 'Huda Al-Tarifi',
+    department = 'Mathematics',
+    courses = [],
+    ...rest
+  } = {}
 ) {
   const professor = await insertEntry(server, 'professors', {
-    name,
-    nameKey: name.toLowerCase(),
-    department: 'Mathematics',
+    ...professorColumns({ name, department }),
     ...rest,
   });
   for (const course of courses) {

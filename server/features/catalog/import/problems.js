@@ -8,6 +8,8 @@ export const LIMITS = {
 };
 
 const REFUSALS = {
+  missing_file: () => 'There is no such file.',
+  unreadable_file: ({ value }) => `It cannot be opened as a file (${value}).`,
   empty: () => 'The file has no rows to import.',
   too_large: () =>
     'The file is too large to import at once. Split it into smaller files.',
@@ -66,3 +68,8 @@ const SKIPS = {
 
 /** Why a row, or one name or course in it, was left out. */
 export const describeSkip = ({ reason, value }) => SKIPS[reason](value);
+
+export function describePlace({ sheet, line, record }) {
+  if (sheet) return `sheet ${sheet}, row ${line}`;
+  return line ? `line ${line}` : `record ${record}`;
+}

@@ -17,6 +17,14 @@ function toParcels(items) {
 // In key order, a batch touches few pages of each index.
 const inKeyOrder = (map) => [...map.keys()].sort().map((key) => map.get(key));
 
+const countLinks = (names) =>
+  [...names.values()]
+    .flatMap(({ mentions }) => mentions)
+    .reduce(
+      (sum, { courses }) => sum + new Set(courses.map(({ key }) => key)).size,
+      0
+    );
+
 async function read({ bytes, ...options }) {
   const collector = createCollector(options);
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -26,6 +34,7 @@ async function read({ bytes, ...options }) {
     format,
     columns,
     rows,
+    linkCount: countLinks(names),
     universities: [...universities.values()],
     skipped: toParcels(skipped),
     courses: toParcels(inKeyOrder(courses)),

@@ -54,53 +54,6 @@ export const listDepartments = (db, universityId, page) =>
     .$call(pageBy(['departmentKey'], { ...page, cursor: page.cursor ?? [''] }))
     .execute();
 
-const NAMESAKE_COLUMNS = [
-  'professors.id',
-  'professors.department',
-  'professors.departmentKey',
-  'professors.departmentOrigin',
-  'professors.status',
-];
-
-/**
- * Maps each name key to the university's professors who have or had that name.
- * `ownDepartments` holds the key of every department that was one's own.
- */
-export async function findNamesakes(db, universityId, nameKeys) {
-  const people = db
-    .selectFrom('professors')
-    .where('professors.universityId', '=', universityId)
-    .where('professors.status', '!=', 'merged')
-    .leftJoin('professorAliases as past', 'past.professorId', 'professors.id')
-    .select([...NAMESAKE_COLUMNS, 'past.departmentKey as pastDepartment']);
-  const byName = await people
-    .select('professors.nameKey')
-    .where('professors.nameKey', 'in', nameKeys)
-    .execute();
-  const byAlias = await db
-    .selectFrom('professorAliases as alias')
-    .crossJoin('professors')
-    .innerJoin('professorAliases as past', 'past.professorId', 'professors.id')
-    .select([...NAMESAKE_COLUMNS, 'past.departmentKey as pastDepartment'])
-    .select('alias.nameKey')
-    .where('alias.nameKey', 'in', nameKeys)
-    .whereRef('professors.id', '=', 'alias.professorId')
-    .where('professors.universityId', '=', universityId)
-    .where('professors.status', '!=', 'merged')
-    .execute();
-
-  const namesakes = new Map();
-  for (const row of [...byName, ...byAlias]) {
-    if (!namesakes.has(row.nameKey)) namesakes.set(row.nameKey, []);
-    const others = namesakes.get(row.nameKey);
-    let person = others.find(({ id }) => id === row.id);
-    if (!person) others.push((person = { ...row, ownDepartments: [] }));
-    const own = row.departmentOrigin === 'subject' ? '' : row.departmentKey;
-    person.ownDepartments.push(...[own, row.pastDepartment].filter(Boolean));
-  }
-  return namesakes;
-}
-
 export const insertProfessor = (db, row) =>
   db.insertInto('professors').values(row).execute();
 

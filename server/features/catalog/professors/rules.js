@@ -6,7 +6,8 @@ import { requireCourseAt } from '../courses/rules.js';
 import { addCatalogLinks } from '../links/queries.js';
 import { professorColumns } from '../rows.js';
 import { requireUniversity } from '../universities/rules.js';
-import { findNamesakes, findProfessor, insertProfessor } from './queries.js';
+import { findNamesakes } from './namesakeQueries.js';
+import { findProfessor, insertProfessor } from './queries.js';
 
 /** The professor that an addition would double. A namesake needs another department. */
 async function findDouble(db, { universityId, namesake }, columns) {

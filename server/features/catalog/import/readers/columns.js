@@ -72,11 +72,15 @@ export function readHeader(cells) {
 /** The likeliest header among the first rows, below any title rows. */
 export function findHeader(rows) {
   let best = null;
+  let widestAbove = 0;
   rows.slice(0, HEADER_SEARCH_ROWS).forEach((cells, index) => {
     const header = readHeader(cells);
-    if (header && header.score > (best?.score ?? 0)) {
+    const width = cells.filter((cell) => cell.trim() !== '').length;
+    // Inside some other table, one known word does not make a header.
+    const isChance = header?.score === 1 && width > 1 && width <= widestAbove;
+    if (header?.score > (best?.score ?? 0) && !isChance)
       best = { ...header, index };
-    }
+    widestAbove = Math.max(widestAbove, width);
   });
   return best;
 }

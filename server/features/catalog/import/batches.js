@@ -1,0 +1,68 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { changeCatalog } from '../change.js';
+import { currentRevision } from '../queries.js';
+
+// Half of the 50 ms for which another writer may be kept waiting.
+const TARGET_LOCK_MS = 25;
+const MIN_SIZE = 50;
+const MAX_SIZE = 1000;
+
+/** Takes items of one university, as many as `size()` says at that moment. */
+function* inBatches(items, size) {
+  let batch = [];
+  for (const item of items) {
+    const isFull = batch.length >= size();
+    if (
+      batch.length > 0 &&
+      (isFull || item.universityId !== batch[0].universityId)
+    ) {
+      yield batch;
+      batch = [];
+    }
+    batch.push(item);
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/**
+ * Plans a batch without the write lock, and takes the lock only if there is
+ * something to write. If another writer came between, it plans again inside.
+ */
+async function settle(context, step, batch, dryRun) {
+  const seen = await currentRevision(context.db);
+  let plan = await step.plan(context.db, batch);
+  if (dryRun || !step.hasChanges(plan)) return { plan, lockMs: 0 };
+
+  let lockedAt;
+  await changeCatalog(context, async ({ db }, revision) => {
+    lockedAt = performance.now();
+    if (revision !== seen + 1) plan = await step.plan(db, batch);
+    await step.write(db, plan, revision);
+  });
+  return { plan, lockMs: performance.now() - lockedAt };
+}
+
+/**
+ * Commits `items` in short transactions, each complete in itself. A step is
+ * `{ plan(db, batch), hasChanges(plan), write(db, plan, revision), record(plan) }`.
+ */
+export async function runInBatches(context, step, items, { dryRun, onBatch }) {
+  let size = 2 * MIN_SIZE;
+  for (const batch of inBatches(items, () => size)) {
+    const { plan, lockMs } = await settle(context, step, batch, dryRun);
+    step.record(plan);
+    onBatch(batch.length, lockMs);
+
+    const fitting = Math.floor((batch.length * TARGET_LOCK_MS) / lockMs);
+    // One slow commit halves the size at most: the disk may only have paused.
+    if (batch.length === size) {
+      size = Math.min(
+        Math.max(fitting, size >> 1, MIN_SIZE),
+        size * 2,
+        MAX_SIZE
+      );
+    }
+    // Lets requests in this process run, and other processes take the lock.
+    await sleep(1);
+  }
+}
