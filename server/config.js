@@ -52,6 +52,8 @@ const settingsSchema = z.object({
   RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
 });
 
+export const SETTING_NAMES = Object.keys(settingsSchema.shape);
+
 /** Checks the environment's settings. An empty one counts as unset. */
 export function readConfig(env, { demo = false } = {}) {
   const given = Object.entries(env).filter(([, value]) => value);

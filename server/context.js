@@ -26,6 +26,7 @@ export async function openContext(config, parts = {}) {
     config,
     log,
     db: database.db,
+    bulk: database.bulk,
     clock: { now: Date.now },
     mailer: createMailer(config),
     ...parts,

@@ -1,11 +1,13 @@
-// All other data hangs on a row of one of these, or on a bundled university.
-const ROOT_TABLES = ['users', 'professors', 'courses', 'auditLog'];
+// All other data hangs on a row of one of these.
+const ROOT_TABLES = ['users', 'professors', 'courses', 'reviews', 'auditLog'];
 
-/** Whether anyone has added anything since the database was created. */
+const firstTwo = (db, table, column) =>
+  db.selectFrom(table).select(column).distinct().limit(2).execute();
+
+/** Whether the database holds more than the universities that it began with. */
 export async function holdsData(db) {
   for (const table of ROOT_TABLES) {
-    if (await db.selectFrom(table).select('id').limit(1).executeTakeFirst())
-      return true;
+    if ((await firstTwo(db, table, 'id')).length > 0) return true;
   }
-  return false;
+  return (await firstTwo(db, 'universities', 'revision')).length > 1;
 }

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { OperatorError } from '#server/support/errors.js';
 
-/** Gives `{ db, openChannel }`. Nothing above this folder knows which kind it is. */
+/** Gives `{ db, bulk, openChannel }`. Nothing above this folder knows which kind it is. */
 export async function openDatabase({ databaseUrl, dataDir }, log) {
   try {
     if (databaseUrl?.startsWith('postgres')) {

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '#domain/time.js';
+import { postgresBulk } from './bulk.js';
 import { openPostgresChannel } from './postgresChannel.js';
 
 const MAX_PREPARED = 1000;
@@ -61,6 +62,7 @@ export async function openPostgres(connectionString, log) {
   }
   return {
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    bulk: postgresBulk,
     openChannel: (listeners) => openPostgresChannel(settings, listeners, log),
   };
 }

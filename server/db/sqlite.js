@@ -5,6 +5,7 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
+import { sqliteBulk } from './bulk.js';
 import { SqliteDriver } from './sqliteDriver.js';
 
 class AtomicMigrationsAdapter extends SqliteAdapter {
@@ -38,6 +39,7 @@ export function openSqlite(file) {
         createQueryCompiler: () => new SqliteQueryCompiler(),
       },
     }),
+    bulk: sqliteBulk,
     // One server process serves a SQLite file, so there is nobody to tell.
     openChannel: () => ({ send() {}, close() {} }),
   };

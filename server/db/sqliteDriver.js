@@ -20,6 +20,16 @@ function run(statement, parameters) {
   };
 }
 
+async function* inBatches(iterator, size) {
+  let rows = [];
+  for (const row of iterator) {
+    if (rows.push(row) < size) continue;
+    yield { rows };
+    rows = [];
+  }
+  if (rows.length > 0) yield { rows };
+}
+
 /**
  * Kysely's own driver queues reads behind a transaction, and freezes the
  * process while another one writes. Here writes take turns and wait without
@@ -41,6 +51,11 @@ export class SqliteDriver {
     const connection = {
       transaction: null,
       executeQuery: (query) => this.#execute(connection, query),
+      streamQuery: (query, size) =>
+        inBatches(
+          connection.transaction.prepare(query.sql).iterate(query.parameters),
+          size
+        ),
     };
     return connection;
   }

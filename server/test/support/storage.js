@@ -36,3 +36,10 @@ export async function createStorage(
     },
   };
 }
+
+/** Storage that is removed when the test ends. */
+export async function useStorage(t, postgresUrl) {
+  const storage = await createStorage(postgresUrl);
+  t.after(storage.remove);
+  return storage;
+}

@@ -1,10 +1,11 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { HOUR } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { found } from '#server/support/errors.js';
 import { newToken } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
+import { removeMedia } from '#server/support/media.js';
 import { lockUser } from '../queries/users.js';
 import { encodePhoto } from './photos.js';
 import { changeUser, readProfile } from './profile.js';
@@ -16,7 +17,7 @@ export const avatarPath = ({ config }, url) =>
   path.join(config.mediaDir, 'avatars', path.basename(url));
 
 export async function removeAvatarFile(context, url) {
-  if (url) await rm(avatarPath(context, url), { force: true });
+  if (url) await removeMedia(context, avatarPath(context, url));
 }
 
 export const replaceAvatar = (context, userId, avatarUrl) =>

@@ -1,0 +1,4 @@
+import { runNode } from './support/run.js';
+
+runNode(['scripts/testServer.js']);
+runNode(['node_modules/jest/bin/jest.js']);
