@@ -5,3 +5,9 @@ import { useSettings } from '@/stores/settings';
 export const useLanguage = () => useSettings((settings) => settings.language);
 export const useDirection = () => directionOf(useLanguage());
 export const useFormat = () => FORMATTERS[useLanguage()];
+
+/** Gives a function that picks between a name and its Arabic form, if it has one. */
+export function useLocalName() {
+  const isArabic = useLanguage() === 'ar';
+  return (name, nameAr) => (isArabic && nameAr) || name;
+}

@@ -17,6 +17,7 @@ export function InputBox({
   leading,
   trailing,
   style,
+  inputStyle,
   ...props
 }) {
   const styles = useStyles();
@@ -60,6 +61,7 @@ export function InputBox({
             writingDirection: direction,
             textAlign: side === 'rtl' ? 'right' : 'left',
           },
+          inputStyle,
         ]}
         {...props}
       />

@@ -15,6 +15,7 @@ export { FormScreen } from './FormScreen';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile, TileGroup } from './IconTile';
+export { InputBox } from './InputBox';
 export { Column, Divider, Row } from './Layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';

@@ -13,7 +13,7 @@ async function deviceStorage({ user, theme = 'system', language = 'en' }) {
   const saved = (state) => JSON.stringify({ state, version: 0 });
   const items = { [STORAGE_KEYS.settings]: saved({ theme, language }) };
   if (user) {
-    const me = await user.patch('/me', { onboarded: true });
+    const me = await user.ok.get('/me');
     items[STORAGE_KEYS.token] = user.token;
     items[STORAGE_KEYS.session] = saved({ user: me, ownerId: me.id });
   }

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectTrigger } from '@/components/ui';
+import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useLocalName } from '@/hooks/useLocale';
+import { UniversitySheet } from './UniversitySheet';
+
+/** An input whose value is a university's id. */
+export function UniversityPicker({
+  label,
+  value,
+  onChange,
+  emirate,
+  exclude,
+  clearLabel,
+  ...trigger
+}) {
+  const { t } = useTranslation();
+  const localName = useLocalName();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = useAllUniversities().data?.find(({ id }) => id === value);
+
+  return (
+    <>
+      <SelectTrigger
+        label={label ?? t('pickers.university')}
+        text={chosen && localName(chosen.name, chosen.nameAr)}
+        onPress={() => setOpen(true)}
+        {...trigger}
+      />
+      <UniversitySheet
+        open={isOpen}
+        onClose={() => setOpen(false)}
+        onPick={(university) => onChange(university?.id ?? null, university)}
+        {...{ value, emirate, exclude, clearLabel }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  OptionRow,
+  SearchField,
+  Sheet,
+  SheetList,
+} from '@/components/ui';
+import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useLocalName } from '@/hooks/useLocale';
+import { filterUniversities } from '@/lib/pickers/filterUniversities';
+
+export function UniversitySheet({ open, onClose, onPick, ...choices }) {
+  const { t } = useTranslation();
+
+  function pick(university) {
+    onClose();
+    onPick(university);
+  }
+
+  return (
+    <Sheet
+      tall
+      open={open}
+      onClose={onClose}
+      title={t('pickers.chooseUniversity')}
+    >
+      <UniversityChoices onPick={pick} {...choices} />
+    </Sheet>
+  );
+}
+
+function UniversityChoices({
+  value,
+  emirate,
+  exclude = [],
+  clearLabel,
+  onPick,
+}) {
+  const { t } = useTranslation();
+  const localName = useLocalName();
+  const [typed, setTyped] = useState('');
+  const universities = useAllUniversities();
+  const offered = (universities.data ?? []).filter(
+    (university) =>
+      !exclude.includes(university.id) &&
+      (!emirate || university.emirate === emirate)
+  );
+
+  return (
+    <>
+      <Column padded>
+        <SearchField
+          label={t('pickers.searchUniversities')}
+          value={typed}
+          onChange={setTyped}
+        />
+      </Column>
+      <SheetList
+        query={universities}
+        items={filterUniversities(offered, typed)}
+        header={
+          clearLabel && !typed ? (
+            <OptionRow
+              title={clearLabel}
+              selected={!value}
+              onPress={() => onPick(null)}
+            />
+          ) : null
+        }
+        empty={{
+          icon: 'search-off',
+          title: t('pickers.noUniversity'),
+          message: t('pickers.noUniversityHint'),
+        }}
+        renderItem={(university) => (
+          <OptionRow
+            title={localName(university.name, university.nameAr)}
+            subtitle={t(`emirates.${university.emirate}`)}
+            selected={university.id === value}
+            onPress={() => onPick(university)}
+          />
+        )}
+      />
+    </>
+  );
+}
