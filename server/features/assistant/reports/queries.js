@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+
+export const findOwnAnswer = (db, userId, id) =>
+  db
+    .selectFrom('aiMessages')
+    .innerJoin('aiThreads', 'aiThreads.id', 'aiMessages.threadId')
+    .select('aiMessages.id')
+    .where('aiMessages.id', '=', id)
+    .where('role', '=', 'assistant')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+
+export const insertReport = (db, report) =>
+  db
+    .insertInto('aiReports')
+    .values(report)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const listOpenReports = (db, { cursor, limit }) =>
+  db
+    .selectFrom('aiReports')
+    .innerJoin('aiMessages as answer', 'answer.id', 'aiReports.messageId')
+    .innerJoin('aiMessages as question', (join) =>
+      join
+        .onRef('question.threadId', '=', 'answer.threadId')
+        .on('question.position', '=', sql`answer.position - 1`)
+    )
+    .select([
+      'messageId as id',
+      'question.text as question',
+      'answer.text as answer',
+      'reason',
+      'aiReports.createdAt',
+    ])
+    .where('reviewedAt', 'is', null)
+    .$if(Boolean(cursor), (query) =>
+      query.where(
+        sql`("aiReports"."createdAt", "messageId")`,
+        '>',
+        sql`(${sql.join(cursor)})`
+      )
+    )
+    .orderBy('aiReports.createdAt')
+    .orderBy('messageId')
+    .limit(limit + 1)
+    .execute();
+
+export const closeReport = (db, messageId, reviewedAt) =>
+  db
+    .updateTable('aiReports')
+    .set({ reviewedAt })
+    .where('messageId', '=', messageId)
+    .where('reviewedAt', 'is', null)
+    .returning('messageId')
+    .executeTakeFirst();

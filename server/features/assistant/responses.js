@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { toIso } from '#domain/time.js';
+
+const optionalText = z.string().nullable();
+
+export const allowance = z.object({
+  limit: z.int().nullable(),
+  remaining: z.int().nullable(),
+  resetsAt: z.string(),
+});
+
+export const thread = z.object({
+  id: z.string(),
+  title: z.string(),
+  courseId: optionalText,
+  courseCode: optionalText,
+  courseTitle: optionalText,
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+
+export const message = z.object({
+  id: z.string(),
+  threadId: z.string(),
+  role: z.enum(['user', 'assistant']),
+  text: z.string(),
+  reported: z.boolean(),
+  createdAt: z.string(),
+});
+
+export const answer = message.extend({ question: message, allowance });
+
+export const planSummary = z.object({
+  id: z.string(),
+  courseId: z.string(),
+  courseCode: z.string(),
+  courseTitle: z.string(),
+  examDate: z.string(),
+  hoursPerWeek: z.int(),
+  saved: z.boolean(),
+  createdAt: z.string(),
+});
+
+export const plan = planSummary.extend({
+  weeks: z.array(
+    z.object({
+      week: z.int(),
+      startsOn: z.string(),
+      topics: z.array(z.string()),
+      hours: z.int(),
+    })
+  ),
+});
+
+/** What a moderator sees of a thread: one exchange, and not whose it is. */
+export const reportedAnswer = z.object({
+  id: z.string(),
+  question: z.string(),
+  answer: z.string(),
+  reason: z.string(),
+  createdAt: z.string(),
+});
+
+export const dated = (row) => ({ ...row, createdAt: toIso(row.createdAt) });
+
+export const presentThread = (row) => ({
+  ...dated(row),
+  updatedAt: toIso(row.updatedAt),
+});
+
+export const presentMessage = (row) => ({
+  ...dated(row),
+  reported: Boolean(row.reportId),
+});
+
+export const presentPlan = (row) => ({
+  ...dated(row),
+  weeks: JSON.parse(row.weeks),
+});
