@@ -1,0 +1,132 @@
+import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
+import { CLOSE_CODES } from '#domain/messaging.js';
+import { serializerFor } from '#server/plugins/schemas.js';
+import { findMembers, sumUnread } from '../queries/members.js';
+import { attachQuotes, findMessages } from '../queries/messages.js';
+import * as responses from '../responses.js';
+import {
+  isVisibleTo,
+  presentConversation,
+  presentMessage,
+} from '../rules/present.js';
+import { alertFor } from '../rules/sending.js';
+import { createBatcher } from './batcher.js';
+
+const MAX_BATCH = 400;
+const REMEMBERED_MESSAGES = 50_000;
+
+function frameWriter(type) {
+  const write = serializerFor(
+    z.object({ type: z.string(), [type]: responses[type] })
+  );
+  return (value) => write({ type, [type]: value });
+}
+
+const messageFrame = frameWriter('message');
+const conversationFrame = frameWriter('conversation');
+
+/** Gives `rows` to the changes that came without them. */
+async function loadRows(db, changes) {
+  const bare = changes.filter(({ rows }) => !rows);
+  if (bare.length === 0) return;
+  const members = await findMembers(
+    db,
+    bare.map(({ conversationId }) => conversationId)
+  );
+  const messages = await findMessages(
+    db,
+    bare.flatMap(({ messageId }) => messageId ?? [])
+  );
+  await attachQuotes(db, [...messages.values()]);
+  for (const change of bare) {
+    change.rows = {
+      message: messages.get(change.messageId),
+      members: members.filter(
+        ({ conversationId, userId }) =>
+          conversationId === change.conversationId &&
+          change.userIds.includes(userId)
+      ),
+    };
+  }
+}
+
+/**
+ * Turns announced changes into frames for this process's sockets. One batch is
+ * read and sent at a time, so the last total that a user gets is the newest.
+ */
+export function createDelivery({ db, log }, peers) {
+  const delivered = new LRUCache({ max: REMEMBERED_MESSAGES });
+
+  // A socket that opened after a message was stored catches up by itself.
+  function audienceOf({ isRepeat, retriedBy, rows: { message } }, userId) {
+    const sockets = peers.of(userId);
+    if (!isRepeat || userId === retriedBy) return sockets;
+    if (!message || delivered.has(message.id)) return [];
+    return sockets.filter(({ openedAt }) => openedAt < message.createdAt);
+  }
+
+  function framesFor(change, member, totals) {
+    const { conversationId, removed, rows } = change;
+    const { message } = rows;
+    const { userId } = member;
+    const frames = [];
+    if (
+      message &&
+      (userId === change.retriedBy || isVisibleTo(member, message))
+    )
+      frames.push(messageFrame(presentMessage(message, member)));
+    if (removed) {
+      frames.push(
+        JSON.stringify({ type: 'message_deleted', conversationId, ...removed })
+      );
+    }
+    frames.push(conversationFrame(presentConversation(member)));
+    if (userId === change.countedId) {
+      frames.push(`{"type":"unread","total":${totals.get(userId) ?? 0}}`);
+    }
+    if (userId === change.alertId && message?.text) {
+      const alert = alertFor(member, message.text);
+      frames.push(JSON.stringify({ type: 'notification', ...alert }));
+    }
+    return frames;
+  }
+
+  async function deliver(changes) {
+    await loadRows(db, changes);
+    const totals = await sumUnread(
+      db,
+      changes.flatMap(({ countedId }) => countedId ?? [])
+    );
+
+    for (const change of changes) {
+      for (const member of change.rows.members) {
+        const audience = audienceOf(change, member.userId);
+        if (audience.length === 0) continue;
+        for (const frame of framesFor(change, member, totals)) {
+          for (const peer of audience) peer.send(frame);
+        }
+      }
+      if (change.messageId) delivered.set(change.messageId, true);
+    }
+  }
+
+  const batcher = createBatcher(async (changes) => {
+    try {
+      await deliver(changes);
+    } catch (err) {
+      log.error({ err }, 'Live events were not delivered');
+      // A client catches up when it reconnects.
+      changes
+        .flatMap(({ userIds }) => userIds.flatMap(peers.of))
+        .forEach((peer) => peer.close(CLOSE_CODES.failed));
+    }
+  }, MAX_BATCH);
+
+  return {
+    add(change, rows) {
+      if (change.userIds.some(peers.has)) batcher.add({ ...change, rows });
+    },
+    idle: batcher.idle,
+  };
+}

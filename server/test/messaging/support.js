@@ -1,0 +1,50 @@
+import { connect } from '../support/socket.js';
+
+/** A new student with an open socket as `live`. */
+export async function goOnline(server, profile) {
+  const user = await server.signUp(profile);
+  return { ...user, live: await connect(server, user) };
+}
+
+/** Two students online, each on their own server if given two, and their conversation. */
+export async function startChat(server, otherServer = server) {
+  const [a, b] = await Promise.all([
+    goOnline(server, { displayName: 'Amal Karam' }),
+    goOnline(otherServer, { displayName: 'Badr Nouri' }),
+  ]);
+  const { id } = await a.ok.post('/conversations', { userId: b.id });
+  return { a, b, id };
+}
+
+export async function befriend(a, b) {
+  await a.ok.put(`/connections/${b.id}`);
+  await b.ok.put(`/connections/${a.id}`);
+}
+
+/** All the messages that a user can see, oldest first. */
+export async function historyOf(user, id) {
+  const messages = [];
+  let query = '';
+  while (query !== null) {
+    const { items, nextCursor } = await user.ok.get(
+      `/conversations/${id}/messages?limit=50${query}`
+    );
+    messages.push(...items);
+    query = nextCursor && `&cursor=${nextCursor}`;
+  }
+  return messages.reverse();
+}
+
+export const textsOf = async (user, id) =>
+  (await historyOf(user, id)).map(({ text }) => text);
+
+export const inboxOf = (user) => user.ok.get('/conversations');
+
+/** A notifier that keeps what it is given. */
+export function recordPushes() {
+  const pushes = [];
+  return {
+    notify: (userId, title, body) => pushes.push({ userId, title, body }),
+    to: ({ id }) => pushes.filter(({ userId }) => userId === id),
+  };
+}
