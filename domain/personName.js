@@ -1,4 +1,4 @@
-import { fold } from './search/fold.js';
+import { fold, foldCompact } from './search/fold.js';
 
 const words = (list) => new Set(list.split(' '));
 
@@ -14,6 +14,7 @@ const SHORT_TITLES = words('eng ing ms sir col lt maj arch ا م');
 const DEGREES = words('phd dphil edd dba mba msc bsc mphil cpa cfa pmp frcs');
 const SHORT_DEGREES = words('md ms ma ba pe jd llm llb dds rn meng fhea sfhea');
 const GENERATIONS = words('jr sr ii iii iv');
+const NO_PART_OF_A_NAME = new Set([...TITLES, ...SHORT_TITLES, ...DEGREES]);
 const PARTICLES = words(
   'al el abu abou abd abdul abdel bin bint ben ibn bou de del della da di dos du la le van von der den ابو عبد بن بنت ال'
 );
@@ -25,13 +26,12 @@ const EMAIL = /[<([]?[^\s<([,]+@[^\s>)\],]+[>)\]]?/g;
 const NAME_WORD = /^[\p{L}\p{M}'’.()‐‑-]+$/u;
 const INVISIBLE = /[\p{Cf}\u0640]/gu;
 
-const compact = (word) => fold(word).replace(/ /g, '');
 const wordsOf = (part) => part.split(' ').filter(Boolean);
-const isRank = (part) =>
-  wordsOf(fold(part)).every((word) => TITLES.has(word) || word === 'ا');
+const isRank = (folded) =>
+  wordsOf(folded).every((word) => TITLES.has(word) || word === 'ا');
 
 /** Whether a cell holds nothing but a rank, such as "Assistant Professor". */
-export const isAcademicTitle = (value) => value !== '' && isRank(value);
+export const isAcademicTitle = (value) => value !== '' && isRank(fold(value));
 
 function withoutTitles(part) {
   const match = LEADING_WORD.exec(part);
@@ -46,14 +46,14 @@ function withoutTitles(part) {
 
 function tidy(part) {
   const kept = wordsOf(withoutTitles(part.replace(TRAILING_NOTE, '').trim()));
-  while (kept.length > 1 && DEGREES.has(compact(kept.at(-1)))) kept.pop();
+  while (kept.length > 1 && DEGREES.has(foldCompact(kept.at(-1)))) kept.pop();
   return kept.join(' ');
 }
 
 /** "Al Kharbouti" and "Lina Z." are one name each; "Lina Haddar" is two. */
 const countNames = (part) =>
   wordsOf(part)
-    .map(compact)
+    .map(foldCompact)
     .filter((word) => word.length > 1 && !PARTICLES.has(word)).length;
 
 const capitalise = (word) =>
@@ -86,9 +86,10 @@ function splitAtCommas(value) {
   const parts = [];
   let generation = '';
   for (const part of value.split(/[,،]/).map(tidy)) {
-    const key = compact(part);
-    const followsFullName = wordsOf(parts.join(' ')).length > 1;
-    if (isRank(part) || DEGREES.has(key)) continue;
+    const folded = fold(part);
+    const key = folded.replace(/ /g, '');
+    const followsFullName = parts.join(' ').includes(' ');
+    if (isRank(folded) || DEGREES.has(key)) continue;
     if (parts.length > 0 && GENERATIONS.has(key)) generation = part;
     else if (!(followsFullName && isShortDegree(part, key))) parts.push(part);
   }
@@ -107,11 +108,20 @@ const scrub = (value) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+// Most names in a large import need nothing done.
+const isAlreadyClean = (value) =>
+  /^[A-Z][a-z]+(?:[ -][A-Z][a-z]+)+$/.test(value) &&
+  value
+    .toLowerCase()
+    .split(' ')
+    .every((word) => !NO_PART_OF_A_NAME.has(word));
+
 /**
  * One person's name as it is stored: given name first, without titles, degrees,
  * notes or an email address. Gives '' if nothing else is there.
  */
 export function cleanName(value) {
+  if (isAlreadyClean(value)) return value;
   const { parts, generation } = splitAtCommas(scrub(value));
   if (parts.length === 0) return '';
   const [surname, ...given] = parts;

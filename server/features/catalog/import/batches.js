@@ -4,8 +4,16 @@ import { currentRevision } from '../queries.js';
 
 // Half of the 50 ms for which another writer may be kept waiting.
 const TARGET_LOCK_MS = 25;
-const MIN_SIZE = 50;
-const MAX_SIZE = 1000;
+// Few sizes mean few statements for the database to prepare.
+const SIZES = [50, 100, 200, 400, 700, 1000];
+
+/** One step at a time, since a slow commit may only be a pause of the disk. */
+function nextSize(size, lockMs) {
+  const at = SIZES.indexOf(size);
+  if (lockMs > TARGET_LOCK_MS) return SIZES[at - 1] ?? size;
+  const larger = SIZES[at + 1] ?? size;
+  return (lockMs * larger) / size < TARGET_LOCK_MS ? larger : size;
+}
 
 /** Takes items of one university, as many as `size()` says at that moment. */
 function* inBatches(items, size) {
@@ -47,21 +55,13 @@ async function settle(context, step, batch, dryRun) {
  * `{ plan(db, batch), hasChanges(plan), write(db, plan, revision), record(plan) }`.
  */
 export async function runInBatches(context, step, items, { dryRun, onBatch }) {
-  let size = 2 * MIN_SIZE;
+  let size = SIZES[1];
   for (const batch of inBatches(items, () => size)) {
     const { plan, lockMs } = await settle(context, step, batch, dryRun);
     step.record(plan);
     onBatch(batch.length, lockMs);
 
-    const fitting = Math.floor((batch.length * TARGET_LOCK_MS) / lockMs);
-    // One slow commit halves the size at most: the disk may only have paused.
-    if (batch.length === size) {
-      size = Math.min(
-        Math.max(fitting, size >> 1, MIN_SIZE),
-        size * 2,
-        MAX_SIZE
-      );
-    }
+    if (batch.length === size) size = nextSize(size, lockMs);
     // Lets requests in this process run, and other processes take the lock.
     await sleep(1);
   }

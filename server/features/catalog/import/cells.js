@@ -1,12 +1,20 @@
 import { stripVTControlCharacters } from 'node:util';
-import { cleanCode, isCourseCode, MAX_LENGTH } from '#domain/catalog.js';
+import {
+  cleanCode,
+  courseKey,
+  departmentKey,
+  isCourseCode,
+  MAX_LENGTH,
+  professorKey,
+} from '#domain/catalog.js';
 import {
   cleanName,
   isAcademicTitle,
   isPlaceholder,
   mayBeSeveralNames,
 } from '#domain/personName.js';
-import { toWesternDigits } from '#domain/text.js';
+import { toWesternDigits, truncate } from '#domain/text.js';
+import { remember } from './remember.js';
 
 const MAX_CELL_LENGTH = 2000;
 // The slash of "N/A", "A/Prof." and "د/" parts nobody.
@@ -23,12 +31,12 @@ const plain = (value) =>
     .trim();
 
 /** Text on one line, or '' for the ways in which files say "nothing". */
-export function tidy(value = '') {
+export const tidy = remember((value = '') => {
   const text = plain(value);
   return NO_VALUE.test(text) ? '' : text.normalize('NFC');
-}
+});
 
-/** Gives `{ name }`, or `{ reason, value }` for a skip. */
+/** Gives `{ name, key }`, or `{ reason, value }` for a skip. */
 export function readName(written) {
   const value = plain(written);
   if (value.length > MAX_LENGTH.name * 2) return { reason: 'too_long', value };
@@ -36,11 +44,11 @@ export function readName(written) {
   if (isPlaceholder(name)) return { reason: 'placeholder', value };
   if (name.length > MAX_LENGTH.name) return { reason: 'too_long', value };
   if (!NAME.test(name)) return { reason: 'not_a_name', value };
-  return { name };
+  return { name, key: professorKey(name) };
 }
 
 /** The same for each person in a cell that may hold several. */
-export function readNameCell(cell) {
+export const readNameCell = remember((cell) => {
   if (cell.length > MAX_CELL_LENGTH) {
     return [{ reason: 'too_long', value: cell }];
   }
@@ -52,13 +60,13 @@ export function readNameCell(cell) {
         ? { reason: 'several_names', value: part.trim() }
         : readName(part)
     );
-}
+});
 
 /** "MTH" and "110" give "MTH 110"; "0103" and "103" give "0103103". */
 function joinCode({ code, subject, number }) {
+  if (/^\p{L}/u.test(code) || (code && !subject)) return code;
   const rest = toWesternDigits(number || code);
   const prefix = toWesternDigits(subject);
-  if (/^\p{L}/u.test(code) || (code && !prefix)) return code;
   // A subject may also be spelt out, as in "Mathematics", or be the whole code.
   if (!/^[\p{L}\d&-]{1,6}$/u.test(prefix)) {
     return rest || (/\d/.test(prefix) ? prefix : '');
@@ -69,7 +77,7 @@ function joinCode({ code, subject, number }) {
   return /^\d+$/.test(prefix) ? prefix + rest : `${prefix} ${rest}`;
 }
 
-/** Gives `{ code, title }`, `{ reason, value }` for a skip, or null for no course. */
+/** Gives `{ code, key, title }`, `{ reason, value }` for a skip, or null for no course. */
 export function readCourse(row) {
   const written = joinCode({
     code: tidy(row.code),
@@ -90,5 +98,11 @@ export function readCourse(row) {
   if (title.length > MAX_LENGTH.title || written.length > MAX_LENGTH.title) {
     return { reason: 'too_long', value: title || written };
   }
-  return { code, title: title || titleBeside };
+  return { code, key: courseKey(code), title: title || titleBeside };
 }
+
+export const readDepartment = remember((written) => {
+  const name = truncate(tidy(written), MAX_LENGTH.department).trim();
+  const key = departmentKey(name);
+  return { department: key ? name : null, departmentKey: key };
+});

@@ -1,56 +1,32 @@
-import {
-  courseKey,
-  departmentKey,
-  MAX_LENGTH,
-  newUniversitySchema,
-  professorKey,
-} from '#domain/catalog.js';
+import { newUniversitySchema } from '#domain/catalog.js';
 import { EMIRATES } from '#domain/emirates.js';
 import { foldCompact } from '#domain/search/fold.js';
 import { truncate } from '#domain/text.js';
 import { validate } from '#domain/validation.js';
 import { readCourse, readName, readNameCell, tidy } from './cells.js';
 import { ImportRefusal, LIMITS } from './problems.js';
+import { remember } from './remember.js';
+import { createRoster } from './roster.js';
 import { indexUniversityNames } from './universityNames.js';
 
 const MAX_QUOTED_LENGTH = 80;
-
-/** For values that most rows repeat. */
-function remember(compute) {
-  const known = new Map();
-  return (value) => {
-    if (!known.has(value)) known.set(value, compute(value));
-    return known.get(value);
-  };
-}
-
-const readDepartment = (written) => {
-  const name = truncate(tidy(written), MAX_LENGTH.department).trim();
-  const key = departmentKey(name);
-  return { name: key ? name : null, key };
-};
-
-// Of two spellings of one name, accents and inner capitals show the more careful.
-const countDetail = (name) => name.replace(/[a-z ]/g, '').length;
 
 const findEmirate = (written) =>
   EMIRATES.find((name) => foldCompact(name) === foldCompact(written));
 
 /**
- * Gathers a file's rows by course and by name, so that what is decided about
- * a name never depends on the order of its rows. Readers call its methods.
+ * Takes the rows that a reader finds, and sorts each into its university's
+ * roster or into the skips.
  */
 export function createCollector({ knownUniversities, university }) {
   const findUniversity = remember(indexUniversityNames(knownUniversities));
-  const departmentOf = remember(readDepartment);
   const defaultId = university ? findUniversity(university) : null;
   if (university && !defaultId) {
     throw new ImportRefusal('unknown_university', { value: university });
   }
 
   const universities = new Map();
-  const courses = new Map();
-  const names = new Map();
+  const rosters = new Map();
   const skipped = [];
   let rows = 0;
   let rowsWithoutUniversity = 0;
@@ -73,45 +49,11 @@ export function createCollector({ knownUniversities, university }) {
     });
   }
 
-  function addCourse(place, universityId, { code, title }) {
-    const key = courseKey(code);
-    const id = `${universityId} ${key}`;
-    if (!courses.has(id)) {
-      courses.set(id, { universityId, key, code, title, place });
+  function rosterOf(universityId) {
+    if (!rosters.has(universityId)) {
+      rosters.set(universityId, createRoster(universityId));
     }
-    courses.get(id).title ||= title;
-    return key;
-  }
-
-  /** A mention is all that the file says of one name under one department. */
-  function addMention(place, universityId, name, row, course) {
-    const key = professorKey(name);
-    const id = `${universityId} ${key}`;
-    let group = names.get(id);
-    if (!group) {
-      group = { universityId, key, name, mentions: [] };
-      names.set(id, group);
-    } else if (countDetail(name) > countDetail(group.name)) {
-      group.name = name;
-    }
-
-    const department = departmentOf(row.department);
-    let mention = group.mentions.find(
-      (one) => one.departmentKey === department.key
-    );
-    if (!mention) {
-      mention = {
-        department: department.name,
-        departmentKey: department.key,
-        subject: null,
-        courses: [],
-        places: [],
-      };
-      group.mentions = [...group.mentions, mention];
-    }
-    mention.subject ??= departmentOf(row.subjectName).name;
-    mention.places.push(place);
-    if (course) mention.courses.push({ key: course, place });
+    return rosters.get(universityId);
   }
 
   function findRowUniversity(place, written) {
@@ -137,10 +79,11 @@ export function createCollector({ knownUniversities, university }) {
     if (!universityId) return;
 
     if (course?.reason) skip(place, course.reason, course.value);
-    const key = course?.code && addCourse(place, universityId, course);
-    for (const { name, reason, value } of people) {
-      if (reason) skip(place, reason, value);
-      else addMention(place, universityId, name, row, key);
+    const roster = rosterOf(universityId);
+    if (course?.key) roster.addCourse(place, course);
+    for (const person of people) {
+      if (person.reason) skip(place, person.reason, person.value);
+      else roster.addMention(place, person, row, course?.key);
     }
   }
 
@@ -156,11 +99,15 @@ export function createCollector({ knownUniversities, university }) {
 
   function finish() {
     if (rows === 0) throw new ImportRefusal('empty');
-    const isEmpty = courses.size + names.size === 0;
-    if (isEmpty && rowsWithoutUniversity * 2 > rows && !defaultId) {
+    if (rosters.size === 0 && rowsWithoutUniversity * 2 > rows && !defaultId) {
       throw new ImportRefusal('needs_university');
     }
-    return { rows, skipped, universities, courses, names };
+    return {
+      rows,
+      skipped,
+      universities: [...universities.values()],
+      rosters: [...rosters.values()],
+    };
   }
 
   return {

@@ -1,7 +1,7 @@
-import { newId } from '#server/support/ids.js';
 import { listAllUniversities } from '../universities/queries.js';
 import { addMissingUniversities } from '../universities/rules.js';
 import { runInBatches } from './batches.js';
+import { createIdSupply } from './idSupply.js';
 import { describePlace } from './problems.js';
 import { readContents } from './readContents.js';
 import { courseStep } from './steps/courses.js';
@@ -31,8 +31,9 @@ function startRun(contents, { fileName, dryRun }) {
   return {
     report,
     courseIds: new Map(),
-    links: new Map(),
-    nextId: newId,
+    links: [],
+    nextCourseId: createIdSupply(contents.courses.count),
+    nextProfessorId: createIdSupply(contents.names.count),
     sourceOf: (place) => `${fileName}, ${describePlace(place)}`,
     count(kind, added, matched) {
       report[kind].added += added;
@@ -68,7 +69,7 @@ export async function importFile(context, bytes, options) {
     runInBatches(context, step(run), items, { dryRun, onBatch });
   await commit(courseStep, unpack(courses));
   await commit(professorStep, unpack(names));
-  await commit(linkStep, run.links.values());
+  await commit(linkStep, run.links);
 
   run.report.skipped.sort(byPlace);
   return run.report;

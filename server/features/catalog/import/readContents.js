@@ -11,7 +11,6 @@ export async function readContents(bytes, { knownUniversities, university }) {
   const thread = new Worker(new URL('./readerThread.js', import.meta.url), {
     workerData: { bytes, knownUniversities, university },
     resourceLimits: { maxOldGenerationSizeMb: LIMITS.readerHeapMegabytes },
-    execArgv: [],
   });
   try {
     const [{ contents, reason, details }] = await once(thread, 'message');

@@ -14,31 +14,20 @@ function toParcels(items) {
   return { count: items.length, parcels };
 }
 
-// In key order, a batch touches few pages of each index.
-const inKeyOrder = (map) => [...map.keys()].sort().map((key) => map.get(key));
-
-const countLinks = (names) =>
-  [...names.values()]
-    .flatMap(({ mentions }) => mentions)
-    .reduce(
-      (sum, { courses }) => sum + new Set(courses.map(({ key }) => key)).size,
-      0
-    );
-
 async function read({ bytes, ...options }) {
   const collector = createCollector(options);
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const { format, columns } = await readFile(file, collector);
-  const { rows, skipped, universities, courses, names } = collector.finish();
+  const { rows, skipped, universities, rosters } = collector.finish();
   return {
     format,
     columns,
     rows,
-    linkCount: countLinks(names),
-    universities: [...universities.values()],
+    linkCount: rosters.reduce((sum, roster) => sum + roster.countLinks(), 0),
+    universities,
     skipped: toParcels(skipped),
-    courses: toParcels(inKeyOrder(courses)),
-    names: toParcels(inKeyOrder(names)),
+    courses: toParcels(rosters.flatMap((roster) => roster.courses())),
+    names: toParcels(rosters.flatMap((roster) => roster.names())),
   };
 }
 

@@ -12,7 +12,7 @@ export const courseStep = (run) => ({
     const plan = { universityId, added: [], titled: [], ids: [] };
     for (const { key, code, title, place } of batch) {
       const row = stored.get(key);
-      const id = row ? (row.mergedInto ?? row.id) : run.nextId();
+      const id = row ? (row.mergedInto ?? row.id) : run.nextCourseId();
       plan.ids.push([key, id]);
       if (!row) {
         const source = run.sourceOf(place);
@@ -50,8 +50,9 @@ export const courseStep = (run) => ({
   },
 
   record({ universityId, added, titled, ids }) {
-    for (const [key, id] of ids)
-      run.courseIds.set(`${universityId} ${key}`, id);
+    const known = run.courseIds.get(universityId) ?? new Map();
+    for (const [key, id] of ids) known.set(key, id);
+    run.courseIds.set(universityId, known);
     run.count('courses', added.length, ids.length - added.length);
     run.report.filledIn += titled.length;
   },

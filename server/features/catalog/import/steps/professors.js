@@ -36,14 +36,15 @@ function planName(plan, group, people, nextId) {
     const isNew = Boolean(person?.group);
     if (!person || person.status === 'withdrawn' || (isNew && hasWithdrawn)) {
       const reason = person ? 'withdrawn' : 'namesakes';
-      plan.skipped.push({ places: mention.places, reason, value: group.name });
+      plan.skipped.push({ rows: mention.rows, reason, value: group.name });
       continue;
     }
     const isFilled = fillDepartment(mention, person);
     if (isFilled && !isNew) plan.filled.add(person);
-    if (isNew) person.place ??= mention.places[0];
+    if (isNew) person.place ??= mention.rows[0][0];
     plan[isNew ? 'added' : 'matched'].add(person);
-    plan.taught.push({ professorId: person.id, courses: mention.courses });
+    const earlier = plan.taught.get(person.id);
+    plan.taught.set(person.id, earlier?.concat(mention.rows) ?? mention.rows);
   }
 }
 
@@ -58,11 +59,16 @@ export const professorStep = (run) => ({
       added: new Set(),
       matched: new Set(),
       filled: new Set(),
-      taught: [],
+      taught: new Map(),
       skipped: [],
     };
     for (const group of batch) {
-      planName(plan, group, namesakes.get(group.key) ?? [], run.nextId);
+      planName(
+        plan,
+        group,
+        namesakes.get(group.key) ?? [],
+        run.nextProfessorId
+      );
     }
     return plan;
   },
@@ -91,16 +97,18 @@ export const professorStep = (run) => ({
   record({ universityId, added, matched, filled, taught, skipped }) {
     run.count('professors', added.size, matched.size);
     run.report.filledIn += filled.size;
-    for (const { places, reason, value } of skipped) {
-      for (const place of places)
+    for (const { rows, reason, value } of skipped) {
+      for (const [place] of rows)
         run.report.skipped.push({ ...place, reason, value });
     }
-    for (const { professorId, courses } of taught) {
-      for (const { key, place } of courses) {
-        const courseId = run.courseIds.get(`${universityId} ${key}`);
-        const id = professorId + courseId;
-        if (!run.links.has(id))
-          run.links.set(id, { professorId, courseId, place });
+    const courseIds = run.courseIds.get(universityId);
+    for (const [professorId, rows] of taught) {
+      const linked = new Set();
+      for (const [place, key] of rows) {
+        const courseId = key && courseIds.get(key);
+        if (!courseId || linked.has(courseId)) continue;
+        linked.add(courseId);
+        run.links.push({ professorId, courseId, place });
       }
     }
   },
