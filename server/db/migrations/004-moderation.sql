@@ -11,3 +11,27 @@ create table "auditLog" (
 
 create index "auditLogByTime" on "auditLog" ("createdAt", id);
 create index "auditLogByModerator" on "auditLog" ("moderatorId");
+
+-- What a ruling replaced, so that it can be undone.
+create table "reviewRulings" (
+  id keytext not null,
+  "reviewId" keytext not null references reviews (id) on delete cascade,
+  status text not null,
+  "approvedEdition" integer not null,
+  "previousId" keytext,
+  primary key (id, "reviewId")
+);
+
+create index "reviewRulingsByReview" on "reviewRulings" ("reviewId");
+
+-- A bar belongs to the review that it was set through, and outlives both that
+-- review and the account, so that nothing about it tells of the author.
+create table "reviewBars" (
+  "reviewId" keytext not null primary key,
+  "authorId" keytext not null,
+  excerpt text not null,
+  "createdAt" bigint not null
+);
+
+create index "reviewBarsByAuthor" on "reviewBars" ("authorId");
+create index "reviewBarsByTime" on "reviewBars" ("createdAt", "reviewId");

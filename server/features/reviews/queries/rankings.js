@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { LISTED_STATUSES } from './targets.js';
+import { WHOLE } from './totals.js';
+
+// Literals, so that both planners see that the partial indexes apply.
+const selectRanked = (db) =>
+  db
+    .selectFrom('ratingTotals as totals')
+    .selectAll('totals')
+    .where('totals.courseId', '=', sql.lit(WHOLE))
+    .where('score', '>', sql.lit(0));
+
+export const listRankedProfessors = (
+  db,
+  { universityId, department, after, limit }
+) =>
+  selectRanked(db)
+    .innerJoin('professors', 'professors.id', 'targetId')
+    .innerJoin('universities', 'universities.id', 'professors.universityId')
+    .select(['professors.id', 'professors.name', 'department'])
+    .select([
+      'universities.name as universityName',
+      'nameAr as universityNameAr',
+    ])
+    .where('professors.status', 'in', LISTED_STATUSES)
+    .where((row) =>
+      universityId
+        ? row('totals.universityId', '=', universityId)
+        : row('kind', '=', 'professor')
+    )
+    .$if(Boolean(department), (query) =>
+      query.where('department', '=', department)
+    )
+    .$if(Boolean(after), (query) =>
+      query.where(sql`(score, "targetId") < (${after.score}, ${after.id})`)
+    )
+    .orderBy('score', 'desc')
+    .orderBy('targetId', 'desc')
+    .limit(limit + 1)
+    .execute();
+
+export const listRankedUniversities = (db, emirate) =>
+  selectRanked(db)
+    .innerJoin('universities', 'universities.id', 'targetId')
+    .select(['id', 'name', 'nameAr', 'emirate', 'city', 'logoUrl'])
+    .where('kind', '=', 'university')
+    .$if(Boolean(emirate), (query) => query.where('emirate', '=', emirate))
+    .execute();

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { insertRows } from '#server/db/insertRows.js';
+import { precompile } from '#server/db/precompile.js';
+import { withRating } from './totals.js';
+
+const findSaved = precompile((db, { userId, entryId }) =>
+  db
+    .selectFrom('savedEntries')
+    .select('type')
+    .where('userId', '=', userId)
+    .where('entryId', '=', entryId)
+);
+
+export const isSaved = async (db, userId, entryId) =>
+  (await findSaved(db, { userId, entryId })).length > 0;
+
+export const insertSaved = (db, entries) =>
+  insertRows(db, 'savedEntries', entries, { skipExisting: true });
+
+export const deleteSaved = (db, userId, entryId) =>
+  db
+    .deleteFrom('savedEntries')
+    .where('userId', '=', userId)
+    .where('entryId', '=', entryId)
+    .execute();
+
+export async function moveSaved(db, { fromId, intoId }) {
+  const moved = await db
+    .deleteFrom('savedEntries')
+    .where('entryId', '=', fromId)
+    .returningAll()
+    .execute();
+  await insertSaved(
+    db,
+    moved.map((entry) => ({ ...entry, entryId: intoId }))
+  );
+}
+
+/** The last saved first. Without a `limit`, all of them. */
+export const listSaved = (db, userId, { type, cursor, limit } = {}) =>
+  withRating(db.selectFrom('savedEntries'), 'entryId')
+    .leftJoin('professors', 'professors.id', 'entryId')
+    .leftJoin('courses', 'courses.id', 'entryId')
+    .innerJoin('universities', (join) =>
+      join.on(
+        'universities.id',
+        '=',
+        sql`coalesce(professors."universityId", courses."universityId")`
+      )
+    )
+    .select([
+      'type',
+      'entryId as id',
+      'createdAt',
+      'department',
+      'code',
+      'title',
+    ])
+    .select([
+      sql`coalesce(professors.name, title)`.as('name'),
+      'universities.id as universityId',
+      'universities.name as universityName',
+      'nameAr as universityNameAr',
+    ])
+    .where('userId', '=', userId)
+    .where(sql`coalesce(professors.status, '')`, '<>', 'withdrawn')
+    .$if(Boolean(type), (query) => query.where('type', '=', type))
+    .$if(Boolean(cursor), (query) =>
+      query.where(sql`("createdAt", "entryId") < (${sql.join(cursor)})`)
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('entryId', 'desc')
+    .$if(Boolean(limit), (query) => query.limit(limit + 1))
+    .execute();

@@ -1,0 +1,47 @@
+import { LRUCache } from 'lru-cache';
+import { readPageState } from '../queries/targets.js';
+import { ANYONE } from './reading.js';
+
+const MAX_BYTES = 128 * 2 ** 20;
+const BYTES_PER_ENTRY = 400;
+
+export const createPageCache = () =>
+  new LRUCache({
+    maxSize: MAX_BYTES,
+    // A small buffer keeps the whole of its pool alive.
+    sizeCalculation: ({ body }) => body.buffer.byteLength + BYTES_PER_ENTRY,
+  });
+
+/**
+ * A page's JSON, from `read(context, viewer, id, query)` or from the cache.
+ * The cache holds only the page that viewers with no trace on it share, and
+ * serves it only under the versions that the database gives for this request.
+ */
+export async function readThroughCache(
+  context,
+  { kind, read, serialize },
+  user,
+  id,
+  query
+) {
+  const { db, pageCache } = context;
+  // Read before the page: a page newer than its versions is merely rebuilt.
+  const [{ revision, version, isPersonal }] = await readPageState(db, {
+    targetId: id,
+    viewerId: user.id,
+  });
+  if (isPersonal) return serialize(await read(context, user, id, query));
+
+  const key = `${kind} ${id} ${query.sort} ${query.limit} ${query.courseId ?? ''}`;
+  const cached = pageCache.get(key);
+  if (cached?.revision === revision && cached.version === version)
+    return cached.body;
+
+  const page = await read(context, ANYONE, id, query);
+  // A merged id shows the survivor, whose versions and traces are its own.
+  if (page.id !== id)
+    return serialize(await read(context, user, page.id, query));
+  const body = Buffer.from(serialize(page));
+  pageCache.set(key, { revision, version, body });
+  return body;
+}

@@ -1,0 +1,90 @@
+import * as z from 'zod';
+import { REVIEW_SORTS } from '#domain/reviews.js';
+import { pageQuery, textKey, toPage } from '#server/support/paging.js';
+import {
+  listOthers,
+  listOwn,
+  listOwnOfTarget,
+  positionOf,
+} from '../queries/lists.js';
+import { listMarks } from '../queries/marks.js';
+import { isBarred } from '../queries/reviews.js';
+import { openCursor, sealCursor } from './cursors.js';
+import { presentOwnReview, presentReview, presentTarget } from './present.js';
+
+export const reviewListQuery = pageQuery(textKey).extend({
+  sort: z.enum(REVIEW_SORTS).default('newest'),
+});
+
+/** A viewer with no reviews, votes or reports: what all such viewers share. */
+export const ANYONE = { id: '' };
+
+async function markFor({ db }, viewer, targetId, reviews) {
+  const byId = new Map(reviews.map((review) => [review.id, review]));
+  for (const { reviewId, mark } of await listMarks(db, {
+    viewerId: viewer.id,
+    targetId,
+  })) {
+    const review = byId.get(reviewId);
+    if (review)
+      review[mark === 'vote' ? 'votedHelpful' : 'reportedByMe'] = true;
+  }
+}
+
+async function listPinned(context, viewer, targetId, courseId) {
+  const rows = await listOwnOfTarget(context.db, {
+    viewerId: viewer.id,
+    targetId,
+  });
+  return rows
+    .filter(({ scopeId }) => !courseId || scopeId === courseId)
+    .map((row) => presentOwnReview(context, row));
+}
+
+/** A page of a target's reviews. The viewer's own, in any status, lead the first. */
+export async function listReviews(context, viewer, { id: targetId }, query) {
+  const { sort, courseId, cursor } = query;
+  const isPersonal = viewer !== ANYONE;
+  const after = openCursor(context, sort, cursor);
+  const pinned =
+    isPersonal && !after
+      ? await listPinned(context, viewer, targetId, courseId)
+      : [];
+  const limit = Math.max(1, query.limit - pinned.length);
+  const rows = await listOthers(context.db, {
+    targetId,
+    viewerId: viewer.id,
+    courseId,
+    sort,
+    after,
+    count: limit + 1,
+  });
+  const page = toPage(
+    rows,
+    limit,
+    (row) => sealCursor(context, sort, positionOf(sort, row)),
+    (row) => presentReview(context, row)
+  );
+  if (isPersonal) await markFor(context, viewer, targetId, page.items);
+  page.items.unshift(...pinned);
+  return page;
+}
+
+export async function listMyReviews(context, user, { cursor, limit }) {
+  const after = openCursor(context, 'mine', cursor);
+  const rows = await listOwn(context.db, user.id, { after, count: limit + 1 });
+  const barred = await isBarred(context.db, user.id);
+  const isOpen = ({ kind, targetStatus }) =>
+    kind === 'university' || targetStatus === 'active';
+  const page = toPage(
+    rows,
+    limit,
+    (row) => sealCursor(context, 'mine', positionOf('newest', row)),
+    (row) => ({
+      ...presentOwnReview(context, row),
+      target: presentTarget(row),
+      editable: !barred && row.standing === 'current' && isOpen(row),
+    })
+  );
+  return { ...page, barred };
+}
