@@ -11,7 +11,7 @@ const LEAST_CLOSENESS = 0.65;
 // Once a name fits well, look-alikes this far behind it are noise.
 const LARGEST_GAP = 0.2;
 // A name that fits every word this well hides those that fit only some.
-const FAIRLY_CLOSE = 0.8;
+export const FAIRLY_CLOSE = 0.8;
 const MAX_WORDS = 30;
 
 const byScore = (a, b) => b.score - a.score || (a.id < b.id ? -1 : 1);
@@ -21,17 +21,17 @@ export class Ranking {
   #hits = new Map();
   #lowestKept = 0;
   #limit;
-  #prefer;
+  #preferred;
   bestCloseness = 0;
 
-  constructor({ limit, prefer }) {
+  constructor({ limit, preferred }) {
     this.#limit = limit;
-    this.#prefer = prefer;
+    this.#preferred = preferred;
   }
 
-  /** `terms` come longest first, so that an initial cannot take a full word's place. */
-  consider(entry, reading, loosely) {
-    const { terms, firstTerm, lastTerm, penalty, isPartial } = reading;
+  /** Each term in turn takes the closest word of the name that is still free. */
+  consider(entry, query) {
+    const { terms, firstTerm, lastTerm, penalty, isPartial, loosely } = query;
     const { words } = entry;
     const count = Math.min(words.length, MAX_WORDS);
     let taken = 0;
@@ -50,10 +50,7 @@ export class Ranking {
           place = at;
         }
       }
-      const inContext = Math.max(
-        term.closenessIn(entry.context),
-        term.closenessIn(entry.group)
-      );
+      const inContext = term.closenessToContextOf(entry);
       if (best === 0 && inContext === 0) return;
       total += Math.max(best, inContext);
       if (inContext > best) continue;
@@ -68,7 +65,7 @@ export class Ranking {
     if (covered === 0 || closeness < LEAST_CLOSENESS) return;
     if (closeness === 1) bonus += EXACT;
     if (covered === count && closeness >= NEARLY_EXACT) bonus += WHOLE_NAME;
-    if (entry.group.id === this.#prefer) bonus += PREFERRED;
+    if (entry.group === this.#preferred) bonus += PREFERRED;
     const score = closeness + bonus + (COVERAGE * covered) / count;
     if (score >= this.#lowestKept) {
       this.#keep({ id: entry.id, score, closeness, isPartial });

@@ -1,4 +1,5 @@
-import { closeness, describeWord } from './closeness.js';
+import { closeness, describeWord, prefixCloseness } from './closeness.js';
+import { MAX_PREFIX_WORDS } from './vocabulary.js';
 import { variantOf } from './words.js';
 
 // Beside a word that fits well, another may be further off than it could be alone.
@@ -13,33 +14,41 @@ export class Term {
   #measured = new Map();
   #contexts = new Map();
 
+  /** How many entries the term may fit, by their names or their contexts. */
+  reach = 0;
+
   constructor(text, vocabulary) {
     this.text = text;
     this.#matches = vocabulary.lookUp(text);
-    this.entryCount = 0;
-    this.mayBeContext = false;
-    for (const [word, value] of this.#matches) {
-      this.entryCount += word.entries.length;
-      this.mayBeContext ||= word.isContext && value >= CLOSE_IN_CONTEXT;
-    }
+    // The vocabulary has listed only some of the words that a broad term starts.
+    this.isBroad = this.#matches.size >= MAX_PREFIX_WORDS;
+    if (this.isBroad) this.reach = Infinity;
+    this.#matches.forEach((value, word) => {
+      this.reach += word.entries.length;
+      if (!word.contexts || value < CLOSE_IN_CONTEXT) return;
+      for (const context of word.contexts) {
+        if (this.#contexts.has(context)) continue;
+        this.#contexts.set(context, value * CONTEXT_WEIGHT);
+        this.reach += context.entries.size;
+      }
+    });
   }
 
-  /** The words that the vocabulary found, closest first. */
-  closestWords() {
-    return [...this.#matches]
-      .filter(([word]) => word.entries.length > 0)
-      .sort((a, b) => b[1] - a[1])
-      .map(([word]) => word);
-  }
-
+  /** The words, closest first, and the contexts: each holds `entries` that may fit. */
   words() {
     return this.#matches.keys();
+  }
+
+  contexts() {
+    return this.#contexts.keys();
   }
 
   /** Loosely, a word that the vocabulary did not offer is measured all the same. */
   closenessTo(word, loosely) {
     const found = this.#matches.get(word);
-    if (found !== undefined || !loosely) return found ?? 0;
+    if (found !== undefined) return found;
+    if (this.isBroad) return this.#closenessAsPrefix(word);
+    if (!loosely) return 0;
 
     let value = this.#measured.get(word);
     if (value === undefined) {
@@ -53,18 +62,19 @@ export class Term {
     return value;
   }
 
-  /** Closeness to the best of a context's words, such as a department's. */
-  closenessIn(context) {
-    if (!this.mayBeContext) return 0;
-    let best = this.#contexts.get(context);
-    if (best === undefined) {
-      best = Math.max(
-        0,
-        ...context.words.map((word) => this.closenessTo(word))
-      );
-      this.#contexts.set(context, best);
-    }
-    return best >= CLOSE_IN_CONTEXT ? best * CONTEXT_WEIGHT : 0;
+  closenessToContextOf({ group, context }) {
+    if (this.#contexts.size === 0) return 0;
+    return Math.max(
+      this.#contexts.get(group) ?? 0,
+      this.#contexts.get(context) ?? 0
+    );
+  }
+
+  #closenessAsPrefix(word) {
+    if (word.text.startsWith(this.text)) return prefixCloseness(this, word);
+    return word.variant
+      ? this.#closenessAsPrefix(word.variant.word) * word.variant.weight
+      : 0;
   }
 
   #measure(word) {

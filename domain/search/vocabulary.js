@@ -10,8 +10,10 @@ import { soundKeys } from './soundKeys.js';
 import { variantOf } from './words.js';
 
 const CLOSE_ENOUGH = 0.65;
+/** A letter or two starts more words than are worth listing. */
+export const MAX_PREFIX_WORDS = 1500;
 const MAX_SOUND_PREFIX_WORDS = 300;
-const CACHED_MATCHES = 60_000;
+const CACHED_MATCHES = 100_000;
 
 const keysOf = (word) => new Set(word.sounds.flatMap(soundKeys));
 
@@ -39,7 +41,7 @@ export class Vocabulary {
     return this.#byText.has(text);
   }
 
-  /** The one record of a word. Its `entries` are for the index to fill. */
+  /** The one record of a word. Its `entries` and `contexts` are for the index to fill. */
   add(text) {
     const known = this.#byText.get(text);
     if (known) return known;
@@ -50,7 +52,7 @@ export class Vocabulary {
       sounds,
       isArabic,
       entries: [],
-      isContext: false,
+      contexts: null,
       variant: null,
       variantOf: null,
     };
@@ -68,12 +70,12 @@ export class Vocabulary {
     return word;
   }
 
-  /** Maps each word that `text` may mean to its closeness. */
+  /** Maps each word that `text` may mean to its closeness, closest first. */
   lookUp(text) {
-    let matches = this.#recent.get(text);
-    if (matches) return matches;
+    const recent = this.#recent.get(text);
+    if (recent) return recent;
 
-    matches = new Map();
+    const matches = new Map();
     const keep = (word, value) => {
       if (value >= CLOSE_ENOUGH && value > (matches.get(word) ?? 0)) {
         matches.set(word, value);
@@ -90,24 +92,32 @@ export class Vocabulary {
     collect(text, 1);
     const variant = variantOf(text);
     if (variant) collect(variant.text, variant.weight);
-    this.#recent.set(text, matches);
-    return matches;
+    const sorted = new Map([...matches].sort((a, b) => b[1] - a[1]));
+    this.#recent.set(text, sorted);
+    return sorted;
   }
 
   #collect(typed, found) {
+    const known = this.#byText.get(typed.text);
+    if (known) found(known, 1);
+    let begun = 0;
     for (const word of this.#bySpelling.atPrefix(typed.text).values()) {
-      found(word, word.text === typed.text ? 1 : prefixCloseness(typed, word));
+      found(word, prefixCloseness(typed, word));
+      begun += 1;
+      if (begun === MAX_PREFIX_WORDS) break;
     }
     if (typed.text.length < 2 || /\d/.test(typed.text)) return;
 
     const measure = (word) => found(word, closeness(typed, word, CLOSE_ENOUGH));
     for (const key of keysOf(typed)) {
       this.#bySound.get(key)?.forEach(measure);
-      if (key.length > 1 && !this.has(typed.text)) {
-        this.#startingWithSound(key, measure);
-      }
+      // A word that some name holds is taken to be finished, and typed as meant.
+      if (known || key.length < 2) continue;
+      this.#startingWithSound(key, (word) => {
+        if (begun === 0 || word.isArabic !== typed.isArabic) measure(word);
+      });
     }
-    if (typed.text.length < 4) return;
+    if (known || typed.text.length < 4) return;
 
     const slipped = (word) => {
       found(word, typoCloseness(typed, 1));

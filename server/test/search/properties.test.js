@@ -88,7 +88,7 @@ test('an index that was edited answers like one built afresh', () => {
       edited.search(words?.[0] ?? '');
     }
     const fresh = indexOf(latest);
-    for (const query of edits.flatMap(([, words]) => words ?? [])) {
+    for (const query of latest.flat()) {
       assert.deepEqual(edited.search(query), fresh.search(query));
     }
   });

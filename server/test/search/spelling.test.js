@@ -57,3 +57,27 @@ test('a middle name that the catalogue lacks is forgiven, a wrong surname is not
   assert.equal(found('ahmed yassin zorbani')[0], 'Ahmed Zorbani');
   assert.deepEqual(found('ahmed lindqvist'), []);
 });
+
+test('a letter that starts thousands of words still narrows, and leads to my group', () => {
+  const crowded = new NameIndex();
+  for (let number = 0; number < 4000; number += 1) {
+    const letters = String(number).replace(
+      /\d/g,
+      (digit) => 'bdfgklmnpr'[digit]
+    );
+    crowded.set(number, {
+      names: [`Zo${letters} Uy${letters}`],
+      group: `group ${number}`,
+    });
+  }
+  for (const [number, surname] of [
+    [0, 'uyb'],
+    [3999, 'uygrrr'],
+  ]) {
+    assert.equal(crowded.search(`z ${surname}`)[0].id, number);
+    assert.equal(
+      crowded.search('z', { prefer: `group ${number}` })[0].id,
+      number
+    );
+  }
+});

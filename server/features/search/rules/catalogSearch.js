@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 import {
   changedCourses,
   changedProfessors,
@@ -9,6 +10,7 @@ import { CatalogIndex } from './catalogIndex.js';
 
 // A few milliseconds of work, after which other requests get their turn.
 const BATCH = 250;
+const CACHED_HITS = 30_000;
 
 /**
  * An index that follows the catalogue's revision. Each search first checks that number, so
@@ -19,6 +21,11 @@ export class CatalogSearch {
   #index = new CatalogIndex();
   #revision = -1;
   #reading = null;
+  // The first letters of a query are the dearest to answer, and the most often typed.
+  #recent = new LRUCache({
+    maxSize: CACHED_HITS,
+    sizeCalculation: (hits) => hits.length + 5,
+  });
 
   constructor(db) {
     this.#db = db;
@@ -26,7 +33,11 @@ export class CatalogSearch {
 
   async find(query) {
     await this.catchUp();
-    return this.#index.find(query);
+    const { q, type, emirate, universityId, prefer, limit } = query;
+    const key = [type, emirate, universityId, prefer, limit, q].join('\n');
+    const hits = this.#recent.get(key) ?? this.#index.find(query);
+    this.#recent.set(key, hits);
+    return hits;
   }
 
   /** Professors of one university who may be `name`, as `{ id, closeness }`. */
@@ -54,6 +65,7 @@ export class CatalogSearch {
       index.setProfessor(row)
     );
     await this.#read(changedCourses, until, (row) => index.setCourse(row));
+    this.#recent.clear();
     this.#revision = until;
   }
 

@@ -35,7 +35,7 @@ export async function searchCatalog({ db, search }, user, query) {
   const end = offset + limit;
   const hits = await search.find({
     ...query,
-    prefer: user.universityId,
+    prefer: query.universityId ?? user.universityId,
     limit: Math.min(end + 1, MAX_RESULTS),
   });
   const page = toPage(hits.slice(offset), limit, () => [end]);
