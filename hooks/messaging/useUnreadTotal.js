@@ -1,3 +1,4 @@
-export function useUnreadTotal() {
-  return 0;
-}
+import { useChatState } from '@/stores/chat';
+
+export const useUnreadTotal = () =>
+  useChatState(({ unreadTotal }) => unreadTotal);

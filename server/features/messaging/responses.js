@@ -16,6 +16,8 @@ const preview = z.object({
 export const message = preview.extend({
   conversationId: z.string(),
   clientId: z.string().optional(),
+  // Only on the acknowledgement of a retry, if its sender deleted it meanwhile.
+  hidden: z.boolean().optional(),
   bookingStart: optionalText,
   replyTo: z
     .object({

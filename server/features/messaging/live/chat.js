@@ -35,10 +35,11 @@ export function startChat(context) {
     peers.of(userId).forEach(peers.recheck)
   );
 
-  // A connection or a block changes the request label and presence.
-  bus.subscribe('relation.changed', async ({ userIds }) => {
+  // A connection or a block changes the request label. The blocked are not told.
+  bus.subscribe('relation.changed', async ({ userIds: pair, silent }) => {
+    const userIds = silent ? pair.slice(0, 1) : pair;
     if (!userIds.some(peers.has)) return;
-    const conversationId = await findConversationId(db, ...userIds);
+    const conversationId = await findConversationId(db, ...pair);
     if (conversationId) delivery.add({ conversationId, userIds });
   });
 

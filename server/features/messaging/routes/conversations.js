@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {
   deleteMessageSchema,
   openConversationSchema,
@@ -74,9 +75,12 @@ export function conversationRoutes(app, context) {
 
   app.get('/conversations/:id/messages', {
     schema: {
-      summary: 'The messages that I can see, newest first',
+      summary:
+        'The messages that I can see, newest first, or those before a seq',
       params: idParams,
-      querystring: pageQuery(numberKey),
+      querystring: pageQuery(numberKey).extend({
+        before: z.coerce.number().int().min(1).optional(),
+      }),
       response: { 200: history },
     },
     handler: ({ user, params, query }) =>

@@ -12,9 +12,10 @@ import { announce } from './live.js';
 import { isVisibleTo, presentConversation, presentMessage } from './present.js';
 import { applyWrite } from './writeBatch.js';
 
-export async function readHistory({ db }, userId, id, { limit, cursor }) {
+export async function readHistory({ db }, userId, id, query) {
+  const { limit, cursor, before } = query;
   const member = found(await findMember(db, id, userId));
-  const rows = await listHistory(db, member, limit + 1, cursor?.[0]);
+  const rows = await listHistory(db, member, limit + 1, cursor?.[0] ?? before);
   return {
     ...toPage(
       await attachQuotes(db, rows),

@@ -29,6 +29,7 @@ export const presentMessage = (message, member) => ({
   seq: message.seq,
   senderId: message.senderId,
   clientId: message.senderId === member.userId ? message.clientId : undefined,
+  hidden: !isVisibleTo(member, message) || undefined,
   text: message.text,
   replyTo: message.replyToId ? presentQuote(message, member) : null,
   bookingId: message.bookingId,

@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import { useOnline } from '@/hooks/useOnline';
+
+/**
+ * Chat data lives in its own store. This gives a fetch into that store the shape
+ * of a paged query, so that the kit draws its five states.
+ */
+export function useChatFetch({ data, hasMore, load, loadMore }) {
+  const isOnline = useOnline();
+  const first = useMutation({ mutationFn: load, networkMode: 'always' });
+  const more = useMutation({ mutationFn: loadMore, networkMode: 'always' });
+
+  return {
+    data,
+    error: first.error,
+    isPaused: !isOnline,
+    isFetching: first.isPending,
+    hasNextPage: hasMore && isOnline,
+    isFetchingNextPage: more.isPending,
+    isFetchNextPageError: more.isError,
+    fetchNextPage: () => more.mutate(),
+    refetch: () =>
+      new Promise((onSettled) => first.mutate(null, { onSettled })),
+  };
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import { pushGateway } from '@/lib/messaging/pushGateway';
+import { systemAlerts } from '@/lib/messaging/systemAlerts';
+import { useSession } from '@/stores/session';
+
+const QUERY_KEY = ['pushToken'];
+
+// Asked once a launch. After that only a change in the system's settings counts.
+async function register({ client }) {
+  const isDenied = client.getQueryData(QUERY_KEY) === null;
+  if (isDenied && !(await systemAlerts.isAllowed())) return null;
+  const token = await pushGateway.register();
+  if (token !== client.getQueryData(QUERY_KEY)) {
+    await api.put('/me/push-token', { token });
+  }
+  return token;
+}
+
+/** Registers for pushes if they are turned on, and tells whether that was denied. */
+export function usePushPermission() {
+  const isWanted = useSession(({ user }) => Boolean(user?.notifications));
+  const { data: token } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: register,
+    enabled: isWanted,
+    staleTime: 0,
+    meta: { persist: false },
+  });
+  return { isDenied: isWanted && token === null };
+}

@@ -1,0 +1,2 @@
+export const openSocket = (url, token) =>
+  new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } });
