@@ -42,6 +42,8 @@ create table professors (
 create index "professorsByName" on professors ("universityId", "nameKey", id);
 create index "professorsByDepartment" on professors ("universityId", "departmentKey", "nameKey", id);
 create index "professorsByRevision" on professors (revision, id);
+create index "professorsRestricted" on professors (status, "nameKey", id)
+  where status in ('locked', 'withdrawn');
 create index "professorsByMerge" on professors ("mergedInto") where "mergedInto" is not null;
 
 -- A name and department that a professor had before a merge or an edit.
@@ -76,7 +78,7 @@ create table courses (
   unique ("universityId", "codeKey")
 );
 
-create index "coursesByRevision" on courses (revision);
+create index "coursesByRevision" on courses (revision, id);
 create index "coursesByMerge" on courses ("mergedInto") where "mergedInto" is not null;
 
 -- `origin` is catalog, or review for a link that only reviews made.

@@ -1,14 +1,26 @@
 import { startOfGulfDay } from '#domain/time.js';
 import { audit } from '#server/features/moderation/audit.js';
 import { spend } from '#server/support/limits.js';
+import { changeCatalog } from './change.js';
 import { ADDITIONS } from './limits.js';
 import { enqueue } from './queue/queries.js';
+
+/**
+ * Gives what `find(db)` finds, or else adds. It looks first without the lock,
+ * since a new revision outdates every cached page.
+ */
+export const addUnlessThere = async (context, find, add) =>
+  (await find(context.db)) ??
+  changeCatalog(
+    context,
+    async (tx, revision) => (await find(tx.db)) ?? add(tx, revision)
+  );
 
 /**
  * Accounts for a new professor or course, and gives the columns of its origin.
  * `by` is `{ student }` or `{ moderator }`. Nothing records which student.
  */
-export async function recordAddition(tx, by, type, id, name) {
+export async function recordAddition(tx, by, { type, id, name }) {
   if (by.moderator) {
     await audit(tx, by.moderator, `${type}.added`, { type, id, name });
     return { addedByStudent: 0 };

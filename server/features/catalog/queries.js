@@ -22,21 +22,27 @@ export async function currentRevision(db) {
 }
 
 /** Links a professor to a reviewed course, unless the catalogue already does. */
-export const addReviewLink = (db, { professorId, courseId }) =>
-  db
+export async function addReviewLink(db, { professorId, courseId }) {
+  const added = await db
     .insertInto('professorCourses')
     .values({ professorId, courseId, origin: 'review' })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning('origin')
+    .executeTakeFirst();
+  if (added) await nextRevision(db);
+}
 
 /** Ends a link that only reviews made. Any other link stays. */
-export const endReviewLink = (db, { professorId, courseId }) =>
-  db
+export async function endReviewLink(db, { professorId, courseId }) {
+  const ended = await db
     .deleteFrom('professorCourses')
     .where('professorId', '=', professorId)
     .where('courseId', '=', courseId)
     .where('origin', '=', 'review')
-    .execute();
+    .returning('origin')
+    .executeTakeFirst();
+  if (ended) await nextRevision(db);
+}
 
 /** For `.$call()`: the page that follows `cursor` in the order of `columns`. */
 export const pageBy =
@@ -61,3 +67,13 @@ export async function findMerges(db, table, ids) {
     .execute();
   return new Map(rows.map(({ id, mergedInto }) => [id, mergedInto]));
 }
+
+/** Points an entry, and all that pointed at it, at another: always one hop. */
+export const redirectEntry = (db, table, { fromId, intoId }, changes) =>
+  db
+    .updateTable(table)
+    .set({ mergedInto: intoId, ...changes })
+    .where((eb) =>
+      eb.or([eb('id', '=', fromId), eb('mergedInto', '=', fromId)])
+    )
+    .execute();

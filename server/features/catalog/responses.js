@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { briefRating } from '#domain/ratings.js';
+import { briefRatingFields } from '#server/features/reviews/responses.js';
 
 const optionalText = z.string().nullable();
 
@@ -9,7 +11,18 @@ export const universitySummary = z.object({
   emirate: z.string(),
   city: z.string(),
   logoUrl: optionalText,
+  aliases: z.array(z.string()),
+  ...briefRatingFields,
 });
+
+export const presentUniversity = (row) => ({
+  ...row,
+  ...briefRating('university', row),
+});
+
+export const universityRecord = universitySummary
+  .omit({ reviewCount: true, overall: true })
+  .extend({ websiteDomain: optionalText, emailDomains: z.array(z.string()) });
 
 const entry = z.object({
   id: z.string(),
@@ -22,11 +35,30 @@ const entry = z.object({
 export const professorSummary = entry.extend({
   name: z.string(),
   department: optionalText,
+  status: z.string(),
+  ...briefRatingFields,
+});
+
+export const presentProfessor = (row) => ({
+  ...row,
+  ...briefRating('professor', row),
 });
 
 export const courseSummary = entry.extend({
   code: z.string(),
   title: z.string(),
+});
+
+/** What moderators see: also where an entry came from, and what it was called. */
+export const professorRecord = professorSummary.extend({
+  source: optionalText,
+  aliases: z.array(z.string()),
+  courses: z.array(courseSummary.pick({ id: true, code: true, title: true })),
+});
+
+export const courseRecord = courseSummary.extend({
+  source: optionalText,
+  aliases: z.array(z.string()),
 });
 
 export const departmentSummary = z.object({

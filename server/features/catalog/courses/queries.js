@@ -39,3 +39,12 @@ export const insertCourse = (db, row) =>
 
 export const updateCourse = (db, id, changes) =>
   db.updateTable('courses').set(changes).where('id', '=', id).execute();
+
+/** The rows that point at a course: its earlier codes. */
+export const listRedirects = (db, id) =>
+  db
+    .selectFrom('courses')
+    .select('code')
+    .where('mergedInto', '=', id)
+    .orderBy('codeKey')
+    .execute();

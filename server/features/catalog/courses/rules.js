@@ -1,7 +1,7 @@
+import { courseKey } from '#domain/catalog.js';
 import { fieldError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
-import { recordAddition } from '../additions.js';
-import { changeCatalog } from '../change.js';
+import { addUnlessThere, recordAddition } from '../additions.js';
 import { courseColumns } from '../rows.js';
 import { requireUniversity } from '../universities/rules.js';
 import { findCourse, findCoursesByKey, insertCourse } from './queries.js';
@@ -20,30 +20,31 @@ export async function requireCourseAt(db, universityId, id) {
   return course.mergedInto ? findCourse(db, course.mergedInto) : course;
 }
 
+async function offerExisting(db, { universityId, code }) {
+  const [double] = await findCoursesByKey(db, universityId, [courseKey(code)]);
+  return double && { id: double.mergedInto ?? double.id, existing: true };
+}
+
+async function insertNew(tx, by, input, revision) {
+  const { universityId, code } = input;
+  const id = newId();
+  await insertCourse(tx.db, {
+    id,
+    universityId,
+    ...courseColumns(input),
+    ...(await recordAddition(tx, by, { type: 'course', id, name: code })),
+    revision,
+  });
+  return { id, existing: false };
+}
+
 /** Adds a course, or gives the one that has its code with `existing`. */
 export async function addCourse(context, by, input) {
-  const { universityId } = input;
-  const columns = courseColumns(input);
-  await requireUniversity(context.db, universityId);
-
-  return changeCatalog(context, async (tx, revision) => {
-    const [double] = await findCoursesByKey(tx.db, universityId, [
-      columns.codeKey,
-    ]);
-    if (double) {
-      const course = await findCourse(tx.db, double.mergedInto ?? double.id);
-      return { ...course, existing: true };
-    }
-
-    const id = newId();
-    const origin = await recordAddition(tx, by, 'course', id, input.code);
-    await insertCourse(tx.db, {
-      id,
-      universityId,
-      ...columns,
-      ...origin,
-      revision,
-    });
-    return { ...(await findCourse(tx.db, id)), existing: false };
-  });
+  await requireUniversity(context.db, input.universityId);
+  const { id, existing } = await addUnlessThere(
+    context,
+    (db) => offerExisting(db, input),
+    (tx, revision) => insertNew(tx, by, input, revision)
+  );
+  return { ...(await findCourse(context.db, id)), existing };
 }

@@ -26,6 +26,7 @@ function startRun(contents, { fileName, dryRun }) {
     courses: none(),
     links: none(),
     filledIn: 0,
+    examples: [],
     skipped: [...unpack(contents.skipped)],
   };
   return {

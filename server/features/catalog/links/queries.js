@@ -24,3 +24,51 @@ export async function listLinks(db, professorIds) {
     ...removed.map((link) => ({ ...link, origin: 'removed' })),
   ];
 }
+
+export const listCoursesOf = (db, professorId) =>
+  db
+    .selectFrom('professorCourses')
+    .innerJoin('courses', 'courses.id', 'courseId')
+    .select(['id', 'code', 'title'])
+    .where('professorId', '=', professorId)
+    .orderBy('codeKey')
+    .execute();
+
+export async function restoreLink(db, link) {
+  await whereLink(db.deleteFrom('removedLinks'), link).execute();
+  await addCatalogLinks(db, [link]);
+  await updateLink(db, link, { origin: 'catalog' });
+}
+
+/** Removes a link for good, except that it stays while a visible review holds it. */
+export async function removeLink(db, link) {
+  await insertRows(db, 'removedLinks', [link], { skipExisting: true });
+  const isReviewed = await db
+    .selectFrom('ratingTotals')
+    .select('reviewCount')
+    .where('targetId', '=', link.professorId)
+    .where('courseId', '=', link.courseId)
+    .where('reviewCount', '>', 0)
+    .executeTakeFirst();
+  if (isReviewed) await updateLink(db, link, { origin: 'review' });
+  else await whereLink(db.deleteFrom('professorCourses'), link).execute();
+}
+
+/** Moves links to the entry that stays. `side` is professorId or courseId. */
+export async function moveLinks(db, side, { fromId, intoId }) {
+  async function move(table) {
+    const rows = await db
+      .deleteFrom(table)
+      .where(side, '=', fromId)
+      .returningAll()
+      .execute();
+    const moved = rows.map((row) => ({ ...row, [side]: intoId }));
+    await insertRows(db, table, moved, { skipExisting: true });
+    return moved;
+  }
+  await move('removedLinks');
+  for (const link of await move('professorCourses')) {
+    if (link.origin === 'catalog')
+      await updateLink(db, link, { origin: 'catalog' });
+  }
+}

@@ -1,11 +1,12 @@
+import { sql } from 'kysely';
 import { departmentKey } from '#domain/catalog.js';
+import { withRating } from '#server/features/reviews/queries/totals.js';
 import { pageBy } from '../queries.js';
 
 export const LISTED_STATUSES = ['active', 'locked'];
 
 const selectProfessors = (db) =>
-  db
-    .selectFrom('professors')
+  withRating(db.selectFrom('professors'), 'professors.id')
     .innerJoin('universities', 'universities.id', 'professors.universityId')
     .selectAll('professors')
     .select([
@@ -16,10 +17,14 @@ const selectProfessors = (db) =>
 export const findProfessor = (db, id) =>
   selectProfessors(db).where('professors.id', '=', id).executeTakeFirst();
 
-export const findProfessors = (db, ids) =>
-  ids.length === 0
-    ? []
-    : selectProfessors(db).where('professors.id', 'in', ids).execute();
+export async function findListedProfessors(db, ids) {
+  if (ids.length === 0) return [];
+  const rows = await selectProfessors(db)
+    .where('professors.id', 'in', ids)
+    .where('status', 'in', LISTED_STATUSES)
+    .execute();
+  return ids.flatMap((id) => rows.filter((row) => row.id === id));
+}
 
 export function listProfessors(
   db,
@@ -39,6 +44,12 @@ export function listProfessors(
     .$call(pageBy(order.slice(from), { cursor: cursor?.slice(from), limit }))
     .execute();
 }
+
+export const listRestrictedProfessors = (db, page) =>
+  selectProfessors(db)
+    .where(sql`status in ('locked', 'withdrawn')`)
+    .$call(pageBy(['status', 'nameKey', 'professors.id'], page))
+    .execute();
 
 export const listDepartments = (db, universityId, page) =>
   db

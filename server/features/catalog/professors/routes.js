@@ -3,9 +3,11 @@ import { clearable, id, line } from '#domain/fields.js';
 import { found } from '#server/support/errors.js';
 import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
 import { idParams } from '#server/support/schemas.js';
+import { countOnce } from '../counts.js';
 import {
   addedOrExisting,
   departmentSummary,
+  presentProfessor,
   professorSummary,
   sendAddition,
 } from '../responses.js';
@@ -26,11 +28,12 @@ export function professorRoutes(app, context) {
       response: { 200: pageOf(professorSummary) },
     },
     handler: async ({ query }) =>
-      toPage(await listProfessors(db, query), query.limit, (row) => [
-        row.universityId,
-        row.nameKey,
-        row.id,
-      ]),
+      toPage(
+        await listProfessors(db, query),
+        query.limit,
+        (row) => [row.universityId, row.nameKey, row.id],
+        presentProfessor
+      ),
   });
 
   app.post('/professors', {
@@ -52,7 +55,11 @@ export function professorRoutes(app, context) {
     },
     async handler({ params, query }) {
       found(await findUniversity(db, params.id));
-      const rows = await listDepartments(db, params.id, query);
+      const rows = await countOnce(
+        context,
+        ['departments', params.id, query],
+        () => listDepartments(db, params.id, query)
+      );
       return toPage(rows, query.limit, (row) => [row.departmentKey]);
     },
   });

@@ -1,17 +1,17 @@
 import { fieldError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
-import { recordAddition } from '../additions.js';
-import { changeCatalog } from '../change.js';
+import { addUnlessThere, recordAddition } from '../additions.js';
 import { requireCourseAt } from '../courses/rules.js';
 import { addCatalogLinks } from '../links/queries.js';
+import { presentProfessor } from '../responses.js';
 import { professorColumns } from '../rows.js';
 import { requireUniversity } from '../universities/rules.js';
 import { findNamesakes } from './namesakeQueries.js';
 import { findProfessor, insertProfessor } from './queries.js';
 
 /** The professor that an addition would double. A namesake needs another department. */
-async function findDouble(db, { universityId, namesake }, columns) {
-  const { nameKey, departmentKey } = columns;
+async function findDouble(db, { universityId, namesake, ...person }) {
+  const { nameKey, departmentKey } = professorColumns(person);
   const namesakes = await findNamesakes(db, universityId, [nameKey]);
   const people = namesakes.get(nameKey) ?? [];
   const colleague = people.find(({ ownDepartments }) =>
@@ -24,39 +24,44 @@ async function findDouble(db, { universityId, namesake }, columns) {
   return colleague ?? listed ?? withdrawn;
 }
 
+export const withdrawnError = (field) =>
+  fieldError(
+    409,
+    field,
+    'professor_withdrawn',
+    'This professor’s page was withdrawn.'
+  );
+
+async function offerExisting(db, input) {
+  const double = await findDouble(db, input);
+  if (double?.status === 'withdrawn') throw withdrawnError('name');
+  return double && { id: double.id, existing: true };
+}
+
+async function insertNew(tx, by, input, revision) {
+  const { universityId, courseId, name } = input;
+  const id = newId();
+  await insertProfessor(tx.db, {
+    id,
+    universityId,
+    ...professorColumns(input),
+    ...(await recordAddition(tx, by, { type: 'professor', id, name })),
+    revision,
+  });
+  if (courseId) {
+    const course = await requireCourseAt(tx.db, universityId, courseId);
+    await addCatalogLinks(tx.db, [{ professorId: id, courseId: course.id }]);
+  }
+  return { id, existing: false };
+}
+
 /** Adds a professor, or gives the one who is already there with `existing`. */
 export async function addProfessor(context, by, input) {
-  const { universityId, courseId } = input;
-  const columns = professorColumns(input);
-  await requireUniversity(context.db, universityId);
-
-  return changeCatalog(context, async (tx, revision) => {
-    const double = await findDouble(tx.db, input, columns);
-    if (double?.status === 'withdrawn') {
-      throw fieldError(
-        409,
-        'name',
-        'professor_withdrawn',
-        'This professor’s page was withdrawn and cannot be added again.'
-      );
-    }
-    if (double) {
-      return { ...(await findProfessor(tx.db, double.id)), existing: true };
-    }
-
-    const id = newId();
-    const origin = await recordAddition(tx, by, 'professor', id, input.name);
-    await insertProfessor(tx.db, {
-      id,
-      universityId,
-      ...columns,
-      ...origin,
-      revision,
-    });
-    if (courseId) {
-      const course = await requireCourseAt(tx.db, universityId, courseId);
-      await addCatalogLinks(tx.db, [{ professorId: id, courseId: course.id }]);
-    }
-    return { ...(await findProfessor(tx.db, id)), existing: false };
-  });
+  await requireUniversity(context.db, input.universityId);
+  const { id, existing } = await addUnlessThere(
+    context,
+    (db) => offerExisting(db, input),
+    (tx, revision) => insertNew(tx, by, input, revision)
+  );
+  return { ...presentProfessor(await findProfessor(context.db, id)), existing };
 }

@@ -1,4 +1,6 @@
 import { insertRows } from '#server/db/insertRows.js';
+import { withRating } from '#server/features/reviews/queries/totals.js';
+import { LISTED_STATUSES } from '../professors/queries.js';
 import { pageBy } from '../queries.js';
 import { splitList, universityColumns } from '../rows.js';
 
@@ -22,13 +24,17 @@ export async function listAllUniversities(db) {
   return rows.map(withLists);
 }
 
-export const listUniversities = (db, { emirate, ...page }) =>
-  db
-    .selectFrom('universities')
-    .selectAll()
+export async function listUniversities(db, { emirate, ...page }) {
+  const rows = await withRating(
+    db.selectFrom('universities'),
+    'universities.id'
+  )
+    .selectAll('universities')
     .$if(Boolean(emirate), (query) => query.where('emirate', '=', emirate))
     .$call(pageBy(['sortKey', 'id'], page))
     .execute();
+  return rows.map(withLists);
+}
 
 export const insertUniversities = (db, universities, revision) =>
   insertRows(
@@ -48,3 +54,20 @@ export const updateUniversity = (db, university, revision) =>
     .set({ ...universityColumns(university), revision })
     .where('id', '=', university.id)
     .execute();
+
+/** Maps university ids to their number of professors, and of courses. */
+export async function countEntries(db) {
+  async function count(table, ...condition) {
+    const rows = await db
+      .selectFrom(table)
+      .select(({ fn }) => ['universityId', fn.countAll().as('count')])
+      .where(...condition)
+      .groupBy('universityId')
+      .execute();
+    return new Map(rows.map((row) => [row.universityId, row.count]));
+  }
+  return {
+    professors: await count('professors', 'status', 'in', LISTED_STATUSES),
+    courses: await count('courses', 'mergedInto', 'is', null),
+  };
+}

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { EMIRATES } from '#domain/emirates.js';
 import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
-import { universitySummary } from '../responses.js';
+import { presentUniversity, universitySummary } from '../responses.js';
 import { listUniversities } from './queries.js';
 
 export function universityRoutes(app, { db }) {
@@ -15,9 +15,11 @@ export function universityRoutes(app, { db }) {
       response: { 200: pageOf(universitySummary) },
     },
     handler: async ({ query }) =>
-      toPage(await listUniversities(db, query), query.limit, (row) => [
-        row.sortKey,
-        row.id,
-      ]),
+      toPage(
+        await listUniversities(db, query),
+        query.limit,
+        (row) => [row.sortKey, row.id],
+        presentUniversity
+      ),
   });
 }

@@ -4,6 +4,9 @@ import { findNamesakes } from '../../professors/namesakeQueries.js';
 import { updateProfessor } from '../../professors/queries.js';
 import { departmentFrom, matchName } from '../matchName.js';
 
+// Enough new names for a preview to show that the right column was read.
+const MAX_EXAMPLES = 5;
+
 const departmentColumns = (person) => ({
   department: person.department,
   departmentKey: person.departmentKey,
@@ -97,6 +100,11 @@ export const professorStep = (run) => ({
   record({ universityId, added, matched, filled, taught, skipped }) {
     run.count('professors', added.size, matched.size);
     run.report.filledIn += filled.size;
+    const { examples } = run.report;
+    for (const { group, department } of added) {
+      if (examples.length === MAX_EXAMPLES) break;
+      examples.push({ name: group.name, department });
+    }
     for (const { rows, reason, value } of skipped) {
       for (const [place] of rows)
         run.report.skipped.push({ ...place, reason, value });

@@ -1,0 +1,76 @@
+import { startOfGulfDay, toIso } from '#domain/time.js';
+import { transaction } from '#server/db/transaction.js';
+import { audit } from '#server/features/moderation/audit.js';
+import { found, notFound } from '#server/support/errors.js';
+import { spend } from '#server/support/limits.js';
+import { toPage } from '#server/support/paging.js';
+import { changeCatalog } from '../change.js';
+import { requireCourse } from '../courses/moderation.js';
+import { updateCourse } from '../courses/queries.js';
+import { CORRECTIONS } from '../limits.js';
+import { requireProfessor } from '../professors/moderation.js';
+import { updateProfessor } from '../professors/queries.js';
+import { findUniversity } from '../universities/queries.js';
+import { findLookAlikes } from './duplicates.js';
+import { enqueue, listQueue, takeQueueItem } from './queries.js';
+
+const REQUIRE = {
+  professor: requireProfessor,
+  course: requireCourse,
+  university: async (db, id) => found(await findUniversity(db, id)),
+};
+const UPDATE = { professor: updateProfessor, course: updateCourse };
+
+async function requireEntry(db, type, id) {
+  const row = await REQUIRE[type](db, id);
+  return { ...row, type, name: row.name ?? `${row.code} ${row.title}` };
+}
+
+export const suggestCorrection = (context, student, { type, id, text }) =>
+  transaction(context, async (tx) => {
+    const entry = await requireEntry(tx.db, type, id);
+    if (entry.status === 'withdrawn') throw notFound();
+    await spend(tx, CORRECTIONS, student.id);
+    await enqueue(tx.db, {
+      kind: 'correction',
+      entryType: type,
+      entryId: entry.id,
+      text,
+      day: startOfGulfDay(tx.clock.now()),
+    });
+  });
+
+async function describeItem(
+  context,
+  { id, kind, entryType, entryId, text, day }
+) {
+  const entry = await requireEntry(context.db, entryType, entryId);
+  const isNewProfessor = kind === 'addition' && entryType === 'professor';
+  const lookAlikes = isNewProfessor ? await findLookAlikes(context, entry) : [];
+  return { id, kind, text, day: toIso(day), entry, lookAlikes };
+}
+
+export async function listQueueItems(context, query) {
+  const rows = await listQueue(context.db, query);
+  const page = toPage(rows, query.limit, ({ day, id }) => [day, id]);
+  const items = await Promise.all(
+    page.items.map((row) => describeItem(context, row))
+  );
+  return { ...page, items };
+}
+
+/** Closes a correction, or approves an addition, which then loses its mark. */
+export const closeQueueItem = (context, moderator, itemId) =>
+  changeCatalog(context, async (tx, revision) => {
+    const item = found(await takeQueueItem(tx.db, itemId));
+    const { type, id, name } = await requireEntry(
+      tx.db,
+      item.entryType,
+      item.entryId
+    );
+    const isAddition = item.kind === 'addition';
+    if (isAddition)
+      await UPDATE[type](tx.db, id, { addedByStudent: 0, revision });
+    const action = isAddition ? 'addition.approved' : 'correction.closed';
+    await audit(tx, moderator, action, { type, id, name });
+  });
