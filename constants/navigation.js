@@ -16,3 +16,5 @@ export const TABS = [
     symbol: 'person.crop.circle.fill',
   },
 ];
+
+export const LEGAL_PAGES = ['guidelines', 'terms', 'privacy', 'contact'];

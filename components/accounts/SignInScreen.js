@@ -1,7 +1,8 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import logo from '@/assets/logo.png';
 import {
-  Avatar,
   Button,
   Column,
   Field,
@@ -37,7 +38,7 @@ export function SignInScreen() {
     >
       <ScreenHeader headerLeft={() => null} actions={<LanguageButton />} />
       <Column style={styles.welcome}>
-        <Avatar icon="school" size={64} square />
+        <Image source={logo} alt="" style={styles.logo} />
         <Text role="heading" variant="display">
           {t('auth.headline')}
         </Text>
@@ -48,8 +49,7 @@ export function SignInScreen() {
         name="email"
         kind="email"
         label={t('auth.email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        next="password"
       />
       <Field
         form={form}
@@ -71,6 +71,7 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
+  logo: { width: 64, height: 64 },
   welcome: { paddingBottom: SPACE.sm },
   forgot: {
     alignSelf: 'flex-start',

@@ -33,8 +33,7 @@ export function NewCourseForm({ universityId, typed, onAdded, onCancel }) {
         placeholder="MTH 103"
         autoCapitalize="characters"
         autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('title')}
+        next="title"
       />
       <Field
         form={form}

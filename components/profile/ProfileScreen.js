@@ -1,16 +1,70 @@
+import { useTranslation } from 'react-i18next';
 import { SubscriptionSummary } from '@/components/billing/SubscriptionSummary';
 import { SuggestedReviews } from '@/components/reviews/SuggestedReviews';
-import { Avatar, ScrollScreen, Text } from '@/components/ui';
+import {
+  Button,
+  IconTile,
+  Notice,
+  ScrollScreen,
+  TileGroup,
+} from '@/components/ui';
+import { useSignOut } from '@/hooks/accounts/useAuth';
 import { useMe } from '@/hooks/accounts/useMe';
+import { reloadAll } from '@/lib/query/client';
+import { MyCourses } from './MyCourses';
+import { ProfileSummary } from './ProfileSummary';
 
 export function ProfileScreen() {
+  const { t } = useTranslation();
   const me = useMe();
+  const signOut = useSignOut();
+  const tile = (name, icon) => (
+    <IconTile
+      icon={icon}
+      label={t(`profile.tiles.${name}`)}
+      href={`/me/${name}`}
+    />
+  );
+
   return (
-    <ScrollScreen>
-      <Avatar name={me.displayName} url={me.avatarUrl} size={72} />
-      <Text variant="title">{me.displayName}</Text>
+    <ScrollScreen onRefresh={reloadAll}>
+      <ProfileSummary />
+      {me.suspended && (
+        <Notice
+          tone="danger"
+          message={t('profile.suspended')}
+          action={{ label: t('legal.contact.title'), href: '/legal/contact' }}
+        />
+      )}
       <SubscriptionSummary />
+      <MyCourses />
+      <TileGroup title={t('profile.groups.activity')}>
+        {tile('reviews', 'rate-review')}
+        {tile('saved', 'bookmark')}
+        {tile('connections', 'group')}
+        {tile('bookings', 'event')}
+        {tile('plans', 'checklist')}
+        {tile('tutoring', 'school')}
+      </TileGroup>
       <SuggestedReviews />
+      <TileGroup title={t('profile.groups.account')}>
+        {tile('settings', 'settings')}
+        {tile('privacy', 'lock')}
+        {tile('blocked', 'block')}
+        {me.role === 'admin' && (
+          <IconTile
+            icon="admin-panel-settings"
+            label={t('adminHub.title')}
+            href="/admin"
+          />
+        )}
+      </TileGroup>
+      <Button
+        variant="plain"
+        icon="logout"
+        label={t('auth.signOut')}
+        onPress={signOut}
+      />
     </ScrollScreen>
   );
 }

@@ -18,3 +18,5 @@ export const invalidate = (...keys) =>
   Promise.all(
     keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))
   );
+
+export const reloadAll = () => queryClient.invalidateQueries();

@@ -1,0 +1,1 @@
+export { VerifyStudentScreen as default } from '@/components/settings/VerifyStudentScreen';

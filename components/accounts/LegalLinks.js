@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+
+export function LegalLinks({ pages }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="none" style={styles.links}>
+      {pages.map((page) => (
+        <Button
+          key={page}
+          variant="plain"
+          compact
+          label={t(`legal.${page}.title`)}
+          href={`/legal/${page}`}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ links: { marginHorizontal: -SPACE.md } });

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import {
+  IconTile,
+  ScreenHeader,
+  ScrollScreen,
+  TileGroup,
+} from '@/components/ui';
+
+export function AdminHubScreen() {
+  const { t } = useTranslation();
+  const tile = (name, icon) => (
+    <IconTile
+      icon={icon}
+      label={t(`adminHub.tiles.${name}`)}
+      href={`/admin/${name}`}
+    />
+  );
+
+  return (
+    <ScrollScreen>
+      <ScreenHeader title={t('adminHub.title')} />
+      <TileGroup title={t('adminHub.groups.reports')}>
+        {tile('reviews', 'flag')}
+        {tile('people', 'person')}
+        {tile('answers', 'auto-awesome')}
+      </TileGroup>
+      <TileGroup title={t('adminHub.groups.catalog')}>
+        {tile('catalog', 'fact-check')}
+        {tile('import', 'upload-file')}
+        {tile('coverage', 'insights')}
+      </TileGroup>
+      <TileGroup title={t('adminHub.groups.more')}>
+        {tile('tutors', 'school')}
+        {tile('recordings', 'video-library')}
+        {tile('log', 'history')}
+      </TileGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Column, ListRow, SectionTitle } from '@/components/ui';
+import { useMe } from '@/hooks/accounts/useMe';
+
+export function MyCourses() {
+  const { t } = useTranslation();
+  const { courses } = useMe();
+
+  return (
+    <Column gap="md">
+      <SectionTitle
+        title={t('profile.courses')}
+        action={
+          courses.length > 0 && { label: t('common.edit'), href: '/me/edit' }
+        }
+      />
+      <Card flush>
+        {courses.map(({ id, code, title }) => (
+          <ListRow
+            key={id}
+            title={`${code} · ${title}`}
+            lines={1}
+            href={`/courses/${id}`}
+          />
+        ))}
+        {courses.length === 0 && (
+          <ListRow
+            icon="add"
+            title={t('profile.addCourses')}
+            subtitle={t('profile.addCoursesHint')}
+            href="/me/edit"
+          />
+        )}
+      </Card>
+    </Column>
+  );
+}

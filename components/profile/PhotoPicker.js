@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionSheet,
+  Avatar,
+  Button,
+  Column,
+  Notice,
+  Row,
+} from '@/components/ui';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useRemoveAvatar, useUploadAvatar } from '@/hooks/accounts/useProfile';
+import { shrinkPhoto } from '@/lib/accounts/shrinkPhoto';
+import { openSettings } from '@/lib/device/openSettings';
+import { pickFromLibrary } from '@/lib/device/photos';
+import { useCamera } from './useCamera';
+
+/** The user's photo, which is saved as soon as it is taken or chosen. */
+export function PhotoPicker() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const upload = useUploadAvatar();
+  const remove = useRemoveAvatar();
+  const { takePhoto, viewfinder } = useCamera();
+  const [isChoosing, setChoosing] = useState(false);
+  const [problem, setProblem] = useState(null);
+
+  async function save(getPicture, whenDenied) {
+    const { uri, denied } = await getPicture();
+    setProblem(denied ? whenDenied : null);
+    if (uri) upload.mutate(await shrinkPhoto(uri));
+  }
+
+  const saveFrom = (getPicture, whenDenied) => () =>
+    save(getPicture, whenDenied).catch(() => setProblem('unreadable'));
+
+  return (
+    <Column>
+      <Row gap="lg">
+        <Avatar name={me.displayName} url={me.avatarUrl} size={72} />
+        <Button
+          variant="tonal"
+          compact
+          icon="photo-camera"
+          label={t(me.avatarUrl ? 'photo.change' : 'photo.add')}
+          loading={upload.isPending || remove.isPending}
+          needsNetwork
+          onPress={() => setChoosing(true)}
+        />
+      </Row>
+      {problem && (
+        <Notice
+          tone="warning"
+          message={t(`photo.${problem}`)}
+          action={
+            problem !== 'unreadable' && {
+              label: t('ui.openSettings'),
+              onPress: openSettings,
+            }
+          }
+        />
+      )}
+      <ActionSheet
+        open={isChoosing}
+        onClose={() => setChoosing(false)}
+        title={t('photo.title')}
+        actions={[
+          {
+            icon: 'photo-camera',
+            label: t('photo.take'),
+            onPress: saveFrom(takePhoto, 'cameraDenied'),
+          },
+          {
+            icon: 'photo-library',
+            label: t('photo.choose'),
+            onPress: saveFrom(pickFromLibrary, 'libraryDenied'),
+          },
+          me.avatarUrl && {
+            icon: 'delete',
+            label: t('photo.remove'),
+            destructive: true,
+            onPress: () => remove.mutate(),
+          },
+        ]}
+      />
+      {viewfinder}
+    </Column>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Notice,
+  OptionRow,
+  ScreenHeader,
+  ScrollScreen,
+  SwitchRow,
+} from '@/components/ui';
+import { MESSAGE_POLICIES } from '@/domain/accounts';
+import { usePreference } from '@/hooks/accounts/usePreference';
+import { useOnline } from '@/hooks/useOnline';
+import { SettingsGroup } from './SettingsGroup';
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const policy = usePreference('messagePolicy');
+
+  return (
+    <ScrollScreen>
+      <ScreenHeader title={t('profile.tiles.privacy')} />
+      <SettingsGroup title={t('privacy.visibility')}>
+        <PrivacySwitch name="findable" />
+        <PrivacySwitch name="showOnline" />
+        <PrivacySwitch name="readReceipts" />
+      </SettingsGroup>
+      <SettingsGroup title={t('privacy.messagePolicy')}>
+        {MESSAGE_POLICIES.map((value) => (
+          <OptionRow
+            key={value}
+            title={t(`privacy.${value}`)}
+            subtitle={t(`privacy.${value}Hint`)}
+            lines={0}
+            selected={value === policy.value}
+            disabled={!isOnline}
+            onPress={() => policy.onChange(value)}
+          />
+        ))}
+      </SettingsGroup>
+      <Notice icon="lock" message={t('privacy.contactDetails')} />
+    </ScrollScreen>
+  );
+}
+
+function PrivacySwitch({ name }) {
+  const { t } = useTranslation();
+  const preference = usePreference(name);
+  return (
+    <SwitchRow
+      padded
+      needsNetwork
+      label={t(`privacy.${name}`)}
+      hint={t(`privacy.${name}Hint`)}
+      {...preference}
+    />
+  );
+}

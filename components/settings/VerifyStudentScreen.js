@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  Field,
+  FormScreen,
+  Notice,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
+import { codeSchema, emailSchema } from '@/domain/accounts';
+import { useMe } from '@/hooks/accounts/useMe';
+import {
+  useConfirmVerification,
+  useRequestVerificationCode,
+} from '@/hooks/accounts/useProfile';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { goBack } from '@/lib/navigation/goBack';
+
+export function VerifyStudentScreen() {
+  const { t } = useTranslation();
+  const { verified } = useMe();
+  const [email, setEmail] = useState(null);
+  const done = { label: t('common.done'), onPress: () => goBack('/profile') };
+
+  return (
+    <>
+      <ScreenHeader title={t('verify.badge')} />
+      {verified && (
+        <EmptyState
+          icon="verified"
+          title={t('verify.done')}
+          message={t('verify.doneHint')}
+          action={done}
+        />
+      )}
+      {!verified && !email && <AddressForm onSent={setEmail} />}
+      {!verified && email && (
+        <CodeForm email={email} onRestart={() => setEmail(null)} />
+      )}
+    </>
+  );
+}
+
+function AddressForm({ onSent }) {
+  const { t } = useTranslation();
+  const domains = useMe().university.emailDomains.join(', ');
+  const requestCode = useRequestVerificationCode();
+  const form = useSchemaForm(emailSchema, {
+    defaultValues: { email: '' },
+    async onSubmit({ email }) {
+      await requestCode.mutateAsync({ email });
+      onSent(email);
+    },
+  });
+
+  return (
+    <FormScreen form={form} submitLabel={t('code.send')}>
+      <Text color="muted">{t('verify.intro')}</Text>
+      <Field
+        form={form}
+        name="email"
+        kind="email"
+        label={t('verify.email')}
+        hint={t('verify.domains', { domains })}
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}
+
+function CodeForm({ email, onRestart }) {
+  const { t } = useTranslation();
+  const verify = useConfirmVerification();
+  const form = useSchemaForm(codeSchema, {
+    defaultValues: { code: '' },
+    onSubmit: verify.mutateAsync,
+  });
+
+  return (
+    <FormScreen form={form} submitLabel={t('verify.submit')}>
+      <Notice
+        message={t('verify.sent', { email })}
+        action={{ label: t('code.sendAgain'), onPress: onRestart }}
+      />
+      <Field
+        form={form}
+        name="code"
+        kind="code"
+        label={t('code.label')}
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}
