@@ -28,10 +28,17 @@ const VARIANT = new RegExp(`[${Object.keys(LETTERS).join('')}]`, 'g');
 // Decomposition turns accents, Arabic vowel signs and the hamza on أ إ آ ؤ ئ into marks.
 // U+0640 is the tatweel, which only stretches a word.
 const SILENT = /[\p{M}\p{Cf}\u0640'`‘’ʼʻʾʿ′]/gu;
+// Most names need none of the Unicode work, and an import folds several for each row.
+const PLAIN = /^[A-Za-z\d .,-]*$/;
 const SEPARATORS = /[^\p{L}\p{N}]+/gu;
 
 /** "  Hélène  Al-Sa'adeh " becomes "helene al saadeh". Fit for sorting and comparing. */
 export function fold(text) {
+  if (PLAIN.test(text))
+    return text
+      .toLowerCase()
+      .replace(/[ .,-]+/g, ' ')
+      .trim();
   return toWesternDigits(text)
     .replace(/´/g, '')
     .normalize('NFKD')

@@ -25,6 +25,8 @@ test('a result holds what its row shows', async () => {
       id: professor.id,
       name: 'Omar Veltri',
       department: 'Mathematics',
+      reviewCount: 0,
+      overall: null,
       ...atZayed,
     },
   ]);

@@ -1,3 +1,5 @@
+import { withRating } from '#server/features/reviews/queries/totals.js';
+
 const UNIVERSITY_COLUMNS = [
   'university.id as universityId',
   'university.name as universityName',
@@ -5,8 +7,7 @@ const UNIVERSITY_COLUMNS = [
 ];
 
 export const professorResults = (db, ids) =>
-  db
-    .selectFrom('professors as professor')
+  withRating(db.selectFrom('professors as professor'), 'professor.id')
     .innerJoin(
       'universities as university',
       'university.id',
@@ -23,8 +24,7 @@ export const professorResults = (db, ids) =>
     .execute();
 
 export const universityResults = (db, ids) =>
-  db
-    .selectFrom('universities')
+  withRating(db.selectFrom('universities'), 'universities.id')
     .select(['id', 'name', 'nameAr', 'emirate', 'city', 'logoUrl'])
     .where('id', 'in', ids)
     .execute();

@@ -1,3 +1,4 @@
+import { briefRating } from '#domain/ratings.js';
 import { toPage } from '#server/support/paging.js';
 import {
   courseResults,
@@ -24,7 +25,11 @@ async function describe(db, hits) {
     );
     if (places.size === 0) continue;
     for (const row of await resultsOf(db, [...places.keys()])) {
-      results[places.get(row.id)] = { type, ...row };
+      results[places.get(row.id)] = {
+        type,
+        ...row,
+        ...(type !== 'course' && briefRating(type, row)),
+      };
     }
   }
   return results.filter(Boolean);
