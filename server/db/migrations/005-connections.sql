@@ -36,3 +36,19 @@ create table "userReports" (
 
 create index "userReportsByTime" on "userReports" ("createdAt", id);
 create index "userReportsByUser" on "userReports" ("userId");
+
+-- Each ordered pair of a name's words, so that two common words meet in one
+-- index look-up. The row whose `word` is '' has the whole name as `other`.
+create table "nameKeys" (
+  "userId" keytext not null references users (id) on delete cascade,
+  "universityId" keytext not null,
+  word keytext not null,
+  other keytext not null,
+  primary key ("userId", word, other)
+);
+
+create index "nameKeysByWord" on "nameKeys" (word, other, "userId");
+create index "nameKeysByUniversity" on "nameKeys" ("universityId", word, other, "userId");
+
+create index "usersByCohort" on users ("universityId", year, lower(major), id) where findable = 1;
+create index "usersBySuspension" on users ("suspendedAt", id) where "suspendedAt" is not null;

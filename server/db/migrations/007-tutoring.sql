@@ -1,16 +1,13 @@
--- `status` is pending, verified or rejected. `rank` orders the list, best first.
+-- `status` is pending, verified or rejected.
 create table tutors (
   "userId" keytext not null primary key references users (id) on delete cascade,
   bio text not null,
   "hourlyRateAed" integer not null,
   status keytext not null,
-  "appliedAt" bigint not null,
-  "starSum" integer not null default 0,
-  "reviewCount" integer not null default 0,
-  rank integer not null default 0
+  "appliedAt" bigint not null
 );
 
-create index "tutorsByRank" on tutors (status, rank, "userId", "hourlyRateAed");
+create index "tutorsByRate" on tutors (status, "hourlyRateAed", "userId");
 create index "tutorsByApplication" on tutors (status, "appliedAt", "userId");
 
 create table "tutorSubjects" (
@@ -43,6 +40,7 @@ create table bookings (
   state keytext not null,
   "dueAt" bigint,
   "conversationId" keytext,
+  rated integer not null default 0,
   "createdAt" bigint not null
 );
 

@@ -1,0 +1,1 @@
+export { PeopleQueueScreen as default } from '@/components/connections/admin/PeopleQueueScreen';

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Button, PagedList, ScreenHeader } from '@/components/ui';
+import { useBlock, useBlocked } from '@/hooks/connections/useBlock';
+import { PersonRow } from './PersonRow';
+
+export function BlockedScreen() {
+  const { t } = useTranslation();
+  const blocked = useBlocked();
+  const { unblock } = useBlock();
+
+  const renderPerson = (person) => (
+    <PersonRow
+      person={person}
+      actions={
+        <Button
+          compact
+          needsNetwork
+          variant="tonal"
+          label={t('people.block.undo')}
+          aria-label={t('people.block.undoSpoken', {
+            name: person.displayName,
+          })}
+          onPress={() => unblock(person)}
+        />
+      }
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader title={t('people.block.title')} />
+      <PagedList
+        query={blocked}
+        renderItem={renderPerson}
+        empty={{
+          icon: 'block',
+          title: t('people.block.none'),
+          message: t('people.block.hint'),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button, IconButton } from '@/components/ui';
+import { PersonRow } from './PersonRow';
+import { useConnectionActions } from './useConnectionActions';
+
+const asIcon = (action) => ({
+  label: action['aria-label'],
+  disabled: action.loading,
+  needsNetwork: true,
+  onPress: action.onPress,
+});
+
+function NextStep({ person }) {
+  const { ask, accept, decline, withdraw, message } =
+    useConnectionActions(person);
+
+  if (person.state === 'connected') {
+    return <IconButton icon="chat-bubble-outline" {...asIcon(message)} />;
+  }
+  if (person.state === 'requested') {
+    return <Button compact variant="plain" icon="schedule" {...withdraw} />;
+  }
+  if (person.state === 'none') {
+    return <Button compact variant="tonal" {...ask} />;
+  }
+  return (
+    <>
+      <IconButton icon="close" color="muted" {...asIcon(decline)} />
+      <Button compact variant="tonal" {...accept} />
+    </>
+  );
+}
+
+/** A person with the next step beside them: connect, accept, withdraw or write. */
+export function ConnectableRow(props) {
+  return <PersonRow {...props} actions={<NextStep person={props.person} />} />;
+}

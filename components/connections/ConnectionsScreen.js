@@ -1,0 +1,49 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { PagedList, ScreenHeader } from '@/components/ui';
+import {
+  useConnectionCounts,
+  useConnections,
+} from '@/hooks/connections/useConnections';
+import { ConnectableRow } from './ConnectableRow';
+import { ListChoice } from './ListChoice';
+
+const STATES = ['connected', 'incoming', 'requested'];
+
+export function ConnectionsScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const state = STATES.includes(params.state) ? params.state : STATES[0];
+  const people = useConnections(state);
+  const { data: counts } = useConnectionCounts();
+
+  const options = STATES.map((value) => ({
+    value,
+    label: [t(`people.lists.${value}.title`), counts?.[value]]
+      .filter(Boolean)
+      .join(' '),
+  }));
+
+  return (
+    <>
+      <ScreenHeader title={t('people.mine')} />
+      <ListChoice
+        label={t('people.mine')}
+        options={options}
+        value={state}
+        onChange={(value) => router.setParams({ state: value })}
+      />
+      <PagedList
+        key={state}
+        query={people}
+        renderItem={(person) => <ConnectableRow person={person} />}
+        empty={{
+          icon: 'group',
+          title: t(`people.lists.${state}.none`),
+          message: t(`people.lists.${state}.hint`),
+          action: { label: t('people.find'), href: '/messages/people' },
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Row,
+  Text,
+  UserText,
+} from '@/components/ui';
+import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
+import { useDismissReport, useSuspend } from '@/hooks/connections/useReports';
+import { useFormat } from '@/hooks/useLocale';
+import { createStyles } from '@/hooks/useTheme';
+import { confirm } from '@/lib/feedback/confirm';
+import { PersonRow } from '../PersonRow';
+
+export function ReportCard({ report }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const dismiss = useDismissReport();
+  const suspend = useSuspend();
+  const { user, messageText, messageSentAt, openReports } = report;
+  const quote = messageText ?? report.bio;
+
+  async function askToSuspend() {
+    const isSure = await confirm({
+      title: t('people.admin.question', { name: user.displayName }),
+      message: t('people.admin.effect'),
+      confirmLabel: t('people.admin.suspend'),
+      destructive: true,
+    });
+    if (isSure) suspend.mutate(user.id);
+  }
+
+  const button = {
+    compact: true,
+    needsNetwork: true,
+    disabled: dismiss.isPending || suspend.isPending,
+    style: styles.half,
+  };
+
+  return (
+    <Card flush>
+      <PersonRow person={user} showUniversity />
+      <Column gap="md" style={styles.body}>
+        <Row wrap>
+          <Badge
+            tone="warning"
+            icon="flag"
+            label={t('people.admin.reports', { count: openReports })}
+          />
+          <Text variant="detail" color="muted">
+            {format.ago(report.createdAt)}
+          </Text>
+        </Row>
+        <UserText variant="heading">{report.reason}</UserText>
+        {quote ? (
+          <Column gap="xs" style={styles.quote}>
+            <Text variant="caption" color="muted">
+              {messageText
+                ? t('people.admin.message', {
+                    time: format.dayTime(messageSentAt),
+                  })
+                : t('people.admin.bio')}
+            </Text>
+            <UserText>{quote}</UserText>
+          </Column>
+        ) : null}
+        <Row>
+          <Button
+            {...button}
+            variant="tonal"
+            label={t('people.admin.dismiss')}
+            onPress={() => dismiss.mutate(report.id)}
+          />
+          <Button
+            {...button}
+            variant="danger"
+            label={t('people.admin.suspend')}
+            onPress={askToSuspend}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  body: { padding: GUTTER, paddingTop: 0 },
+  quote: {
+    padding: SPACE.md,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.fill,
+  },
+  half: { flex: 1 },
+}));

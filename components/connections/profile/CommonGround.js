@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, ListRow, SectionTitle } from '@/components/ui';
+import { PersonRow } from '../PersonRow';
+
+/** A person's courses, if they chose to show them, and our mutual connections. */
+export function CommonGround({
+  person: { courses, mutuals, mutualCount },
+  isMe,
+}) {
+  const { t } = useTranslation();
+  const shared = <Badge tone="brand" icon="check" label={t('people.shared')} />;
+
+  return (
+    <>
+      {courses.length > 0 && (
+        <>
+          <SectionTitle title={t('people.courses')} />
+          <Card flush>
+            {courses.map((course) => (
+              <ListRow
+                key={course.id}
+                title={course.code}
+                subtitle={course.title}
+                href={`/courses/${course.id}`}
+                trailing={course.shared && !isMe ? shared : undefined}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {mutualCount > 0 && (
+        <>
+          <SectionTitle title={t('people.mutuals', { count: mutualCount })} />
+          <Card flush>
+            {mutuals.map((mutual) => (
+              <PersonRow key={mutual.id} person={mutual} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, Text, Touchable } from '@/components/ui';
+import { SPACE, TARGET } from '@/constants/layout';
+import { useLocalName } from '@/hooks/useLocale';
+import { studiesOf } from '@/lib/connections/reasons';
+
+/** The top of a student's or a tutor's page. */
+export function PersonHeading({ person, children }) {
+  const { t } = useTranslation();
+  const localName = useLocalName();
+  const studies = studiesOf(t, person);
+
+  return (
+    <Column gap="none" style={styles.heading}>
+      <Avatar name={person.displayName} url={person.avatarUrl} size={96} />
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="title"
+        center
+        style={styles.name}
+      >
+        {person.displayName}
+      </Text>
+      {studies ? (
+        <Text color="muted" center>
+          {studies}
+        </Text>
+      ) : null}
+      <Touchable
+        href={`/universities/${person.universityId}`}
+        style={styles.link}
+      >
+        <Text variant="label" color="brand" center>
+          {localName(person.universityName, person.universityNameAr)}
+        </Text>
+      </Touchable>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center' },
+  name: { marginTop: SPACE.md },
+  link: { minHeight: TARGET, justifyContent: 'center', marginTop: -SPACE.sm },
+});

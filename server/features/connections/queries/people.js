@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { precompile } from '#server/db/precompile.js';
+import { blockedEitherWay, connectionState } from './relations.js';
+
+export const THEM = sql.ref('users.id');
+
+const PUBLIC_COLUMNS = [
+  'users.id',
+  'users.displayName',
+  'users.avatarUrl',
+  'users.universityId',
+  'users.major',
+  'users.year',
+  'universities.name as universityName',
+  'universities.nameAr as universityNameAr',
+];
+
+/** Adds a person's public columns to a query that has `users`. */
+export const withPerson = (query) =>
+  query
+    .innerJoin('universities', 'universities.id', 'users.universityId')
+    .select(PUBLIC_COLUMNS);
+
+/** Keeps the `users` whom the viewer may find. */
+export const visibleTo = (viewerId) =>
+  sql`(users.id <> ${viewerId} and users."suspendedAt" is null and not ${blockedEitherWay(viewerId, THEM)})`;
+
+export const selectPeople = (db, viewerId) =>
+  db
+    .selectFrom('users')
+    .$call(withPerson)
+    .select(connectionState(viewerId, THEM).as('state'));
+
+/** The people of `ids` whom the viewer may find, in that order. */
+export async function listPeople(db, viewerId, ids, columns = []) {
+  if (ids.length === 0) return [];
+  const rows = await selectPeople(db, viewerId)
+    .select(columns)
+    .where('users.id', 'in', ids)
+    .where(visibleTo(viewerId))
+    .execute();
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+const selectProfile = precompile((db, { id }) =>
+  db
+    .selectFrom('users')
+    .$call(withPerson)
+    .select(['users.bio', 'users.findable', 'users.suspendedAt'])
+    .select(
+      sql`exists (select 1 from tutors where "userId" = users.id and status = 'verified')`.as(
+        'isTutor'
+      )
+    )
+    .where('users.id', '=', id)
+);
+
+export const findPerson = async (db, id) =>
+  (await selectProfile(db, { id }))[0];
+
+export const listCoursesOf = precompile((db, { viewerId, id }) =>
+  db
+    .selectFrom('enrolments')
+    .innerJoin('courses', 'courses.id', 'enrolments.courseId')
+    .select(['courses.id', 'code', 'title'])
+    .select(
+      sql`exists (select 1 from enrolments as mine where mine."userId" = ${viewerId} and mine."courseId" = courses.id)`.as(
+        'shared'
+      )
+    )
+    .where('enrolments.userId', '=', id)
+    .orderBy('shared', 'desc')
+    .orderBy('codeKey')
+);
+
+export const listClassmates = precompile(
+  (db, { viewerId, courseId, after, limit }) =>
+    selectPeople(db, viewerId)
+      .innerJoin('enrolments', 'enrolments.userId', 'users.id')
+      .where('enrolments.courseId', '=', courseId)
+      .where('enrolments.userId', '>', after)
+      .where('users.findable', '=', 1)
+      .where(visibleTo(viewerId))
+      .orderBy('enrolments.userId')
+      .limit(limit)
+);

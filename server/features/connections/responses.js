@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+const optionalText = z.string().nullable();
+const state = z.enum(['none', 'requested', 'incoming', 'connected']);
+const course = z.object({
+  id: z.string(),
+  code: z.string(),
+  title: z.string(),
+});
+
+/**
+ * What any signed-in user may know of another. The verified mark is left out:
+ * anonymous reviews carry it, so it would narrow down their authors.
+ */
+export const person = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  avatarUrl: optionalText,
+  universityId: z.string(),
+  universityName: z.string(),
+  universityNameAr: optionalText,
+  major: optionalText,
+  year: z.int().nullable(),
+});
+
+export const relatedPerson = person.extend({ state });
+
+export const suggestion = relatedPerson.extend({
+  sharedCourses: z.int(),
+  mutualCount: z.int(),
+  sameMajorAndYear: z.boolean(),
+});
+
+export const profile = relatedPerson.extend({
+  bio: optionalText,
+  isTutor: z.boolean(),
+  blocked: z.boolean(),
+  courses: z.array(course.extend({ shared: z.boolean() })),
+  mutualCount: z.int(),
+  mutuals: z.array(person),
+});
+
+export const connectionAnswer = z.object({ state });
+
+export const connectionCounts = z.object({
+  incoming: z.int(),
+  requested: z.int(),
+  connected: z.int(),
+});
+
+export const userReport = z.object({
+  id: z.string(),
+  user: person,
+  reason: z.string(),
+  bio: optionalText,
+  messageText: optionalText,
+  messageSentAt: optionalText,
+  openReports: z.int(),
+  createdAt: z.string(),
+});
+
+export const suspendedPerson = person.extend({ suspendedAt: z.string() });

@@ -1,0 +1,68 @@
+import { findUser } from '#server/features/accounts/queries/users.js';
+import { found } from '#server/support/errors.js';
+import { listPeople } from '../queries/people.js';
+import {
+  listOwnCourseIds,
+  reasonColumns,
+  strangersInCohort,
+  strangersInCourse,
+  strangersTwoStepsAway,
+} from '../queries/suggestions.js';
+
+// These bound the work, however large a course or a circle of friends grows.
+const COURSES = 10;
+const PER_GROUP = 15;
+const NEAR_CONNECTIONS = 15;
+const PATHS = 150;
+const SHORTLIST = 24;
+const SUGGESTIONS = 20;
+
+const WEIGHTS = { course: 3, cohort: 2, mutual: 2 };
+
+const scoreOf = ({ sharedCourses, sameMajorAndYear, mutualCount }) =>
+  sharedCourses * WEIGHTS.course +
+  sameMajorAndYear * WEIGHTS.cohort +
+  mutualCount * WEIGHTS.mutual;
+
+/** Ids are random, so starting at the viewer's own gives each viewer other people. */
+async function someOf(db, group, values) {
+  const take = (after, limit) => group(db, { ...values, after, limit });
+  const later = await take(values.viewerId, PER_GROUP);
+  if (later.length === PER_GROUP) return later;
+  const earlier = await take('', PER_GROUP - later.length);
+  return [...later, ...earlier.filter(({ id }) => id < values.viewerId)];
+}
+
+async function shortlist(db, { id: viewerId, universityId, major, year }) {
+  const scores = new Map();
+  const add = (rows, weight) =>
+    rows.forEach(({ id }) => scores.set(id, (scores.get(id) ?? 0) + weight));
+
+  const courses = await listOwnCourseIds(db, { viewerId, limit: COURSES });
+  for (const { courseId } of courses) {
+    const values = { viewerId, courseId };
+    add(await someOf(db, strangersInCourse, values), WEIGHTS.course);
+  }
+  if (major && year) {
+    const values = { viewerId, universityId, major, year };
+    add(await someOf(db, strangersInCohort, values), WEIGHTS.cohort);
+  }
+  const values = { viewerId, through: NEAR_CONNECTIONS, limit: PATHS };
+  add(await strangersTwoStepsAway(db, values), WEIGHTS.mutual);
+
+  return [...scores.keys()]
+    .sort((a, b) => scores.get(b) - scores.get(a))
+    .slice(0, SHORTLIST);
+}
+
+/** One short page of people whom the user may know, each with the reasons. */
+export async function suggestPeople({ db }, userId) {
+  const viewer = found(await findUser(db, userId));
+  const ids = await shortlist(db, viewer);
+  const people = await listPeople(db, userId, ids, reasonColumns(viewer));
+  const items = people
+    .filter((person) => scoreOf(person) > 0)
+    .sort((a, b) => scoreOf(b) - scoreOf(a))
+    .slice(0, SUGGESTIONS);
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,115 @@
+import { sql } from 'kysely';
+import { insertRows } from '#server/db/insertRows.js';
+import { precompile } from '#server/db/precompile.js';
+import {
+  THEM,
+  withPerson,
+} from '#server/features/connections/queries/people.js';
+import { blockedEitherWay } from '#server/features/connections/queries/relations.js';
+import { withRating } from '#server/features/reviews/queries/totals.js';
+
+const withOffer = (query) =>
+  withRating(query.innerJoin('users', 'users.id', 'tutors.userId'), 'users.id')
+    .$call(withPerson)
+    .select(['tutors.bio', 'hourlyRateAed', 'status', 'appliedAt']);
+
+const bookableBy = (viewerId) =>
+  sql`(status = 'verified' and users."suspendedAt" is null and not ${blockedEitherWay(viewerId, THEM)})`;
+
+const selectTutor = (db, id) =>
+  withOffer(db.selectFrom('tutors')).where('tutors.userId', '=', id);
+
+const selectOwn = precompile((db, { id }) => selectTutor(db, id));
+const selectBookable = precompile((db, { viewerId, id }) =>
+  selectTutor(db, id).where(bookableBy(viewerId))
+);
+
+export const findTutor = async (db, id) => (await selectOwn(db, { id }))[0];
+
+export const findBookableTutor = async (db, viewerId, id) =>
+  (await selectBookable(db, { viewerId, id }))[0];
+
+const cheapestFirst = (query, { viewerId, maxRate, rate, id, limit }) =>
+  withOffer(query)
+    .where(bookableBy(viewerId))
+    .where('hourlyRateAed', '<=', maxRate)
+    .where(sql`("hourlyRateAed", tutors."userId") > (${rate}, ${id})`)
+    .orderBy('hourlyRateAed')
+    .orderBy('tutors.userId')
+    .limit(limit);
+
+export const listTutors = precompile((db, values) =>
+  cheapestFirst(db.selectFrom('tutors'), values)
+);
+
+// A cross join makes SQLite start from the course's few tutors.
+export const listTutorsOfCourse = precompile((db, values) =>
+  cheapestFirst(db.selectFrom('tutorSubjects').crossJoin('tutors'), values)
+    .whereRef('tutors.userId', '=', 'tutorSubjects.tutorId')
+    .where('tutorSubjects.courseId', '=', values.courseId)
+);
+
+export const listApplications = (db, status, [appliedAt, id], limit) =>
+  withOffer(db.selectFrom('tutors'))
+    .where('status', '=', status)
+    .where(sql`("appliedAt", tutors."userId") > (${appliedAt}, ${id})`)
+    .orderBy('appliedAt')
+    .orderBy('tutors.userId')
+    .limit(limit)
+    .execute();
+
+export const saveTutor = (db, tutor) =>
+  db
+    .insertInto('tutors')
+    .values(tutor)
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(tutor))
+    .execute();
+
+export const setTutorStatus = (db, userId, status) =>
+  db
+    .updateTable('tutors')
+    .set({ status })
+    .where('userId', '=', userId)
+    .execute();
+
+export const deleteTutor = (db, userId) =>
+  db.deleteFrom('tutors').where('userId', '=', userId).execute();
+
+export const listSubjects = (db, tutorIds) =>
+  db
+    .selectFrom('tutorSubjects')
+    .innerJoin('courses', 'courses.id', 'courseId')
+    .select(['tutorId', 'id', 'code', 'title'])
+    .where('tutorId', 'in', tutorIds)
+    .orderBy('codeKey')
+    .execute();
+
+export const findCourses = (db, ids) =>
+  db
+    .selectFrom('courses')
+    .select(['id', 'mergedInto'])
+    .where('id', 'in', ids)
+    .execute();
+
+const insertSubjects = (db, rows) =>
+  insertRows(db, 'tutorSubjects', rows, { skipExisting: true });
+
+export async function replaceSubjects(db, tutorId, courseIds) {
+  await db.deleteFrom('tutorSubjects').where('tutorId', '=', tutorId).execute();
+  await insertSubjects(
+    db,
+    courseIds.map((courseId) => ({ tutorId, courseId }))
+  );
+}
+
+export async function moveSubjects(db, { fromId, intoId }) {
+  const moved = await db
+    .deleteFrom('tutorSubjects')
+    .where('courseId', '=', fromId)
+    .returning('tutorId')
+    .execute();
+  await insertSubjects(
+    db,
+    moved.map(({ tutorId }) => ({ tutorId, courseId: intoId }))
+  );
+}

@@ -1,0 +1,64 @@
+import { briefRating } from '#domain/ratings.js';
+import { toIso } from '#domain/time.js';
+import { RATE_AED, SHOWN_AHEAD } from '#domain/tutoring.js';
+import { listReviews } from '#server/features/reviews/rules/reading.js';
+import { found } from '#server/support/errors.js';
+import { toPage } from '#server/support/paging.js';
+import {
+  findBookableTutor,
+  listSubjects,
+  listTutors,
+  listTutorsOfCourse,
+} from '../queries/tutors.js';
+import { readSlots } from './slots.js';
+
+const FIRST_REVIEWS = { limit: 20, sort: 'newest' };
+
+/** Adds each tutor's subjects and rating. */
+export async function presentTutors(db, rows) {
+  const ids = rows.map(({ id }) => id);
+  const subjects = ids.length > 0 ? await listSubjects(db, ids) : [];
+  return rows.map((row) => {
+    const { reviewCount, overall } = briefRating('tutor', row);
+    return {
+      ...row,
+      subjects: subjects.filter(({ tutorId }) => tutorId === row.id),
+      verified: row.status === 'verified',
+      appliedAt: toIso(row.appliedAt),
+      reviewCount,
+      ratingAvg: overall,
+    };
+  });
+}
+
+export async function readTutors({ db }, viewerId, query) {
+  const { courseId, maxRate = RATE_AED.max, cursor = [0, ''], limit } = query;
+  const [rate, id] = cursor;
+  const list = courseId ? listTutorsOfCourse : listTutors;
+  const values = { viewerId, courseId, maxRate, rate, id, limit: limit + 1 };
+  const rows = await list(db, values);
+  const page = toPage(rows, limit, (row) => [row.hourlyRateAed, row.id]);
+  return { ...page, items: await presentTutors(db, page.items) };
+}
+
+const requireTutor = async ({ db }, viewer, id) =>
+  found(await findBookableTutor(db, viewer.id, id));
+
+const reviewsOf = (context, viewer, id, query) =>
+  listReviews(context, viewer, { kind: 'tutor', id }, query);
+
+export async function readTutor(context, viewer, id) {
+  const row = await requireTutor(context, viewer, id);
+  const [tutor] = await presentTutors(context.db, [row]);
+  const slots = await readSlots(context, id, SHOWN_AHEAD);
+  return {
+    ...tutor,
+    slots: slots.filter(({ booked }) => !booked),
+    reviews: await reviewsOf(context, viewer, id, FIRST_REVIEWS),
+  };
+}
+
+export async function readTutorReviews(context, viewer, id, query) {
+  await requireTutor(context, viewer, id);
+  return reviewsOf(context, viewer, id, query);
+}
