@@ -19,19 +19,19 @@ const PARTICLES = words(
   'al el abu abou abd abdul abdel bin bint ben ibn bou de del della da di dos du la le van von der den ابو عبد بن بنت ال'
 );
 
+const COMMA = /[,،]/;
 const LEADING_WORD = /^([\p{L}\p{M}]+)(?:\s*[./]+[\s-]*|\s+)/u;
 const MARKER = /\(\s*(?:p|s|primary|main)\s*\)|\*/gi;
-const TRAILING_NOTE = /\s[([][^()[\]]*[)\]]\s*$|\(\s*\)/;
+const TRAILING_NOTES = /(?:\s*[([][^()[\]]*[)\]])+\s*$|\(\s*\)/;
 const EMAIL = /[<([]?[^\s<([,]+@[^\s>)\],]+[>)\]]?/g;
 const NAME_WORD = /^[\p{L}\p{M}'’.()‐‑-]+$/u;
-const INVISIBLE = /[\p{Cf}\u0640]/gu;
+const NOISE = /[\p{Cf}\u0640"“”]/gu;
 
 const wordsOf = (part) => part.split(' ').filter(Boolean);
-const isRank = (folded) =>
-  wordsOf(folded).every((word) => TITLES.has(word) || word === 'ا');
 
-/** Whether a cell holds nothing but a rank, such as "Assistant Professor". */
-export const isAcademicTitle = (value) => value !== '' && isRank(fold(value));
+/** Whether a text holds no word but a rank, such as "Assistant Professor". */
+export const isAcademicTitle = (value) =>
+  wordsOf(fold(value)).every((word) => TITLES.has(word) || word === 'ا');
 
 function withoutTitles(part) {
   const match = LEADING_WORD.exec(part);
@@ -45,9 +45,9 @@ function withoutTitles(part) {
 }
 
 function tidy(part) {
-  const kept = wordsOf(withoutTitles(part.replace(TRAILING_NOTE, '').trim()));
-  while (kept.length > 1 && DEGREES.has(foldCompact(kept.at(-1)))) kept.pop();
-  return kept.join(' ');
+  const kept = wordsOf(withoutTitles(part.replace(TRAILING_NOTES, '').trim()));
+  while (kept.length > 2 && DEGREES.has(foldCompact(kept.at(-1)))) kept.pop();
+  return kept.join(' ').replace(/ [-–]$/, '');
 }
 
 /** "Al Kharbouti" and "Lina Z." are one name each; "Lina Haddar" is two. */
@@ -73,7 +73,9 @@ function mendCapitals(name) {
     .map((word, index) => {
       if (/^(?:ii|iii|iv)$/i.test(word) && index > 1) return word.toUpperCase();
       if (!NAME_WORD.test(word)) return word;
-      const isShouted = word.length > 3 && word === word.toUpperCase();
+      const isShouted =
+        word === word.toUpperCase() &&
+        (word.length > 3 || PARTICLES.has(word.toLowerCase()));
       const isLower =
         word === word.toLowerCase() && (index === 0 || !PARTICLES.has(word));
       return isOneCase || isShouted || isLower ? capitalise(word) : word;
@@ -81,29 +83,35 @@ function mendCapitals(name) {
     .join(' ');
 }
 
+// "Lina Haddar, MA" has a degree; "Al Kharbouti, M.A." has initials.
+function isDegree(part, earlierParts) {
+  const key = foldCompact(part);
+  const mayBeInitials = part.includes('.') && key !== 'md';
+  const followsFullName = earlierParts.join(' ').includes(' ');
+  return (
+    DEGREES.has(key) ||
+    (SHORT_DEGREES.has(key) && followsFullName && !mayBeInitials)
+  );
+}
+
 /** The parts between commas that are names, and a "Jr." if there is one. */
 function splitAtCommas(value) {
-  const parts = [];
+  const [first, ...rest] = value.split(COMMA).map(tidy).filter(Boolean);
+  if (!first) return { parts: [] };
+  // Before a comma, "Senior" or "Mba" is a surname.
+  const parts = rest.length === 0 && isAcademicTitle(first) ? [] : [first];
   let generation = '';
-  for (const part of value.split(/[,،]/).map(tidy)) {
-    const folded = fold(part);
-    const key = folded.replace(/ /g, '');
-    const followsFullName = parts.join(' ').includes(' ');
-    if (isRank(folded) || DEGREES.has(key)) continue;
-    if (parts.length > 0 && GENERATIONS.has(key)) generation = part;
-    else if (!(followsFullName && isShortDegree(part, key))) parts.push(part);
+  for (const part of rest) {
+    if (GENERATIONS.has(foldCompact(part))) generation = part;
+    else if (!isAcademicTitle(part) && !isDegree(part, parts)) parts.push(part);
   }
   return { parts, generation };
 }
 
-// "Lina Haddar, MA" has a degree; "Al Kharbouti, M.A." has initials.
-const isShortDegree = (part, key) =>
-  SHORT_DEGREES.has(key) && (!part.includes('.') || key === 'md');
-
 const scrub = (value) =>
   (value.includes('@') ? value.replace(EMAIL, ' ') : value)
     .normalize('NFKC')
-    .replace(INVISIBLE, '')
+    .replace(NOISE, '')
     .replace(MARKER, ' ')
     .replace(/\s+/g, ' ')
     .trim();
@@ -128,12 +136,23 @@ export function cleanName(value) {
   return mendCapitals([...given, surname, generation].join(' ').trim());
 }
 
-/** Whether commas may part people ("Lina Haddar, Omar Veltri") and not a surname. */
-export function mayBeSeveralNames(value) {
-  if (!/[,،]/.test(value)) return false;
+/**
+ * What the commas in a text mean: `none`, `surname` first, a list of `people`,
+ * a `jumble` of both, or `unclear`, as "Kestrel Veltri, Mira Lina" is.
+ */
+export function readCommas(value) {
+  if (!COMMA.test(value)) return { meaning: 'none' };
   const { parts } = splitAtCommas(scrub(value));
-  if (parts.length !== 2) return parts.length > 2;
-  return parts.every((part) => countNames(part) > 1);
+  const areFullNames = parts.every((part) => countNames(part) > 1);
+  if (parts.length < 2) return { meaning: 'none' };
+  if (!areFullNames)
+    return { meaning: parts.length === 2 ? 'surname' : 'jumble' };
+
+  const pieces = value.split(COMMA).map((piece) => piece.trim());
+  const hasMarker = pieces[0].replace(MARKER, '') !== pieces[0];
+  const areTitled = pieces.every((piece) => withoutTitles(piece) !== piece);
+  const isList = parts.length > 2 || hasMarker || areTitled;
+  return { meaning: isList ? 'people' : 'unclear', parts };
 }
 
 const PLACEHOLDER =

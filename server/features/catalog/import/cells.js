@@ -11,19 +11,21 @@ import {
   cleanName,
   isAcademicTitle,
   isPlaceholder,
-  mayBeSeveralNames,
+  readCommas,
 } from '#domain/personName.js';
 import { toWesternDigits, truncate } from '#domain/text.js';
 import { remember } from './remember.js';
 
 const MAX_CELL_LENGTH = 2000;
-// The slash of "N/A", "A/Prof." and "د/" parts nobody.
+// The slash of "N/A", "A/Prof.", "أ.د/" and "(Lecture/Lab)" parts nobody.
 const BETWEEN_PEOPLE =
-  /[;؛|\r\n]|(?<!(?:^|[\s./;])\p{L}\.?)\/|\s(?:&|and|\+)\s/iu;
-const NAME = /^[\p{L}\p{M} .,'’‘`´ʼ()"“”‐‑–-]+$/u;
+  /[;؛|\r\n]|(?<!(?:^|[\s./;])[ansdدأ]|\([^()]{0,40})\/|\s(?:&|and|\+)\s/iu;
+const NAME = /^[\p{L}\p{M} .,'’‘`´ʼ()‐‑–-]+$/u;
 const NO_VALUE = /^(?:[-–—.?]*|n\/?a|#n\/a|nan|null|none|tb[ad])$/i;
 const CODE_AND_TITLE =
   /^([a-z&-]{2,8}[ -]?[a-z]?\d{2,7}[a-z]?|\d{5,9})(?:\s*[-–—:]\s+|:|\s+)(\p{L}{2}.+)$/iu;
+
+const isRank = remember(isAcademicTitle);
 
 const plain = (value) =>
   stripVTControlCharacters(value)
@@ -47,33 +49,36 @@ export function readName(written) {
   return { name, key: professorKey(name) };
 }
 
-/** The same for each person in a cell that may hold several. */
+function readPeople(text) {
+  const { meaning, parts } = readCommas(text);
+  const unclear = { reason: 'several_names', value: text.trim() };
+  if (meaning === 'people') return parts.map(readName);
+  if (meaning === 'jumble') return [unclear];
+  if (meaning === 'unclear') return [{ ...unclear, asOne: readName(text) }];
+  const person = readName(text);
+  person.isSurnameFirst = meaning === 'surname';
+  return [person];
+}
+
+/** The same for each person in a cell. A skip with `asOne` may yet be one person. */
 export const readNameCell = remember((cell) => {
-  if (cell.length > MAX_CELL_LENGTH) {
+  if (cell.length > MAX_CELL_LENGTH)
     return [{ reason: 'too_long', value: cell }];
-  }
   return cell
     .split(BETWEEN_PEOPLE)
-    .filter((part) => part.trim() !== '')
-    .map((part) =>
-      mayBeSeveralNames(part)
-        ? { reason: 'several_names', value: part.trim() }
-        : readName(part)
-    );
+    .filter((text) => text.trim() !== '')
+    .flatMap(readPeople);
 });
 
 /** "MTH" and "110" give "MTH 110"; "0103" and "103" give "0103103". */
 function joinCode({ code, subject, number }) {
-  if (/^\p{L}/u.test(code) || (code && !subject)) return code;
-  const rest = toWesternDigits(number || code);
+  const isWhole = (text) => /^\p{L}{2}|^\d{6}/u.test(text);
+  if (!subject || isWhole(code)) return code || number;
   const prefix = toWesternDigits(subject);
-  // A subject may also be spelt out, as in "Mathematics", or be the whole code.
-  if (!/^[\p{L}\d&-]{1,6}$/u.test(prefix)) {
-    return rest || (/\d/.test(prefix) ? prefix : '');
-  }
-  if (rest === '') return /\p{L}.*\d/u.test(prefix) ? prefix : '';
-  const isWhole = rest.toUpperCase().startsWith(prefix.toUpperCase());
-  if (isWhole && rest.length > prefix.length + 1) return rest;
+  const rest = toWesternDigits(number || code);
+  // The subject column may hold the whole code, or a field such as "Mathematics".
+  if (rest === '') return /\p{L}.*\d\d/u.test(prefix) ? prefix : '';
+  if (isWhole(rest)) return rest;
   return /^\d+$/.test(prefix) ? prefix + rest : `${prefix} ${rest}`;
 }
 
@@ -87,12 +92,12 @@ export function readCourse(row) {
   const ownTitle = tidy(row.title);
   const [, codeAlone = written, titleBeside = ''] =
     CODE_AND_TITLE.exec(written) ?? [];
-  const title = isAcademicTitle(ownTitle) ? '' : ownTitle;
+  const title = isRank(ownTitle) ? '' : ownTitle;
   if (written === '') return title ? { reason: 'no_code', value: title } : null;
 
   const code = cleanCode(codeAlone);
   // A title such as "Physics 1" in the place of a code must not become one.
-  if (!isCourseCode(code) || !/\d\d/.test(code)) {
+  if (!isCourseCode(code) || !/\d\d/.test(code) || /\p{L}{9}/u.test(code)) {
     return { reason: 'bad_code', value: written };
   }
   if (title.length > MAX_LENGTH.title || written.length > MAX_LENGTH.title) {

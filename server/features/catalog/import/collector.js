@@ -28,6 +28,8 @@ export function createCollector({ knownUniversities, university }) {
   const universities = new Map();
   const rosters = new Map();
   const skipped = [];
+  const unclear = [];
+  let surnamesFirst = 0;
   let rows = 0;
   let rowsWithoutUniversity = 0;
 
@@ -64,6 +66,11 @@ export function createCollector({ knownUniversities, university }) {
     return null;
   }
 
+  function addPerson(person, { place, row, course, roster }) {
+    if (person.reason) skip(place, person.reason, person.value);
+    else roster.addMention(place, person, row, course?.key);
+  }
+
   function addRow(place, row) {
     countRow();
     const course = readCourse(row);
@@ -82,8 +89,9 @@ export function createCollector({ knownUniversities, university }) {
     const roster = rosterOf(universityId);
     if (course?.key) roster.addCourse(place, course);
     for (const person of people) {
-      if (person.reason) skip(place, person.reason, person.value);
-      else roster.addMention(place, person, row, course?.key);
+      if (person.isSurnameFirst) surnamesFirst += 1;
+      if (person.asOne) unclear.push({ place, person, row, course, roster });
+      else addPerson(person, { place, row, course, roster });
     }
   }
 
@@ -98,6 +106,11 @@ export function createCollector({ knownUniversities, university }) {
   }
 
   function finish() {
+    // Where most commas follow a surname, so do the unclear ones.
+    const isOnePerson = surnamesFirst > unclear.length;
+    for (const { person, ...found } of unclear) {
+      addPerson(isOnePerson ? person.asOne : person, found);
+    }
     if (rows === 0) throw new ImportRefusal('empty');
     if (rosters.size === 0 && rowsWithoutUniversity * 2 > rows && !defaultId) {
       throw new ImportRefusal('needs_university');

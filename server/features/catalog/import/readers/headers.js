@@ -61,11 +61,10 @@ export function recogniseHeader(header) {
   if (header.length > MAX_HEADER_LENGTH || /["[{]/.test(header)) {
     return undefined;
   }
-  const halves = header.split(/ \/ |\n| - /);
-  return (
-    KNOWN.get(headerKey(header)) ??
-    (halves.length === 2 && /[\u0600-\u06FF]/.test(header)
-      ? halves.map((half) => KNOWN.get(headerKey(half))).find(Boolean)
-      : undefined)
+  const halves = [/[\u0600-\u06FF]/g, /[a-z]/gi].map((script) =>
+    header.replace(script, '')
   );
+  return [header, ...halves]
+    .map((name) => KNOWN.get(headerKey(name)))
+    .find(Boolean);
 }

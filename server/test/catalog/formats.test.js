@@ -1,0 +1,229 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { unzipSync, zipSync } from 'fflate';
+import writeExcelFile from 'write-excel-file/node';
+import { createCollector } from '#server/features/catalog/import/collector.js';
+import { LIMITS } from '#server/features/catalog/import/problems.js';
+import { readContents } from '#server/features/catalog/import/readContents.js';
+import { readFile } from '#server/features/catalog/import/readers/index.js';
+import { fixture } from './importing.js';
+import { toCsv, toXlsx } from './rosters.js';
+
+const options = {
+  university: 'zu',
+  knownUniversities: [
+    { id: 'zu', name: 'Zayed University', nameAr: 'جامعة زايد', aliases: [] },
+    { id: 'ajman', name: 'Ajman University', aliases: [] },
+  ],
+};
+
+/** What a file says, as "Name|Department|codes" and "CODE|Title", with its skips. */
+async function read(bytes) {
+  const collector = createCollector(options);
+  await readFile(Buffer.from(bytes), collector);
+  const { rosters, skipped } = collector.finish();
+  const lines = rosters.flatMap((roster) => [
+    ...roster
+      .names()
+      .flatMap(({ name, mentions }) =>
+        mentions.map(({ department, rows }) =>
+          [name, department, rows.map(([, key]) => key)].join('|')
+        )
+      ),
+    ...roster.courses().map(({ code, title }) => `${code}|${title}`),
+  ]);
+  return [...lines, ...skipped.map(({ line, reason }) => `${line}:${reason}`)];
+}
+
+const assertRefuses = (reading, reason) => assert.rejects(reading, { reason });
+
+const HEADER = [
+  'university',
+  'professor',
+  'department',
+  'course_code',
+  'course_title',
+];
+const ROWS = [
+  [
+    'Zayed University',
+    'Marchâl, Hélène',
+    'Chemistry',
+    'CHE 205L',
+    'Lab; "Organic"',
+  ],
+  ['جامعة زايد', 'أسامة الدرواني', 'Law', '0103103', 'مدخل إلى القانون'],
+];
+const TABLE = [HEADER, ...ROWS];
+const EXPECTED = [
+  'Hélène Marchâl|Chemistry|che205l',
+  'أسامة الدرواني|Law|0103103',
+  '0103103|مدخل إلى القانون',
+  'CHE 205L|Lab; "Organic"',
+];
+const reversed = TABLE.map((cells) => [...cells].reverse());
+
+const SAME_TABLE = {
+  semicolons: toCsv(TABLE, ';'),
+  'tabs in UTF-16': Buffer.from(
+    `\uFEFF${toCsv(TABLE, '\t').replaceAll('\n', '\r\n')}`,
+    'utf16le'
+  ),
+  'bars and old Mac line ends': toCsv(TABLE, '|').replaceAll('\n', '\r'),
+  'spaces after commas': toCsv(TABLE, ', '),
+  'a BOM, a separator hint and title rows': `\uFEFFsep=,\nInstructors\n\n${toCsv(TABLE)}\n,,,,\n`,
+  'columns in another order': toCsv(reversed),
+  'two files joined': `${toCsv(TABLE.slice(0, 2))}\n${toCsv([reversed[0], reversed[2]])}`,
+  'Arabic headers': toCsv([
+    ['الجامعة', 'اسم المدرّس', 'القسم', 'رمز المساق', 'اسم المساق'],
+    ...ROWS,
+  ]),
+  'other English headers': toCsv([
+    ['INSTITUTION', 'Faculty', 'Dept.', 'Course', 'Title *'],
+    ...ROWS,
+  ]),
+  'bilingual headers': toCsv([
+    ['University', 'Instructor / المدرس', 'Department القسم', 'Code', 'Title'],
+    ...ROWS,
+  ]),
+  'a guarded leading zero': toCsv(TABLE).replace('0103103', '="0103103"'),
+  gzip: gzipSync(toCsv(TABLE)),
+  XLSX: await toXlsx([['Spring 2027'], [], ...TABLE]),
+};
+
+for (const [form, bytes] of Object.entries(SAME_TABLE)) {
+  test(`a table reads the same with ${form}`, async () => {
+    assert.deepEqual(await read(bytes), EXPECTED);
+  });
+}
+
+test('names may be in several columns, and "Title" may be a rank', async () => {
+  assert.deepEqual(
+    await read(
+      'No.,Title,First name,Surname,Email\n1,Dr.,Lina,Haddar,l@example.test'
+    ),
+    ['Lina Haddar||']
+  );
+  assert.deepEqual(
+    await read(
+      'Code,Instructor 1,Instructor 2\nART 101,Lina Haddar,Omar Veltri'
+    ),
+    ['Lina Haddar||art101', 'Omar Veltri||art101', 'ART 101|']
+  );
+  assert.deepEqual(await read('Instructor\nHaddar, Lina'), ['Lina Haddar||']);
+});
+
+test('a comma between two long parts follows the custom of its file', async () => {
+  const unclear = 'professor\nKestrel Veltri, Mira Lina';
+  assert.deepEqual(await read(unclear), ['2:several_names']);
+  assert.deepEqual(await read(`${unclear}\nHaddar, Lina\nVeltri, Omar`), [
+    'Lina Haddar||',
+    'Mira Lina Kestrel Veltri||',
+    'Omar Veltri||',
+  ]);
+});
+
+test('every sheet with a header is read, and numbers become codes', async () => {
+  const sheets = [
+    { sheet: 'Cover', data: [['Spring 2027']] },
+    {
+      sheet: 'Law',
+      data: [
+        ['Subject', 'Number', 'Instructor'],
+        ['LAW', 101, 'Lina Haddar'],
+      ],
+    },
+    { sheet: 'Art', data: [['Lecturer'], ['Omar Veltri']] },
+  ];
+  assert.deepEqual(await read(await writeExcelFile(sheets).toBuffer()), [
+    'Lina Haddar||law101',
+    'Omar Veltri||',
+    'LAW 101|',
+    '1:no_header',
+  ]);
+});
+
+test('a skip gives the line on which its row starts', async () => {
+  const file =
+    'professor,code\r\n"Lina Haddar\r\nOmar Veltri",ART 101\r\n\r\nVeltri, Omar,ART 102\r\nMira Kestrel,Drawing';
+  assert.deepEqual((await read(file)).slice(-2), [
+    '5:extra_cells',
+    '6:bad_code',
+  ]);
+});
+
+test('OpenAlex reads the same as lines, gzipped, as a page and as pages', async () => {
+  const lines = await fixture('openalex.jsonl');
+  const results = lines
+    .toString()
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  const pages = [
+    { meta: {}, results: results.slice(0, 1) },
+    { meta: {}, results: results.slice(1) },
+  ];
+  for (const bytes of [
+    lines,
+    gzipSync(lines),
+    JSON.stringify({ meta: {}, results }, null, 2),
+    JSON.stringify(pages),
+    pages.map((page) => JSON.stringify(page)).join('\n'),
+  ]) {
+    const found = await read(bytes);
+    assert.deepEqual([found[0], found.length], ['Omar Veltri||', 4]);
+  }
+});
+
+test('a file that cannot be read is refused with the cause', async () => {
+  const banner = await fixture('banner9.json');
+  for (const [bytes, reason] of [
+    ['', 'empty'],
+    ['professor\n', 'empty'],
+    ['{"success":true,"data":[]}', 'empty'],
+    [Buffer.from('professor\nHélène Marchâl', 'latin1'), 'not_text'],
+    [Buffer.from('professor\nLina Haddar', 'utf16le'), 'not_text'],
+    ['Lina Haddar,Physics\nOmar Veltri,Law', 'no_header'],
+    ['type,value\nprofessor,Lina Haddar\nroom,A-101', 'no_header'],
+    ['code,name\nART 101,Drawing', 'unclear_column'],
+    ['professor,code\n"Lina Haddar,ART 101', 'bad_quotes'],
+    [banner.subarray(0, 500), 'bad_json'],
+    [`# saved today\n${banner}`, 'no_header'],
+    [Buffer.from(`\uFEFF${banner}`, 'utf16le'), 'json_not_utf8'],
+    ['[{"colour":"red"},null]', 'unknown_json'],
+    [gzipSync(banner).subarray(0, 100), 'bad_gzip'],
+    [SAME_TABLE.XLSX.subarray(0, 900), 'bad_workbook'],
+    [zipSync({ 'notes.txt': new Uint8Array(9) }), 'bad_workbook'],
+  ]) {
+    await assertRefuses(read(bytes), reason);
+  }
+});
+
+test('archives that unpack to too much are refused, even if they declare less', async () => {
+  const megabyte = gzipSync(Buffer.alloc(1024 * 1024));
+  await assertRefuses(
+    readContents(Buffer.concat(Array(2000).fill(megabyte)), options),
+    'too_large'
+  );
+
+  const sheet = new Uint8Array(LIMITS.workbookBytes + 1);
+  const zip = Buffer.from(
+    zipSync({ 'xl/worksheets/sheet1.xml': sheet }, { level: 1 })
+  );
+  await assertRefuses(readContents(zip, options), 'too_large');
+  const DECLARED_SIZE_AT = 22;
+  zip.writeUInt32LE(100, DECLARED_SIZE_AT);
+  await assertRefuses(readContents(zip, options), 'too_large');
+});
+
+test('a small workbook with a cell a billion rows down stops at the memory limit', async () => {
+  const parts = unzipSync(SAME_TABLE.XLSX);
+  parts['xl/worksheets/sheet1.xml'] = Buffer.from(
+    '<worksheet><sheetData><row r="999999999"><c r="A999999999"><v>1</v></c></row></sheetData></worksheet>'
+  );
+  await assertRefuses(
+    readContents(Buffer.from(zipSync(parts)), options),
+    'too_large'
+  );
+});
