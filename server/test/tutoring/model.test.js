@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { HOUR } from '#domain/time.js';
 import { settleDueBookings } from '#server/features/tutoring/rules/endings.js';
 import { signUpMany } from '../connections/support.js';

@@ -1,4 +1,4 @@
-import { userReportSchema } from '#domain/connections.js';
+import { reviewReportSchema as reportSchema } from '#domain/reviews.js';
 import {
   numberKey,
   pageOf,
@@ -21,7 +21,7 @@ const action = { params: idParams, response: noContent };
 
 export function reportRoutes(app, context) {
   app.post('/users/:id/reports', {
-    schema: { ...action, summary: 'Report a user', body: userReportSchema },
+    schema: { ...action, summary: 'Report a user', body: reportSchema },
     handler: ({ user, params, body }) =>
       reportUser(context, user.id, { userId: params.id, reason: body.reason }),
   });
@@ -30,7 +30,7 @@ export function reportRoutes(app, context) {
     schema: {
       ...action,
       summary: 'Report a message; moderators get a copy of it alone',
-      body: userReportSchema,
+      body: reportSchema,
     },
     handler: ({ user, params, body }) =>
       reportMessage(context, user.id, params.id, body.reason),

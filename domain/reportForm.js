@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { text } from './fields.js';
+import { MAX_REASON_LENGTH } from './reviews.js';
+
+// The topic and the details are sent as one reason.
+const MAX_TOPIC_LENGTH = 98;
+export const MAX_REPORT_DETAILS =
+  MAX_REASON_LENGTH - MAX_TOPIC_LENGTH - ': '.length;
+
+export const reportFormSchema = z.object({
+  topic: text(1, MAX_TOPIC_LENGTH),
+  details: text(0, MAX_REPORT_DETAILS),
+});
