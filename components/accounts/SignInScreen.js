@@ -38,7 +38,7 @@ export function SignInScreen() {
     >
       <ScreenHeader headerLeft={() => null} actions={<LanguageButton />} />
       <Column style={styles.welcome}>
-        <Image source={logo} alt="" style={styles.logo} />
+        <Image source={logo} accessibilityLabel="" style={styles.logo} />
         <Text role="heading" variant="display">
           {t('auth.headline')}
         </Text>

@@ -45,7 +45,7 @@ export function Avatar({
           <Image
             source={absoluteUrl(url)}
             recyclingKey={url}
-            alt=""
+            accessibilityLabel=""
             contentFit={square ? 'contain' : 'cover'}
             style={[StyleSheet.absoluteFill, square && styles.logo]}
           />

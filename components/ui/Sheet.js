@@ -15,6 +15,7 @@ import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
 const TALL = ['92%'];
+const SLIDE = { duration: 220 };
 
 /**
  * A bottom sheet as high as its content, which scrolls. A `tall` one has a fixed
@@ -69,6 +70,8 @@ function SheetBody({ title, tall, flush, onClose, children }) {
     <GestureHandlerRootView style={styles.scrim}>
       <View
         style={StyleSheet.absoluteFill}
+        // Takes the first focus, which would else scroll to the unopened sheet.
+        tabIndex={-1}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
@@ -78,6 +81,9 @@ function SheetBody({ title, tall, flush, onClose, children }) {
           accessibilityRole="none"
           accessibilityLabel={null}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          animationConfigs={SLIDE}
           enableDynamicSizing={!tall}
           snapPoints={tall ? TALL : undefined}
           topInset={insets.top + SPACE.xl}

@@ -5,7 +5,7 @@ import { reloadAll } from '@/lib/query/client';
 import { setSessionUser } from '@/stores/session';
 
 // Most lists depend on who is asking: their university, courses and privacy.
-function adoptUser(user) {
+export function adoptUser(user) {
   setSessionUser(user);
   reloadAll();
 }
