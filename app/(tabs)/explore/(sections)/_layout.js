@@ -1,0 +1,1 @@
+export { ExploreSections as default } from '@/components/explore/ExploreSections';

@@ -1,0 +1,1 @@
+export { AddProfessorScreen as default } from '@/components/explore/AddProfessorScreen';

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow, ScoreChip, Text } from '@/components/ui';
+import { usePrefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { useDetailLine } from '@/hooks/useDetailLine';
+import { useLocalName } from '@/hooks/useLocale';
+import { pageHref } from '@/lib/reviews/links';
+
+/** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */
+export function ProfessorRow({ professor, hideUniversity, ...row }) {
+  const { t } = useTranslation();
+  const localName = useLocalName();
+  const detailLine = useDetailLine();
+  const prefetch = usePrefetchProfessor();
+  const { id, name, department, reviewCount, overall } = professor;
+  const reviews = t('rows.reviews', { count: reviewCount });
+
+  return (
+    <ListRow
+      href={pageHref('professor', id)}
+      onPressIn={() => prefetch(id)}
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={detailLine(department, reviews)}
+      trailing={<ScoreChip value={overall} />}
+      {...row}
+    >
+      {!hideUniversity && (
+        <Text variant="detail" color="muted" numberOfLines={1}>
+          {localName(professor.universityName, professor.universityNameAr)}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow, ScoreChip } from '@/components/ui';
+import { useDetailLine } from '@/hooks/useDetailLine';
+import { useLocalName } from '@/hooks/useLocale';
+import { pageHref } from '@/lib/reviews/links';
+import { UniversityLogo } from './UniversityLogo';
+
+/** Other props go to `ListRow`. */
+export function UniversityRow({ university, ...row }) {
+  const { t } = useTranslation();
+  const localName = useLocalName();
+  const detailLine = useDetailLine();
+  const { id, name, nameAr, emirate, reviewCount, overall } = university;
+
+  return (
+    <ListRow
+      href={pageHref('university', id)}
+      leading={<UniversityLogo university={university} />}
+      title={localName(name, nameAr)}
+      subtitle={detailLine(
+        t(`emirates.${emirate}`),
+        t('rows.reviews', { count: reviewCount })
+      )}
+      trailing={<ScoreChip value={overall} />}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { ProfessorRow } from '@/components/catalog/ProfessorRow';
+import { PagedList } from '@/components/ui';
+import { useRankings } from '@/hooks/reviews/useReviewLists';
+import {
+  useBrowsedUniversity,
+  useMyCourses,
+  useProfessorsAt,
+} from '@/hooks/search/useBrowsing';
+import { withParams } from '@/lib/reviews/links';
+import { AddEntry } from './AddEntry';
+import { Filters } from './Filters';
+import { MyCourseCards } from './MyCourseCards';
+import { RecentSearches } from './RecentSearches';
+import { Section } from './Section';
+
+const BEST_SHOWN = 5;
+
+const rowOf = (professor) => (
+  <ProfessorRow key={professor.id} professor={professor} hideUniversity />
+);
+
+/** Who teaches my courses, the best rated, then everyone at the university. */
+export function BrowseProfessors() {
+  const { t } = useTranslation();
+  const university = useBrowsedUniversity();
+  const universityId = university.id;
+  const myCourses = useMyCourses();
+  const ranking = useRankings('professor', { universityId });
+  const professors = useProfessorsAt(universityId);
+  const best = ranking.data?.items.slice(0, BEST_SHOWN) ?? [];
+  const hasProfessors = professors.data?.items.length > 0;
+
+  return (
+    <PagedList
+      query={professors}
+      onRefresh={() =>
+        Promise.all(
+          [myCourses, ranking, professors].map((query) => query.refetch())
+        )
+      }
+      keyboardDismissMode="on-drag"
+      header={
+        <>
+          <Filters />
+          <RecentSearches />
+          {university.isMine && (
+            <MyCourseCards courses={myCourses.data?.items} />
+          )}
+          {best.length > 0 && (
+            <Section
+              title={t('explore.bestRated')}
+              note={university.name}
+              action={{
+                label: t('common.seeAll'),
+                href: withParams('/rankings', {
+                  type: 'professor',
+                  universityId,
+                }),
+              }}
+            >
+              {best.map(rowOf)}
+            </Section>
+          )}
+          {hasProfessors && (
+            <Section
+              title={t('explore.allProfessors')}
+              note={university.name}
+              action={{
+                label: t('explore.byDepartment'),
+                href: `/universities/${universityId}/professors`,
+              }}
+            />
+          )}
+        </>
+      }
+      renderItem={rowOf}
+      empty={{
+        icon: 'school',
+        title: t('explore.noProfessors'),
+        message: t('explore.noProfessorsHint', { university: university.name }),
+        children: <AddEntry type="professor" />,
+      }}
+      footer={hasProfessors && <AddEntry type="professor" asRow />}
+    />
+  );
+}

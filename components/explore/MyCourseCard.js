@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  Divider,
+  ListRow,
+  ScoreChip,
+  Skeleton,
+} from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { usePrefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { pageHref, withParams } from '@/lib/reviews/links';
+
+const PROFESSORS_SHOWN = 3;
+
+/** A course and its best professors, each with their score for that course. */
+export function MyCourseCard({ course, universityId }) {
+  const { t } = useTranslation();
+  const prefetch = usePrefetchProfessor();
+  const { id: courseId, code, title, professors } = course;
+
+  return (
+    <Card flush style={styles.card}>
+      <ListRow
+        title={code}
+        subtitle={title}
+        lines={1}
+        href={pageHref('course', courseId)}
+      />
+      <Divider inset />
+      <Column gap="none" style={styles.professors}>
+        {professors?.slice(0, PROFESSORS_SHOWN).map(({ id, name, overall }) => (
+          <ListRow
+            key={id}
+            title={name}
+            lines={1}
+            trailing={<ScoreChip value={overall} />}
+            href={pageHref('professor', id, { courseId })}
+            onPressIn={() => prefetch(id, { courseId })}
+            style={styles.professor}
+          />
+        ))}
+        {professors?.length === 0 && (
+          <ListRow
+            icon="add"
+            title={t('explore.addTeacher')}
+            href={withParams('/professors/new', { universityId, courseId })}
+            style={styles.professor}
+          />
+        )}
+        {!professors && (
+          <Column padded gap="lg" style={styles.loading}>
+            <Skeleton height={28} />
+            <Skeleton height={28} />
+          </Column>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: 280 },
+  professors: { paddingVertical: SPACE.sm },
+  professor: { minHeight: 44, paddingVertical: SPACE.xs },
+  loading: { paddingVertical: SPACE.sm },
+});

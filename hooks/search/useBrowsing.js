@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useLocalName } from '@/hooks/useLocale';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { fetchMyCourses, fetchProfessors } from '@/lib/search/service';
+import { useExplore } from '@/stores/explore';
+
+/** The university that Explore browses and adds to: the chosen one, or else my own. */
+export function useBrowsedUniversity() {
+  const me = useMe();
+  const localName = useLocalName();
+  const id = useExplore(({ universityId }) => universityId) ?? me.universityId;
+  const all = useAllUniversities().data;
+  const isMine = id === me.universityId;
+  const university = isMine
+    ? me.university
+    : all?.find((each) => each.id === id);
+  return {
+    id,
+    isMine,
+    name: university ? localName(university.name, university.nameAr) : '',
+  };
+}
+
+export const useProfessorsAt = (universityId) =>
+  usePagedQuery({
+    queryKey: ['catalog', 'browse', universityId],
+    fetchPage: (cursor) => fetchProfessors({ universityId, cursor }),
+  });
+
+/** My courses with their professors, best first. Enrolling changes the key. */
+export function useMyCourses() {
+  const { courseIds } = useMe();
+  return useQuery({
+    queryKey: ['catalog', 'myCourses', courseIds],
+    queryFn: fetchMyCourses,
+    enabled: courseIds.length > 0,
+  });
+}
