@@ -3,6 +3,7 @@ import path from 'node:path';
 import { HOUR } from '#domain/time.js';
 import { fieldError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
+import { SCRATCH_FOLDERS } from '#server/support/media.js';
 
 const INCOMING = 'incoming';
 
@@ -40,7 +41,8 @@ export async function resolveLinkedFile({ config }, name) {
   const root = await realpath(config.mediaDir);
   const file = await realpath(path.resolve(root, name)).catch(() => root);
   const parts = path.relative(root, file).split(path.sep);
-  const isInside = file.startsWith(root + path.sep) && parts[0] !== INCOMING;
+  const isInside =
+    file.startsWith(root + path.sep) && !SCRATCH_FOLDERS.includes(parts[0]);
   if (!isInside || !(await stat(file)).isFile()) {
     throw fieldError(
       422,

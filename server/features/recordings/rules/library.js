@@ -4,6 +4,7 @@ import { findProfessor } from '#server/features/catalog/professors/queries.js';
 import { audit } from '#server/features/moderation/audit.js';
 import { fieldError, found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
+import { removeMedia } from '#server/support/media.js';
 import {
   deleteRecording,
   insertRecording,
@@ -109,6 +110,6 @@ export const removeRecording = (context, moderator, id) =>
       name: title,
     });
     if (uploaded && !(await isVideoInUse(tx.db, videoPath))) {
-      tx.afterCommit(() => removeFile(mediaFile(context, videoPath)));
+      tx.afterCommit(() => removeMedia(context, mediaFile(context, videoPath)));
     }
   });

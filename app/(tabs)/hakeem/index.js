@@ -1,0 +1,1 @@
+export { HakeemScreen as default } from '@/components/assistant/HakeemScreen';

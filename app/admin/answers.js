@@ -1,0 +1,1 @@
+export { ReportedAnswersScreen as default } from '@/components/assistant/ReportedAnswersScreen';

@@ -1,0 +1,1 @@
+export { RecordingLibraryScreen as default } from '@/components/recordings/RecordingLibraryScreen';

@@ -1,0 +1,1 @@
+export { SavedPlansScreen as default } from '@/components/assistant/plans/SavedPlansScreen';

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  Notice,
+  PagedList,
+  Row,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { useMeta } from '@/hooks/accounts/useMeta';
+import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useDeleteThread, useThreads } from '@/hooks/assistant/useThreads';
+import { useFormat } from '@/hooks/useLocale';
+import { confirm } from '@/lib/feedback/confirm';
+import { AllowanceText } from './AllowanceText';
+
+export function HakeemScreen() {
+  const { t } = useTranslation();
+  const threads = useThreads();
+  const allowance = useAllowance();
+
+  return (
+    <PagedList
+      query={threads}
+      onRefresh={() => Promise.all([threads.refetch(), allowance.refetch()])}
+      header={<Welcome hasThreads={threads.data?.items.length > 0} />}
+      empty={{
+        icon: 'forum',
+        title: t('hakeem.none.title'),
+        message: t('hakeem.none.message'),
+      }}
+      renderItem={(thread) => <ThreadRow thread={thread} />}
+    />
+  );
+}
+
+function Welcome({ hasThreads }) {
+  const { t } = useTranslation();
+  const { assistant } = useMeta();
+
+  return (
+    <Column padded gap="md" style={styles.welcome}>
+      {assistant === false && (
+        <Notice tone="warning" message={t('hakeem.notSetUp')} />
+      )}
+      <Card>
+        <Row gap="md">
+          <Avatar icon="auto-awesome" size={48} />
+          <Column grow gap="none">
+            <Text variant="heading">{t('hakeem.tagline')}</Text>
+            <AllowanceText />
+          </Column>
+        </Row>
+        <Button label={t('hakeem.ask')} href="/threads/new" />
+        <Button
+          variant="tonal"
+          icon="event"
+          label={t('plans.make')}
+          href="/plans/new"
+        />
+      </Card>
+      {hasThreads && <SectionTitle title={t('hakeem.threads')} />}
+    </Column>
+  );
+}
+
+function ThreadRow({ thread }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const remove = useDeleteThread();
+  const title = thread.title || t('hakeem.newThread');
+
+  async function askToDelete() {
+    const agreed = await confirm({
+      title: t('hakeem.delete.title'),
+      message: t('hakeem.delete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) remove.mutate(thread.id);
+  }
+
+  return (
+    <ListRow
+      href={`/threads/${thread.id}`}
+      title={title}
+      subtitle={[thread.courseCode, format.day(thread.updatedAt)]
+        .filter(Boolean)
+        .join(' · ')}
+      lines={1}
+      actions={
+        <IconButton
+          icon="delete"
+          color="muted"
+          label={t('hakeem.delete.label', { title })}
+          needsNetwork
+          onPress={askToDelete}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ welcome: { paddingTop: SPACE.md } });

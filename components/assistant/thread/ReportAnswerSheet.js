@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Field, FormError, Sheet, SubmitButton } from '@/components/ui';
+import { answerReportSchema, MAX_REPORT_LENGTH } from '@/domain/assistant';
+import { useReportAnswer } from '@/hooks/assistant/useAnswerReports';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showToast } from '@/lib/feedback/toast';
+
+export function ReportAnswerSheet({ message, onClose }) {
+  const { t } = useTranslation();
+  const report = useReportAnswer(message.threadId);
+  const form = useSchemaForm(answerReportSchema, {
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await report.mutateAsync({ id: message.id, reason });
+      onClose();
+      showToast(t('hakeem.report.sent'));
+    },
+  });
+
+  return (
+    <Sheet open onClose={onClose} title={t('hakeem.report.title')}>
+      <Field
+        form={form}
+        name="reason"
+        label={t('hakeem.report.reason')}
+        hint={t('hakeem.report.privacy')}
+        multiline
+        max={MAX_REPORT_LENGTH}
+      />
+      <FormError form={form} />
+      <SubmitButton form={form} label={t('hakeem.report.submit')} />
+    </Sheet>
+  );
+}

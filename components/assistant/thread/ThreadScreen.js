@@ -1,0 +1,91 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { CoursePicker } from '@/components/catalog/CoursePicker';
+import {
+  Chip,
+  ChipRow,
+  Column,
+  QueryState,
+  ScreenHeader,
+} from '@/components/ui';
+import { useMe } from '@/hooks/accounts/useMe';
+import {
+  useAskHakeem,
+  useTagThread,
+  useThread,
+  useThreadMessages,
+} from '@/hooks/assistant/useThreads';
+import { useOnline } from '@/hooks/useOnline';
+import { NEW_THREAD } from '@/stores/questionDrafts';
+import { History } from './History';
+import { QuestionBar } from './QuestionBar';
+
+/** `/threads/new` becomes a thread with its first answer. */
+export function ThreadScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id } = useLocalSearchParams();
+  const threadId = id === NEW_THREAD ? undefined : id;
+  const me = useMe();
+  const isOnline = useOnline();
+  const thread = useThread(threadId).data;
+  const messages = useThreadMessages(threadId);
+  const ask = useAskHakeem();
+  const tag = useTagThread();
+  const [firstCourseId, setFirstCourseId] = useState(null);
+  const courseId = thread ? thread.courseId : firstCourseId;
+
+  function onAnswered(answer) {
+    AccessibilityInfo.announceForAccessibility(t('hakeem.answered'));
+    if (!threadId) navigation.setParams({ id: answer.threadId });
+  }
+
+  // A failure is drawn from `ask.error`, above the question.
+  const send = (text) =>
+    ask.mutateAsync({ threadId, courseId, text }).then(onAnswered, () => {});
+  const isAsking = ask.isPending || (ask.isSuccess && !threadId);
+
+  return (
+    <>
+      <ScreenHeader title={t('tabs.hakeem')} />
+      <ChipRow>
+        <CoursePicker
+          chip
+          value={courseId}
+          onChange={(chosen) =>
+            threadId
+              ? tag.mutate({ id, courseId: chosen })
+              : setFirstCourseId(chosen)
+          }
+          universityId={me.universityId}
+          preferred={me.courses}
+          clearLabel={t('hakeem.noCourse')}
+          canAdd={false}
+          disabled={!isOnline || isAsking}
+        />
+        <Chip
+          icon="event"
+          label={t('plans.make')}
+          href={courseId ? `/plans/new?courseId=${courseId}` : '/plans/new'}
+        />
+      </ChipRow>
+      <Column grow>
+        <QueryState query={messages}>
+          {() => (
+            <History messages={messages} pending={isAsking && ask.variables} />
+          )}
+        </QueryState>
+      </Column>
+      {messages.error?.status !== 404 && (
+        <QuestionBar
+          draftId={id}
+          isAsking={isAsking}
+          failure={ask.error}
+          onAsk={send}
+        />
+      )}
+    </>
+  );
+}

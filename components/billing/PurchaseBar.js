@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Footer } from '@/components/ui';
+import { useMe } from '@/hooks/accounts/useMe';
+import { usePurchase, useRestore } from '@/hooks/billing/useBilling';
+import { showToast } from '@/lib/feedback/toast';
+
+export function PurchaseBar({ tier, onUnlocked }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const purchase = usePurchase();
+  const restore = useRestore();
+
+  function announce(user) {
+    if (!user) return;
+    if (user.tier === 'free') {
+      showToast(t('billing.nothingToRestore'), { icon: 'info-outline' });
+      return;
+    }
+    showToast(t('billing.active', { tier: t(`billing.tiers.${user.tier}`) }));
+    if (user.tier !== me.tier) onUnlocked?.();
+  }
+
+  return (
+    <Footer>
+      {tier && (
+        <Button
+          label={t('billing.subscribe', { tier: t(`billing.tiers.${tier}`) })}
+          needsNetwork
+          loading={purchase.isPending}
+          onPress={() => purchase.mutate(tier, { onSuccess: announce })}
+        />
+      )}
+      <Button
+        variant="plain"
+        compact
+        label={t('billing.restore')}
+        needsNetwork
+        loading={restore.isPending}
+        onPress={() => restore.mutate(undefined, { onSuccess: announce })}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListRow, PagedList, ScreenHeader } from '@/components/ui';
+import { toClockTime } from '@/domain/recordings';
+import {
+  useAllRecordings,
+  useDeleteRecording,
+} from '@/hooks/recordings/useRecordings';
+import { confirm } from '@/lib/feedback/confirm';
+
+export function RecordingLibraryScreen() {
+  const { t } = useTranslation();
+  const recordings = useAllRecordings();
+  const remove = useDeleteRecording();
+  const add = {
+    label: t('recordings.admin.add'),
+    href: '/admin/recordings/new',
+  };
+
+  async function askToDelete({ id, title }) {
+    const agreed = await confirm({
+      title: t('recordings.admin.delete', { title }),
+      message: t('recordings.admin.deleteWarning'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) remove.mutate(id);
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('recordings.title')}
+        actions={<IconButton icon="add" {...add} />}
+      />
+      <PagedList
+        query={recordings}
+        empty={{
+          icon: 'video-library',
+          title: t('recordings.admin.none'),
+          action: add,
+        }}
+        renderItem={(recording) => (
+          <ListRow
+            href={`/courses/${recording.courseId}`}
+            title={recording.title}
+            subtitle={[
+              recording.courseCode,
+              toClockTime(recording.durationSec),
+              t(`billing.tiers.${recording.minTier}`),
+            ].join(' · ')}
+            actions={
+              <IconButton
+                icon="delete"
+                color="muted"
+                label={t('recordings.admin.delete', { title: recording.title })}
+                needsNetwork
+                onPress={() => askToDelete(recording)}
+              />
+            }
+          />
+        )}
+      />
+    </>
+  );
+}
