@@ -1,6 +1,6 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import path from 'node:path';
-import { compose } from 'node:stream';
+import { pipeline as chain } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
@@ -25,9 +25,11 @@ export async function writeTable(folder, table, batches) {
 }
 
 export async function* readTable(folder, table) {
-  const text = compose(
+  // A failure of either stream reaches the loop below.
+  const text = chain(
     createReadStream(fileOf(folder, table)),
-    createGunzip()
+    createGunzip(),
+    () => {}
   ).setEncoding('utf8');
   let rest = '';
   for await (const chunk of text) {
