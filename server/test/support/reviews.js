@@ -86,3 +86,7 @@ export async function readAll(client, path, limit = 200) {
   }
   return items;
 }
+
+/** Merges two `professors` or two `courses`. */
+export const merge = (admin, entries, from, into) =>
+  admin.ok.post(`/admin/${entries}/${from.id}/merge`, { intoId: into.id });

@@ -33,7 +33,11 @@ export const selectShown = (db) =>
     .selectFrom('reviews')
     .leftJoin('courses', 'courses.id', 'reviews.scopeId')
     .leftJoin('users', (join) =>
-      join.on('users.id', '=', sql`case when anonymous = 0 then "authorId" end`)
+      join.on(
+        'users.id',
+        '=',
+        sql`case when anonymous = 0 then reviews."authorId" end`
+      )
     )
     .select(SHOWN_COLUMNS);
 

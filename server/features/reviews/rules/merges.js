@@ -7,7 +7,7 @@ import {
 } from '../queries/reviews.js';
 import { moveSaved } from '../queries/saved.js';
 import { listCoursesTaught } from '../queries/targets.js';
-import { claim, listTotals } from '../queries/totals.js';
+import { claim, listTotals, WHOLE } from '../queries/totals.js';
 import { settleLink } from './changes.js';
 import { recount } from './totals.js';
 
@@ -28,12 +28,14 @@ async function retireDoubles(db, reviews, column) {
 }
 
 async function settleLinks(tx, targetId) {
-  const totals = await listTotals(tx.db, { targetId });
-  for (const { id: courseId } of await listCoursesTaught(tx.db, {
-    id: targetId,
+  const linked = await listCoursesTaught(tx.db, { id: targetId });
+  const counts = new Map(linked.map(({ id }) => [id, 0]));
+  for (const { courseId, reviewCount } of await listTotals(tx.db, {
+    targetId,
   })) {
-    const reviewCount =
-      totals.find((row) => row.courseId === courseId)?.reviewCount ?? 0;
+    if (courseId !== WHOLE) counts.set(courseId, reviewCount);
+  }
+  for (const [courseId, reviewCount] of counts) {
     await settleLink(tx, { targetId, courseId, reviewCount });
   }
 }
@@ -47,7 +49,7 @@ export async function mergeProfessors(tx, merge) {
   await moveReviews(db, 'targetId', merge);
   await moveSaved(db, merge);
   await recount(db, ids);
-  await settleLinks(tx, merge.intoId);
+  for (const id of ids) await settleLinks(tx, id);
 }
 
 export async function mergeCourses(tx, merge) {

@@ -1,8 +1,11 @@
+import { totalmem } from 'node:os';
 import { LRUCache } from 'lru-cache';
 import { readPageState } from '../queries/targets.js';
 import { ANYONE } from './reading.js';
 
-const MAX_BYTES = 128 * 2 ** 20;
+// A sixteenth of the machine or container, and never over 256 MB.
+const MEMORY = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+const MAX_BYTES = Math.floor(Math.min(MEMORY / 16, 256 * 2 ** 20));
 const BYTES_PER_ENTRY = 400;
 
 export const createPageCache = () =>

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useWrite } from '@/hooks/useWrite';
+import { showToast } from '@/lib/feedback/toast';
+import {
+  fetchAuditLog,
+  fetchBars,
+  fetchReportedReviews,
+  sendRuling,
+  setBar,
+  undoRuling,
+} from '@/lib/moderation/service';
+import { invalidate } from '@/lib/query/client';
+
+const MODERATION = ['moderation'];
+const AFTER_A_RULING = [MODERATION, ['reviews']];
+
+// Other moderators change these lists, and reported text stays off the disk.
+const useModerationList = (name, fetchPage) =>
+  usePagedQuery({
+    queryKey: [...MODERATION, name],
+    fetchPage,
+    staleTime: 0,
+    meta: { persist: false },
+  });
+
+export const useReportedReviews = () =>
+  useModerationList('queue', fetchReportedReviews);
+
+export const useBars = () => useModerationList('bars', fetchBars);
+
+export const useAuditLog = () => useModerationList('log', fetchAuditLog);
+
+/** Rules on `{ decision, cases }`, and offers to undo it. */
+export function useRuling() {
+  const { t } = useTranslation();
+  const undo = useWrite({
+    mutationFn: undoRuling,
+    invalidates: AFTER_A_RULING,
+    onSuccess: () => showToast(t('moderation.undone')),
+  });
+  return useWrite({
+    mutationFn: sendRuling,
+    invalidates: AFTER_A_RULING,
+    onSuccess: ({ id, count }, { decision }) =>
+      showToast(t(`moderation.ruled.${decision}`, { count }), {
+        action: { label: t('common.undo'), onPress: () => undo.mutate(id) },
+      }),
+    // A refusal means that a review was edited or deleted, so show it as it is.
+    onError: () => void invalidate(MODERATION),
+  });
+}
+
+export function useBar() {
+  const { t } = useTranslation();
+  return useWrite({
+    mutationFn: setBar,
+    invalidates: [MODERATION],
+    onSuccess: (_, { barred }) =>
+      showToast(t(barred ? 'moderation.bar.set' : 'moderation.bar.lifted')),
+  });
+}

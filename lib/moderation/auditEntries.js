@@ -1,0 +1,18 @@
+const PAGES = {
+  professor: '/professors',
+  course: '/courses',
+  university: '/universities',
+};
+
+/** Where an entry's subject can be seen, if it has a page. */
+export const hrefOfEntry = ({ action, targetType, targetId }) =>
+  PAGES[targetType] && action !== 'professor.withdrawn'
+    ? `${PAGES[targetType]}/${targetId}`
+    : undefined;
+
+/** An entry's details as `[name, text]`, with an edit's fields unfolded and ids left out. */
+export function factsOfEntry({ details: { changes, ...details } }) {
+  return Object.entries({ ...details, ...changes })
+    .filter(([name]) => !name.endsWith('Id'))
+    .map(([name, value]) => [name, [value ?? []].flat().join(', ') || '–']);
+}

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findProblems } from '#server/features/reviews/rules/textCheck.js';
+
+const CIVIL = [
+  'The assessment in this class was unfair and the lectures were dull.',
+  'Worst professor I have had. Rude, lazy, arrogant and useless at explaining. Avoid!',
+  'Dr Dick Cummings, Dr Hancock, Dr Nasser and Dr Shitole share the analysis class.',
+  'Dickinson, Dickson, Cockburn, Cocker, Babcock, Hitchcock, Van Dyke, Fagan, Fagin, Wanke, Hooker.',
+  'Assad, Assaf, Asser, Hassan, Bassam, Anas, Manal, Abo Bakr, Abeed, Shital, Harshit, Dikshit, Akshita.',
+  'Professors Fu, Fukuda, Yamashita, Bich Ngoc, Titus, Turdiev, Pissarides, Kuntz and Fick.',
+  'He studied in Scunthorpe, Essex, Penistone, Niger, Nigeria and Montenegro.',
+  'Pass the assignment, assume nothing, and assess the assets. A classic bass passage.',
+  'She graduated magna cum laude, and my cum GPA fell.',
+  'We covered sex differences, the anal canal, rape law, semen analysis and ABO groups.',
+  'Flame retardant, retardation, the cockpit, cocktail, a chink in the armour, tit for tat.',
+  'Every table needs a PK and an FK. The pen is mightier. Therapist and grape.',
+  'There are no stupid questions, but he makes you feel like an idiot.',
+  'He called us idiots in front of the class, and the rule was dumb.',
+  'ASS 101, ANAL 201, MTH-110, CSC 455 and room A55 in 2023-2024, 2024/2025.',
+  'I got 85/100, 92.5% and 455 of 500. The marks were 50 55 60 70 85 90 95 100.',
+  'Classes run 08:00-09:30 from 05.09.2024 10 weeks, and again 04-01-2025 10 weeks.',
+  'Fees are 52,500 AED, or 1050000000 in old money. ISBN 978-0-13-468599-1. GPA 3.0512345678.',
+  'He is in @ 8.am, quiz @10.30, look at lecture.notes, and **read** them. A+ 100!',
+  'Grades were A B C D F, e.g. a B.Sc. at the U.A.E. campus.',
+  'الدكتور شرحه ممل والامتحانات صعبة جداً وغير عادلة، لا أنصح به أبداً',
+  'عكس المتوقع، كسب احترامنا وكسر الروتين في الكسور والتكسير والمكسيك والبكسل',
+  'درسنا الزبدة والزبون والحزب والخرائط والخراب والاستخراج، وأخرى وآخراً',
+  'مادة علم الحيوان فيها تشريح كلب وقرد، ونظرية الثورة، والمختبر وسخ',
+  'لا يوجد سؤال غبي عنده، لكنه يشعرك أنك غبي إذا تغيبت',
+  'الدكتورة زبيدة الكلباني والأستاذ الحميري من كلباء، والتحقير ممنوع',
+  'حصلت على ٨٥/١٠٠ في عام ٢٠٢٤-٢٠٢٥',
+];
+
+const REFUSED = {
+  abuse: [
+    ['This fucking class is bullshit.', 'fucking', 'bullshit'],
+    ['What an ASSHOLE, a real b1tch!', 'ASSHOLE', 'b1tch'],
+    ['sh!t lectures, f*ck this, fuuuuckkk', 'sh!t', 'f*ck', 'fuuuuckkk'],
+    ['A shitty course by a motherfucker.', 'shitty', 'motherfucker'],
+    ['He is a Dick and a dickhead and a retard.', 'Dick', 'dickhead', 'retard'],
+    ['Just f u c k off, you bastard.', 'bastard', 'f u c k'],
+    ['ｆｕｃｋ and sh\u200bit', 'fuck', 'shit'],
+    ['This professor is an idiot and a moron.', 'idiot', 'moron'],
+    ['Honestly he is so stupid.', 'he is so stupid'],
+    ['هذا الدكتور حمار وغبي', 'حمار', 'وغبي'],
+    ['يا كلب يا ابن الكلب', 'كلب', 'الكلب'],
+    ['الدكتور حيوان، غَبِيّ وحـــقير', 'حيوان', 'غَبِيّ', 'وحـــقير'],
+    ['شرحه خرااا', 'خرااا'],
+  ],
+  phone: [
+    ...[
+      '0501234567',
+      '050 123 4567',
+      '050-123-45-67',
+      '+971 50 123 4567',
+      '00971501234567',
+      '971501234567',
+      '04 123 4567',
+      '+44 20 7946 0958',
+      '50 123 4567',
+      '0 5 0 1 2 3 4 5 6 7',
+      '+971 (0)50 123 4567',
+    ].map((number) => [`Call him on ${number}.`, number]),
+    ['رقمه ٠٥٠١٢٣٤٥٦٧', '0501234567'],
+  ],
+  email: [
+    'a.b+c@uni.ac.ae',
+    'omar @ example.com',
+    'omar(at)example(dot)com',
+    'omar at example dot com',
+  ].map((address) => [`Write to ${address}.`, address]),
+};
+
+test('civil criticism and ordinary names, words and numbers pass', () => {
+  assert.deepEqual(CIVIL.flatMap(findProblems), []);
+});
+
+for (const [kind, cases] of Object.entries(REFUSED)) {
+  test(`${kind} is found, with the words concerned`, () => {
+    assert.deepEqual(
+      cases.map(([text]) => findProblems(text)),
+      cases.map(([, ...words]) => [{ kind, words }])
+    );
+  });
+}
