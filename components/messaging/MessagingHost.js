@@ -1,3 +1,10 @@
+import { useAlerts } from '@/hooks/messaging/useAlerts';
+import { useRunChat } from '@/hooks/messaging/useRunChat';
+import { AlertBanner } from './AlertBanner';
+
+/** Keeps chat running while an account is signed in, and draws its banners. */
 export function MessagingHost() {
-  return null;
+  useRunChat();
+  const { banner, dismiss } = useAlerts();
+  return banner && <AlertBanner alert={banner} onDismiss={dismiss} />;
 }

@@ -16,7 +16,7 @@ const PASSING_FAULTS = [
  * it. `store` holds `{ items }` and outlives the app. An item that `isStuck` shows
  * retry and is still sent by itself; one with a `refusal` waits for the user.
  */
-export function createOutbox({ store, clock, newId }, connection) {
+export function createOutbox({ store, clock, random }, connection) {
   const timer = createTimer(clock);
   let inFlightId = null;
 
@@ -53,8 +53,10 @@ export function createOutbox({ store, clock, newId }, connection) {
     conversationIds: () => items().map(({ conversationId }) => conversationId),
 
     add(message) {
-      const item = { ...message, clientId: newId(), createdAt: clock.now() };
-      save([...items(), item]);
+      const createdAt = clock.now();
+      // It need only differ from this user's other ids.
+      const clientId = `${createdAt}-${random().toString(36).slice(2)}`;
+      save([...items(), { ...message, clientId, createdAt }]);
       flush();
     },
 

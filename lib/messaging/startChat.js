@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { api } from '@/lib/api';
 import { noteServerDate, serverNow } from '@/lib/api/clock';
@@ -29,7 +28,6 @@ export function startChat(token) {
     api,
     clock,
     random: Math.random,
-    newId: randomUUID,
     openSocket: () => openSocket(SOCKET_URL, token),
     stores: { live: useChatState, saved: useSavedChats, outbox: useOutbox },
     onEvent: emitServerEvent,

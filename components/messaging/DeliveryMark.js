@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui';
+
+const MARKS = {
+  sending: { name: 'schedule', color: 'muted' },
+  sent: { name: 'done', color: 'muted' },
+  read: { name: 'done-all', color: 'brand' },
+  stuck: { name: 'error-outline', color: 'danger' },
+  refused: { name: 'error-outline', color: 'danger' },
+};
+
+export function DeliveryMark({ status }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t(`chat.status.${status}`)}>
+      <Icon size={16} {...MARKS[status]} />
+    </View>
+  );
+}

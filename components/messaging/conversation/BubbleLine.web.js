@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui';
+
+/** Places a bubble on its side, with a menu button for the mouse and the keyboard. */
+export function BubbleLine({ isMine, onMenu, children }) {
+  const { t } = useTranslation();
+  const [isPointedAt, setPointedAt] = useState(false);
+
+  return (
+    <View
+      style={[styles.line, isMine && styles.mine]}
+      onPointerEnter={() => setPointedAt(true)}
+      onPointerLeave={() => setPointedAt(false)}
+    >
+      {children}
+      <IconButton
+        icon="more-horiz"
+        color="muted"
+        label={t('chat.messageOptions')}
+        onPress={onMenu}
+        onFocus={() => setPointedAt(true)}
+        onBlur={() => setPointedAt(false)}
+        style={[styles.button, !isPointedAt && styles.unseen]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  mine: { flexDirection: 'row-reverse' },
+  button: { marginVertical: -4 },
+  unseen: { opacity: 0 },
+});

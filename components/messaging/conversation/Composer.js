@@ -1,0 +1,101 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, IconButton, InputBox, Row, Text } from '@/components/ui';
+import { TARGET } from '@/constants/layout';
+import { MAX_MESSAGE_LENGTH, messageText } from '@/domain/messaging';
+import { textLength } from '@/domain/text';
+import { useChat } from '@/hooks/messaging/useChat';
+import { useOnline } from '@/hooks/useOnline';
+import { composerInput } from '@/lib/messaging/composerInput';
+import { setChatDraft, useChatDrafts } from '@/stores/chat';
+import { Quote } from './Quote';
+
+const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
+
+export function Composer({ conversation, replyTo, onEndReply }) {
+  const { t } = useTranslation();
+  const { id, partner } = conversation;
+  const chat = useChat();
+  const isOnline = useOnline();
+  const input = useRef(null);
+  const draft = useChatDrafts(({ drafts }) => drafts[id] ?? '');
+  const length = textLength(draft.trim());
+  const { data: text } = messageText.safeParse(draft);
+  const canSend = Boolean(text) && isOnline;
+
+  const replyToId = replyTo?.id;
+  useEffect(() => {
+    if (replyToId) input.current?.focus();
+  }, [replyToId]);
+
+  function change(value) {
+    setChatDraft(id, value);
+    if (value) chat.type(id);
+  }
+
+  function send() {
+    if (!canSend) return;
+    chat.send(id, text, replyToId);
+    setChatDraft(id, '');
+    onEndReply();
+    input.current?.focus();
+  }
+
+  const { inputStyle, ...keyboard } = composerInput(draft, send);
+
+  return (
+    <>
+      {replyTo && (
+        <Row gap="xs">
+          <Column grow>
+            <Quote message={replyTo} partner={partner} ground="fill" />
+          </Column>
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('chat.cancelReply')}
+            onPress={onEndReply}
+          />
+        </Row>
+      )}
+      {length > COUNT_FROM && (
+        <Text
+          variant="caption"
+          color={length > MAX_MESSAGE_LENGTH ? 'danger' : 'muted'}
+          direction="ltr"
+          center
+        >
+          {`${length} / ${MAX_MESSAGE_LENGTH}`}
+        </Text>
+      )}
+      <Row style={styles.row}>
+        <InputBox
+          ref={input}
+          multiline
+          value={draft}
+          onChange={change}
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          invalid={length > MAX_MESSAGE_LENGTH}
+          style={styles.box}
+          inputStyle={[styles.input, inputStyle]}
+          {...keyboard}
+        />
+        <IconButton
+          filled
+          icon="send"
+          label={t('common.send')}
+          disabled={!canSend}
+          onPress={send}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  box: { flex: 1, minHeight: TARGET, borderRadius: TARGET / 2 },
+  input: { minHeight: 40, maxHeight: 136, paddingVertical: 8 },
+});

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Avatar,
+  IconButton,
+  ScreenHeader,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { COLUMN_WIDTH, SPACE, TARGET } from '@/constants/layout';
+import { usePresence } from '@/hooks/messaging/usePresence';
+import { useOnline } from '@/hooks/useOnline';
+import { goBack } from '@/lib/navigation/goBack';
+import { useChatState } from '@/stores/chat';
+import { ConversationMenu } from '../ConversationMenu';
+
+const ROOM_FOR_BUTTONS = 3 * TARGET;
+
+function PartnerTitle({ conversation: { id, partner, blocked }, name }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const isOnline = useOnline();
+  const presence = usePresence(partner?.id, partner?.lastSeenAt);
+  const isTyping = useChatState(({ typing }) => id in typing);
+  const isConnected = useChatState((state) => state.isConnected);
+
+  let status = isTyping ? t('chat.typing') : presence.label;
+  if (isOnline && !isConnected) status = t('chat.connecting');
+  const isLively = isConnected && (isTyping || presence.online);
+  const hasProfile = partner && !blocked;
+  const Surface = hasProfile ? Touchable : View;
+
+  return (
+    <Surface
+      href={hasProfile ? `/people/${partner.id}` : undefined}
+      style={[
+        styles.title,
+        { width: Math.min(width, COLUMN_WIDTH) - ROOM_FOR_BUTTONS },
+      ]}
+    >
+      <Avatar name={partner?.displayName} url={partner?.avatarUrl} size={38} />
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {name}
+        </Text>
+        {status && (
+          <Text
+            variant="caption"
+            color={isLively ? 'brand' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {status}
+          </Text>
+        )}
+      </View>
+    </Surface>
+  );
+}
+
+export function ConversationHeader({ conversation }) {
+  const { t } = useTranslation();
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const name = conversation.partner?.displayName ?? t('chat.deletedUser');
+
+  function openMenu() {
+    Keyboard.dismiss();
+    setMenuOpen(true);
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        headerShadowVisible
+        headerTitle={() => (
+          <PartnerTitle conversation={conversation} name={name} />
+        )}
+        actions={
+          <IconButton
+            icon="more-vert"
+            label={t('chat.options')}
+            onPress={openMenu}
+          />
+        }
+      />
+      <ConversationMenu
+        conversation={conversation}
+        open={isMenuOpen}
+        onClose={() => setMenuOpen(false)}
+        onDeleted={() => goBack('/messages')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  texts: { flex: 1 },
+});

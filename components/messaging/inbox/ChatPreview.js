@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row, Text, UserText } from '@/components/ui';
+import { excerptOf } from '@/domain/messaging';
+import { useChatDrafts, useChatState } from '@/stores/chat';
+import { DeliveryMark } from '../DeliveryMark';
+
+function Line({ lead, color = 'muted', children }) {
+  return (
+    <Row grow gap="xs">
+      {lead}
+      <UserText
+        variant="detail"
+        color={color}
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {excerptOf(children).replace(/\s+/g, ' ')}
+      </UserText>
+    </Row>
+  );
+}
+
+/** A chat's second line: typing, a draft, an unsent message, or the last one. */
+export function ChatPreview({ conversation, pending }) {
+  const { t } = useTranslation();
+  const { id, partner, lastMessage, partnerReadSeq, unreadCount } = conversation;
+  const isTyping = useChatState(({ typing }) => id in typing);
+  const draft = useChatDrafts(({ drafts }) => drafts[id]?.trim());
+
+  if (isTyping) return <Line color="brand">{t('chat.typing')}</Line>;
+  if (draft && unreadCount === 0) {
+    const label = (
+      <Text variant="label" color="brand">
+        {t('chat.draft')}
+      </Text>
+    );
+    return <Line lead={label}>{draft}</Line>;
+  }
+  if (pending) {
+    const mark = <DeliveryMark status={pending.status} />;
+    return <Line lead={mark}>{pending.text}</Line>;
+  }
+  if (!lastMessage) return <Line>{t('chat.noMessages')}</Line>;
+  if (lastMessage.deletedForAll) return <Line>{t('chat.messageDeleted')}</Line>;
+  if (lastMessage.bookingId) return <Line>{t('chat.lessonConfirmed')}</Line>;
+
+  const isMine = lastMessage.senderId !== partner?.id;
+  const status = lastMessage.seq <= partnerReadSeq ? 'read' : 'sent';
+  return (
+    <Line
+      lead={isMine && <DeliveryMark status={status} />}
+      color={unreadCount > 0 ? 'text' : 'muted'}
+    >
+      {lastMessage.text}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

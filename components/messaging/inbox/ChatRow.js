@@ -1,0 +1,90 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Badge,
+  Column,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { usePresence } from '@/hooks/messaging/usePresence';
+import { useFormat } from '@/hooks/useLocale';
+import { serverNow } from '@/lib/api/clock';
+import { menuGestures } from '../menuGestures';
+import { ChatPreview } from './ChatPreview';
+import { SwipeToDelete } from './SwipeToDelete';
+
+export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, partner, unreadCount, muted, isRequest } = conversation;
+  const { online } = usePresence(partner?.id, partner?.lastSeenAt);
+  const isToday = isSameDay(activeAt, serverNow());
+
+  const draw = (isSwiped) => (
+    <Touchable
+      role="link"
+      onPress={() => !isSwiped && router.push(`/conversations/${id}`)}
+      {...menuGestures(() => !isSwiped && onMenu(id), t('common.more'))}
+      style={styles.row}
+    >
+      <Avatar
+        name={partner?.displayName}
+        url={partner?.avatarUrl}
+        size={52}
+        online={online}
+      />
+      <Column grow gap="none">
+        <Row>
+          <Row grow>
+            <Text variant="heading" numberOfLines={1} style={styles.name}>
+              {partner?.displayName ?? t('chat.deletedUser')}
+            </Text>
+            {isRequest && <Badge label={t('chat.request')} tone="warning" />}
+          </Row>
+          <Text variant="caption" color={unreadCount > 0 ? 'brand' : 'muted'}>
+            {isToday ? format.time(activeAt) : format.day(activeAt)}
+          </Text>
+        </Row>
+        <Row style={styles.second}>
+          <ChatPreview conversation={conversation} pending={pending} />
+          {muted && (
+            <Column accessible role="img" aria-label={t('chat.muted')}>
+              <Icon name="notifications-off" size={16} color="muted" />
+            </Column>
+          )}
+          {unreadCount > 0 && (
+            <Badge
+              tone="solid"
+              label={unreadCount > 999 ? '999+' : String(unreadCount)}
+              spoken={t('chat.unread', { count: unreadCount })}
+            />
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+
+  return (
+    <SwipeToDelete id={id} onDelete={onDelete}>
+      {draw}
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  name: { flexShrink: 1 },
+  second: { minHeight: 24 },
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Notice } from '@/components/ui';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { usePushPermission } from '@/hooks/messaging/usePushPermission';
+import { openSettings } from '@/lib/device/openSettings';
+
+export function NoAlertsNotice() {
+  const { t } = useTranslation();
+  const { isDenied } = usePushPermission();
+  if (!isDenied) return null;
+
+  return (
+    <Notice
+      icon="notifications-off"
+      message={t('chat.noAlerts')}
+      action={
+        openSettings && { label: t('chat.openSettings'), onPress: openSettings }
+      }
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: GUTTER, marginVertical: SPACE.sm },
+});

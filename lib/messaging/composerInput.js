@@ -1,0 +1,2 @@
+/** A phone's input grows by itself, and its return key starts a new line. */
+export const composerInput = () => ({});
