@@ -14,9 +14,7 @@ export function NoAlertsNotice() {
     <Notice
       icon="notifications-off"
       message={t('chat.noAlerts')}
-      action={
-        openSettings && { label: t('chat.openSettings'), onPress: openSettings }
-      }
+      action={{ label: t('chat.openSettings'), onPress: openSettings }}
       style={styles.notice}
     />
   );
