@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ScoreChip, Text } from '@/components/ui';
-import { usePrefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
 import { pageHref } from '@/lib/reviews/links';
@@ -10,14 +10,13 @@ export function ProfessorRow({ professor, hideUniversity, ...row }) {
   const { t } = useTranslation();
   const localName = useLocalName();
   const detailLine = useDetailLine();
-  const prefetch = usePrefetchProfessor();
   const { id, name, department, reviewCount, overall } = professor;
   const reviews = t('rows.reviews', { count: reviewCount });
 
   return (
     <ListRow
       href={pageHref('professor', id)}
-      onPressIn={() => prefetch(id)}
+      onPressIn={() => prefetchProfessor(id)}
       leading={<Avatar name={name} />}
       title={name}
       subtitle={detailLine(department, reviews)}

@@ -9,7 +9,7 @@ import {
   Skeleton,
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { usePrefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { pageHref, withParams } from '@/lib/reviews/links';
 
 const PROFESSORS_SHOWN = 3;
@@ -17,7 +17,6 @@ const PROFESSORS_SHOWN = 3;
 /** A course and its best professors, each with their score for that course. */
 export function MyCourseCard({ course, universityId }) {
   const { t } = useTranslation();
-  const prefetch = usePrefetchProfessor();
   const { id: courseId, code, title, professors } = course;
 
   return (
@@ -37,7 +36,7 @@ export function MyCourseCard({ course, universityId }) {
             lines={1}
             trailing={<ScoreChip value={overall} />}
             href={pageHref('professor', id, { courseId })}
-            onPressIn={() => prefetch(id, { courseId })}
+            onPressIn={() => prefetchProfessor(id, { courseId })}
             style={styles.professor}
           />
         ))}

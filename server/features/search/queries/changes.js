@@ -23,6 +23,9 @@ const changed = (query, { since, until, last, limit }) =>
     .limit(limit)
     .execute();
 
+const linesOf = (column) =>
+  sql`string_agg(${sql.ref(column)}, ${sql.lit('\n')})`.as('lines');
+
 export const changedUniversities = (db, range) =>
   changed(
     db
@@ -34,24 +37,37 @@ export const changedUniversities = (db, range) =>
 /** `aliases` is joined by line breaks, which no name holds. */
 export const changedProfessors = (db, range) =>
   changed(
-    db.selectFrom('professors').select((eb) => [
-      'name',
-      'department',
-      'universityId',
-      'status',
-      eb
-        .selectFrom('professorAliases as alias')
-        .select(sql`string_agg(alias.name, ${sql.lit('\n')})`.as('names'))
-        .whereRef('alias.professorId', '=', 'professors.id')
-        .as('aliases'),
-    ]),
+    db
+      .selectFrom('professors')
+      .select((eb) => [
+        'name',
+        'department',
+        'universityId',
+        'status',
+        eb
+          .selectFrom('professorAliases as alias')
+          .select(linesOf('alias.name'))
+          .whereRef('alias.professorId', '=', 'professors.id')
+          .as('aliases'),
+      ]),
     range
   );
 
+/** `formerCodes` are those of the courses merged into it, joined in the same way. */
 export const changedCourses = (db, range) =>
   changed(
     db
       .selectFrom('courses')
-      .select(['code', 'title', 'universityId', 'mergedInto']),
+      .select((eb) => [
+        'code',
+        'title',
+        'universityId',
+        'mergedInto',
+        eb
+          .selectFrom('courses as former')
+          .select(linesOf('former.code'))
+          .whereRef('former.mergedInto', '=', 'courses.id')
+          .as('formerCodes'),
+      ]),
     range
   );

@@ -7,6 +7,8 @@ const LISTED_STATUSES = ['active', 'locked'];
 // In a mixed list, Khalifa University comes before the many professors named Khalifa.
 const LEAD = { professor: 0, university: 0.04, course: 0 };
 
+const linesOf = (text) => text?.split('\n') ?? [];
+
 function acronymOf(name) {
   const words = withoutFillers(splitWords(name));
   return words.length > 2 ? words.map((word) => word[0]).join('') : null;
@@ -38,18 +40,20 @@ export class CatalogIndex {
     const { professor } = this.#indexes;
     if (!LISTED_STATUSES.includes(status)) return professor.delete(id);
     professor.set(id, {
-      names: [name, ...(aliases?.split('\n') ?? [])],
+      names: [...new Set([name, ...linesOf(aliases)])],
       context: department ? [department] : [],
       group: universityId,
     });
   }
 
-  setCourse({ id, code, title, universityId, mergedInto }) {
+  setCourse({ id, code, formerCodes, title, universityId, mergedInto }) {
     const { course } = this.#indexes;
     if (mergedInto) return course.delete(id);
     // "CS-UH 1001" is also typed "csuh1001".
     const codes = new Set(
-      [code, foldCompact(code)].map((form) => splitWords(form).join(' '))
+      [code, ...linesOf(formerCodes)]
+        .flatMap((each) => [each, foldCompact(each)])
+        .map((form) => splitWords(form).join(' '))
     );
     course.set(id, {
       names: [...codes].map((form) => `${form} ${title}`),
