@@ -56,6 +56,23 @@ const domainName = line(1, 253)
   .toLowerCase()
   .regex(/^[a-z\d-]+(?:\.[a-z\d-]+)+$/);
 
+/** A list, or text with an item on each line. A bad item is the fault of the list. */
+const listOf = (item, max) =>
+  z
+    .preprocess(
+      (value) =>
+        typeof value === 'string'
+          ? value.split('\n').filter((one) => one.trim())
+          : value,
+      z.array(z.string()).max(max)
+    )
+    .transform((values, payload) => {
+      const { data } = z.array(item).safeParse(values);
+      if (!data) refuse(payload, 'invalid');
+      return data;
+    })
+    .optional();
+
 export const newProfessorSchema = z.object({
   name: professorName,
   universityId: id,
@@ -88,11 +105,11 @@ export const mergeSchema = z.object({ intoId: id });
 const universityFields = z.object({
   name: line(2, 200),
   nameAr: clearable(line(1, 200)),
-  aliases: z.array(line(1, 200)).max(50).optional(),
+  aliases: listOf(line(1, 200), 50),
   emirate: z.enum(EMIRATES),
   city: line(1, 80),
   websiteDomain: clearable(domainName),
-  emailDomains: z.array(domainName).max(20).optional(),
+  emailDomains: listOf(domainName, 20),
   logoUrl: clearable(line(1, 500).pipe(z.url({ protocol: /^https$/ }))),
 });
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { indexUniversityNames } from '#server/features/catalog/import/universityNames.js';
 import { currentRevision } from '#server/features/catalog/queries.js';
+import { listAllUniversities } from '#server/features/catalog/universities/queries.js';
 import { assertRefused } from '../support/client.js';
 import { useServer } from '../support/useServer.js';
 import { addedBy, fixture, rosterOf, skipsOf, upload } from './importing.js';
@@ -154,6 +156,18 @@ test('a list of courses fills in missing titles, and changes no other', async ()
     items.map(({ title }) => title),
     ['Algorithms', 'Programming']
   );
+});
+
+test('every bundled university is found by its slug, its names and its aliases', async () => {
+  const universities = await listAllUniversities(db);
+  const find = indexUniversityNames(universities);
+  for (const { id, name, nameAr, aliases } of universities) {
+    for (const written of [id, name, nameAr, ...aliases].filter(Boolean)) {
+      assert.equal(find(written), id, written);
+    }
+  }
+  assert.equal(find('British University, Dubai Campus (BUiD)'), 'buid');
+  assert.equal(find('University'), null);
 });
 
 test('a universities file adds missing slugs only', async () => {

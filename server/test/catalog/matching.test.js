@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { importFile } from '#server/features/catalog/import/importFile.js';
 import { currentRevision } from '#server/features/catalog/queries.js';
 import { useServer } from '../support/useServer.js';

@@ -11,26 +11,21 @@ import { courseColumns } from '../rows.js';
 import {
   findCourse,
   findCoursesByKey,
+  findCurrentCourse,
   insertCourse,
   listRedirects,
   updateCourse,
 } from './queries.js';
 
-/** The course of that id or, after a merge, the one that it became. */
-export async function requireCourse(db, id) {
-  const course = found(await findCourse(db, id));
-  return course.mergedInto ? findCourse(db, course.mergedInto) : course;
-}
-
 export async function describeCourse(db, id) {
-  const course = await requireCourse(db, id);
+  const course = found(await findCurrentCourse(db, id));
   const redirects = await listRedirects(db, course.id);
   return { ...course, aliases: redirects.map(({ code }) => code) };
 }
 
 const moderateCourse = (context, moderator, id, action, work) =>
   changeCatalog(context, async (tx, revision) => {
-    const course = await requireCourse(tx.db, id);
+    const course = found(await findCurrentCourse(tx.db, id));
     await audit(tx, moderator, action, {
       type: 'course',
       id: course.id,
@@ -90,9 +85,10 @@ export const mergeCourses = (context, moderator, id, intoId) =>
       const merge = { fromId: from.id, intoId };
       await redirectEntry(db, 'courses', merge, { revision });
       await updateCourse(db, intoId, { revision });
+      // Before the links: a review that is being written holds its lock and may want one.
+      await runHook(tx, 'course.merging', merge);
       await moveLinks(db, 'courseId', merge);
       await moveQueueItems(db, merge);
-      await runHook(tx, 'course.merging', merge);
       return { intoId, intoName: into.code };
     }
   );

@@ -13,6 +13,12 @@ const selectCourses = (db) =>
 export const findCourse = (db, id) =>
   selectCourses(db).where('courses.id', '=', id).executeTakeFirst();
 
+/** The course of that id or, after a merge, the one that it became. */
+export async function findCurrentCourse(db, id) {
+  const course = await findCourse(db, id);
+  return course?.mergedInto ? findCourse(db, course.mergedInto) : course;
+}
+
 /** The rows with these codes, those that point at another course included. */
 export const findCoursesByKey = (db, universityId, codeKeys) =>
   db

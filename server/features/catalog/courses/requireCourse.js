@@ -1,9 +1,9 @@
 import { fieldError } from '#server/support/errors.js';
-import { findCourse } from './queries.js';
+import { findCurrentCourse } from './queries.js';
 
 /** The course that a form's `courseId` names, or the one that it was merged into. */
 export async function requireCourse(db, id) {
-  const course = await findCourse(db, id);
+  const course = await findCurrentCourse(db, id);
   if (!course) {
     throw fieldError(
       400,
@@ -12,5 +12,5 @@ export async function requireCourse(db, id) {
       'Choose a course from the list.'
     );
   }
-  return course.mergedInto ? findCourse(db, course.mergedInto) : course;
+  return course;
 }

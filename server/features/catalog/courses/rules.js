@@ -4,11 +4,16 @@ import { newId } from '#server/support/ids.js';
 import { addUnlessThere, recordAddition } from '../additions.js';
 import { courseColumns } from '../rows.js';
 import { requireUniversity } from '../universities/rules.js';
-import { findCourse, findCoursesByKey, insertCourse } from './queries.js';
+import {
+  findCourse,
+  findCoursesByKey,
+  findCurrentCourse,
+  insertCourse,
+} from './queries.js';
 
 /** The university's course of that id, or the one that it was merged into. */
 export async function requireCourseAt(db, universityId, id) {
-  const course = await findCourse(db, id);
+  const course = await findCurrentCourse(db, id);
   if (course?.universityId !== universityId) {
     throw fieldError(
       400,
@@ -17,7 +22,7 @@ export async function requireCourseAt(db, universityId, id) {
       'Choose a course of the same university.'
     );
   }
-  return course.mergedInto ? findCourse(db, course.mergedInto) : course;
+  return course;
 }
 
 async function offerExisting(db, { universityId, code }) {

@@ -23,9 +23,7 @@ const importReport = z.object({
   courses: counts,
   links: counts,
   filledIn: z.int(),
-  examples: z.array(
-    z.object({ name: z.string(), department: z.string().nullable() })
-  ),
+  examples: z.array(z.string()),
   skippedCount: z.int(),
   skipped: z.array(
     z.object({

@@ -1,6 +1,8 @@
 import { fold } from '#domain/search/fold.js';
 
-const nameKey = (name) => fold(name).replace(/^the | /g, '');
+// Sources disagree on the small words: "The British University in Dubai".
+const nameKey = (name) =>
+  fold(name).replace(/\b(?:the|of|in|at|and|campus)\b| /g, '');
 
 /**
  * Gives a function from a slug, name, Arabic name or alias to the university's

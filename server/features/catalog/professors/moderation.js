@@ -116,9 +116,10 @@ export const mergeProfessors = (context, moderator, id, intoId) =>
         ...inheritedDepartment(from, into),
         revision,
       });
+      // Before the links: a review that is being written holds its lock and may want one.
+      await runHook(tx, 'professor.merging', merge);
       await moveLinks(db, 'professorId', merge);
       await moveQueueItems(db, merge);
-      await runHook(tx, 'professor.merging', merge);
       return { intoId, intoName: into.name };
     }
   );

@@ -5,8 +5,7 @@ import { found, notFound } from '#server/support/errors.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
 import { changeCatalog } from '../change.js';
-import { requireCourse } from '../courses/moderation.js';
-import { updateCourse } from '../courses/queries.js';
+import { findCurrentCourse, updateCourse } from '../courses/queries.js';
 import { CORRECTIONS } from '../limits.js';
 import { requireProfessor } from '../professors/moderation.js';
 import { updateProfessor } from '../professors/queries.js';
@@ -16,7 +15,7 @@ import { enqueue, listQueue, takeQueueItem } from './queries.js';
 
 const REQUIRE = {
   professor: requireProfessor,
-  course: requireCourse,
+  course: async (db, id) => found(await findCurrentCourse(db, id)),
   university: async (db, id) => found(await findUniversity(db, id)),
 };
 const UPDATE = { professor: updateProfessor, course: updateCourse };

@@ -101,9 +101,9 @@ export const professorStep = (run) => ({
     run.count('professors', added.size, matched.size);
     run.report.filledIn += filled.size;
     const { examples } = run.report;
-    for (const { group, department } of added) {
+    for (const { group } of added) {
       if (examples.length === MAX_EXAMPLES) break;
-      examples.push({ name: group.name, department });
+      examples.push(group.name);
     }
     for (const { rows, reason, value } of skipped) {
       for (const [place] of rows)

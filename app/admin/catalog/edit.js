@@ -1,0 +1,1 @@
+export { EditEntryScreen as default } from '@/components/catalog/admin/EditEntryScreen';

@@ -1,0 +1,1 @@
+export { CatalogAdminScreen as default } from '@/components/catalog/admin/CatalogAdminScreen';

@@ -1,0 +1,1 @@
+export { ProfessorListScreen as default } from '@/components/catalog/lists/ProfessorListScreen';

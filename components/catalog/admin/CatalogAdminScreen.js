@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionSheet,
+  Chip,
+  ChipRow,
+  IconButton,
+  PagedList,
+  ScreenHeader,
+} from '@/components/ui';
+import { ENTRY_TYPES } from '@/domain/catalog';
+import { useMatches } from '@/hooks/catalog/useCatalog';
+import { useDebounced } from '@/hooks/useDebounced';
+import { editHref } from '@/lib/catalog/links';
+import { ListSearch } from '../lists/ListSearch';
+import { ENTRY_ICONS, EntryRow } from './EntryRow';
+import { DuplicateQueue, RestrictedList, StudentQueue } from './QueueLists';
+
+const LISTS = {
+  addition: StudentQueue,
+  correction: StudentQueue,
+  duplicate: DuplicateQueue,
+  restricted: RestrictedList,
+};
+const KINDS = Object.keys(LISTS);
+
+export function CatalogAdminScreen() {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const q = useDebounced(typed.trim());
+  const matches = useMatches({ q });
+  const add = { label: t('catalog.add.any'), onPress: () => setAdding(true) };
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('catalog.title')}
+        actions={<IconButton icon="add" {...add} />}
+      />
+      <ListSearch
+        label={t('catalog.findToEdit')}
+        value={typed}
+        onChange={setTyped}
+      />
+      {q ? (
+        <PagedList
+          query={matches}
+          empty={{
+            icon: 'search-off',
+            title: t('catalog.lists.noMatch'),
+            action: add,
+          }}
+          renderItem={(entry) => <EntryRow entry={entry} />}
+        />
+      ) : (
+        <Queues />
+      )}
+      <ActionSheet
+        open={isAdding}
+        onClose={() => setAdding(false)}
+        title={add.label}
+        actions={ENTRY_TYPES.map((type) => ({
+          label: t(`catalog.types.${type}`),
+          icon: ENTRY_ICONS[type],
+          onPress: () => router.push(editHref(type)),
+        }))}
+      />
+    </>
+  );
+}
+
+function Queues() {
+  const { t } = useTranslation();
+  const { show } = useLocalSearchParams();
+  const shown = KINDS.includes(show) ? show : KINDS[0];
+  const List = LISTS[shown];
+
+  return (
+    <>
+      <ChipRow role="radiogroup" aria-label={t('catalog.title')}>
+        {KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={t(`catalog.queue.${kind}.name`)}
+            selected={kind === shown}
+            onPress={() => router.setParams({ show: kind })}
+          />
+        ))}
+      </ChipRow>
+      <List key={shown} kind={shown} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow } from '@/components/ui';
+import { useDetailLine } from '@/hooks/useDetailLine';
+import { useLocalName } from '@/hooks/useLocale';
+import { editHref, entryName } from '@/lib/catalog/links';
+
+export const ENTRY_ICONS = {
+  professor: 'person',
+  course: 'menu-book',
+  university: 'account-balance',
+};
+
+/** Any entry as a moderator sees it. It opens the editor unless given `onPress`. */
+export function EntryRow({ entry, type = entry.type, ...row }) {
+  const { t } = useTranslation();
+  const detailLine = useDetailLine();
+  const localName = useLocalName();
+  const { id, department, reviewCount, universityName, universityNameAr } =
+    entry;
+  const place = universityName
+    ? localName(universityName, universityNameAr)
+    : t('catalog.types.university');
+  const reviews = reviewCount > 0 && t('rows.reviews', { count: reviewCount });
+
+  return (
+    <ListRow
+      href={row.onPress ? undefined : editHref(type, id)}
+      leading={
+        type === 'professor' ? (
+          <Avatar name={entry.name} />
+        ) : (
+          <Avatar icon={ENTRY_ICONS[type]} square />
+        )
+      }
+      title={localName(entryName(entry), entry.nameAr)}
+      subtitle={detailLine(department, place, reviews)}
+      {...row}
+    />
+  );
+}

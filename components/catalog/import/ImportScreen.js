@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Footer,
+  ListRow,
+  ScreenHeader,
+  ScrollScreen,
+  Text,
+} from '@/components/ui';
+import { pickRoster } from '@/lib/catalog/pickRoster';
+import { UniversityPicker } from '../UniversityPicker';
+import { FileImport } from './FileImport';
+
+const SOURCES = {
+  table: 'table-chart',
+  banner: 'event-note',
+  openalex: 'science',
+};
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const [university, setUniversity] = useState(params.university ?? null);
+  const [file, setFile] = useState(null);
+  const pick = async () => setFile((await pickRoster()) ?? file);
+
+  const universityPicker = (
+    <UniversityPicker
+      value={university}
+      onChange={setUniversity}
+      placeholder={t('catalog.import.fromFile')}
+      clearLabel={t('catalog.import.fromFile')}
+      hint={t('catalog.import.universityHint')}
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader title={t('catalog.import.title')} />
+      {file ? (
+        <FileImport
+          key={file.uri}
+          file={file}
+          university={university}
+          onPickAnother={pick}
+        >
+          {universityPicker}
+        </FileImport>
+      ) : (
+        <>
+          <ScrollScreen>
+            <Text>{t('catalog.import.intro')}</Text>
+            <Card flush>
+              {Object.entries(SOURCES).map(([source, icon]) => (
+                <ListRow
+                  key={source}
+                  icon={icon}
+                  title={t(`catalog.import.sources.${source}.name`)}
+                  subtitle={t(`catalog.import.sources.${source}.about`)}
+                  lines={5}
+                />
+              ))}
+            </Card>
+            {universityPicker}
+          </ScrollScreen>
+          <Footer>
+            <Button
+              icon="upload-file"
+              label={t('catalog.import.choose')}
+              needsNetwork
+              onPress={pick}
+            />
+          </Footer>
+        </>
+      )}
+    </>
+  );
+}

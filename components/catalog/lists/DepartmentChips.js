@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '@/components/ui';
+import { useDepartments } from '@/hooks/catalog/useCatalog';
+import { useDetailLine } from '@/hooks/useDetailLine';
+import { useFormat } from '@/hooks/useLocale';
+
+export function DepartmentChips({ universityId, value, onChange }) {
+  const { t } = useTranslation();
+  const detailLine = useDetailLine();
+  const format = useFormat();
+  const departments = useDepartments(universityId).data?.items ?? [];
+  if (departments.length === 0) return null;
+
+  return (
+    <ChipRow role="radiogroup" aria-label={t('catalog.department')}>
+      <Chip
+        role="radio"
+        label={t('catalog.lists.all')}
+        selected={!value}
+        onPress={() => onChange(undefined)}
+      />
+      {departments.map(({ name, professorCount }) => (
+        <Chip
+          key={name}
+          role="radio"
+          label={detailLine(name, format.number(professorCount))}
+          selected={name === value}
+          onPress={() => onChange(name)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,71 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
+import { useProfessors } from '@/hooks/catalog/useCatalog';
+import { useDebounced } from '@/hooks/useDebounced';
+import { withParams } from '@/lib/reviews/links';
+import { ProfessorRow } from '../ProfessorRow';
+import { DepartmentChips } from './DepartmentChips';
+import { ListSearch } from './ListSearch';
+
+export function ProfessorListScreen() {
+  const { t } = useTranslation();
+  const { id: universityId, department } = useLocalSearchParams();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const professors = useProfessors({ universityId, department, q });
+  const add = {
+    label: t('catalog.add.professor'),
+    href: withParams('/professors/new', { universityId, name: q }),
+  };
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('catalog.professors')}
+        actions={
+          <>
+            <IconButton
+              icon="leaderboard"
+              label={t('catalog.lists.bestRated')}
+              href={withParams('/rankings', {
+                type: 'professor',
+                universityId,
+                department,
+              })}
+            />
+            <IconButton icon="add" {...add} />
+          </>
+        }
+      />
+      <ListSearch
+        universityId={universityId}
+        label={t('catalog.lists.searchProfessors')}
+        value={typed}
+        onChange={setTyped}
+      />
+      {!q && (
+        <DepartmentChips
+          universityId={universityId}
+          value={department}
+          onChange={(name) => router.setParams({ department: name })}
+        />
+      )}
+      <PagedList
+        // Another department starts from the top.
+        key={department}
+        query={professors}
+        empty={{
+          icon: q ? 'search-off' : 'school',
+          title: t(q ? 'catalog.lists.noMatch' : 'catalog.lists.noProfessors'),
+          message: t('catalog.lists.addProfessorHint'),
+          action: add,
+        }}
+        renderItem={(professor) => (
+          <ProfessorRow professor={professor} hideUniversity />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { withParams } from '@/lib/reviews/links';
+
+/** Where a moderator edits an entry or, without an id, adds one. */
+export const editHref = (type, id) =>
+  withParams('/admin/catalog/edit', { type, id });
+
+export const importHref = (university) =>
+  withParams('/admin/import', { university });
+
+/** A professor's or university's name, or a course's code and title. */
+export const entryName = ({ name, code, title }) =>
+  code ? `${code} ${title}` : name;
