@@ -1,3 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  ListRow,
+  SectionTitle,
+} from '@/components/ui';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useReviewSuggestions } from '@/hooks/reviews/useReviewLists';
+import { formHref } from '@/lib/reviews/links';
+
+/** The professors of my courses whom I have not rated. Nothing, if there are none. */
 export function SuggestedReviews() {
-  return null;
+  const { t } = useTranslation();
+  const { data } = useReviewSuggestions(useMe().courseIds);
+  if (!data?.items.length) return null;
+
+  return (
+    <Column>
+      <SectionTitle title={t('reviews.suggested')} />
+      <Card flush>
+        {data.items.map(({ professor, course }) => (
+          <ListRow
+            key={`${professor.id} ${course.id}`}
+            leading={<Avatar name={professor.name} size={40} />}
+            title={professor.name}
+            subtitle={`${course.code} · ${course.title}`}
+            lines={1}
+            trailing={
+              <Column>
+                <Badge icon="star" tone="brand" label={t('pages.rate')} />
+              </Column>
+            }
+            href={formHref('professor', professor.id, { courseId: course.id })}
+          />
+        ))}
+      </Card>
+    </Column>
+  );
 }

@@ -1,0 +1,1 @@
+export { ProfessorScreen as default } from '@/components/pages/ProfessorScreen';

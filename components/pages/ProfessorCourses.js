@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  Column,
+  Row,
+  ScoreChip,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { useOnline } from '@/hooks/useOnline';
+import { pageHref } from '@/lib/reviews/links';
+
+/** `courseId` is the course that the numbers on screen are for. */
+export function CourseFilter({ courses, courseId }) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  if (courses.length < 2 && !courseId) return <View />;
+  const options = [{ id: null, code: t('pages.allCourses') }, ...courses];
+
+  return (
+    <ChipRow role="radiogroup" aria-label={t('pages.filterByCourse')}>
+      {options.map(({ id, code }) => (
+        <Chip
+          key={id ?? 'all'}
+          role="radio"
+          label={code}
+          selected={id === courseId}
+          disabled={!isOnline && id !== courseId}
+          onPress={() => router.setParams({ courseId: id ?? undefined })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export function CoursesTaught({ courses }) {
+  const { t } = useTranslation();
+  if (courses.length === 0) return null;
+
+  return (
+    <Column gap="none">
+      <SectionTitle padded title={t('pages.coursesTaught')} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.shelf}
+      >
+        {courses.map(({ id, code, title, overall }) => (
+          <Card
+            key={id}
+            flush
+            href={pageHref('course', id)}
+            style={styles.card}
+          >
+            <Row gap="md">
+              <Column gap="none" style={styles.names}>
+                <Text variant="heading" numberOfLines={1}>
+                  {code}
+                </Text>
+                <Text variant="detail" color="muted" numberOfLines={1}>
+                  {title}
+                </Text>
+              </Column>
+              <ScoreChip value={overall} />
+            </Row>
+          </Card>
+        ))}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The vertical padding leaves room for the cards' shadows.
+  shelf: {
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+  card: { padding: SPACE.md, justifyContent: 'center' },
+  names: { maxWidth: 170 },
+});

@@ -1,0 +1,99 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ReviewList } from '@/components/reviews/ReviewList';
+import { Column, QueryState, Row, SectionTitle, Select } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { REVIEW_SORTS } from '@/domain/reviews';
+import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
+import { useTargetPage } from '@/hooks/reviews/useTargetPage';
+import { useOnline } from '@/hooks/useOnline';
+import { formHref } from '@/lib/reviews/links';
+import { PageHeader } from './PageHeader';
+import { PageSkeleton } from './PageSkeleton';
+import { RateBar } from './RateBar';
+
+const forgetReveal = () => router.setParams({ reveal: undefined });
+
+/**
+ * A professor's or university's page: an `Overview`, then the reviews. Its
+ * filters live in the URL, so that a reload and the back button keep them.
+ */
+export function RatedPage({ type, id, courseId, Overview }) {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const sort = REVIEW_SORTS.find((name) => name === params.sort);
+  const query = useTargetPage(type, id, { courseId, sort });
+  const [isScrolled, onScroll] = useScrolledPast();
+
+  return (
+    <>
+      <PageHeader type={type} entry={query.data} isScrolled={isScrolled} />
+      <QueryState query={query} skeleton={<PageSkeleton />}>
+        {(page) => (
+          <>
+            <ReviewList
+              type={type}
+              query={query}
+              revealId={params.reveal}
+              onRevealed={forgetReveal}
+              onScroll={onScroll}
+              header={
+                <Column gap="lg" style={styles.header}>
+                  <Overview page={page} />
+                  {page.items.length > 0 && (
+                    <ReviewsTitle sort={sort} canSort={page.items.length > 1} />
+                  )}
+                </Column>
+              }
+              empty={{
+                icon: 'rate-review',
+                title: t(
+                  page.courseId ? 'pages.noCourseReviews' : 'pages.noReviews'
+                ),
+                message: page.locked ? undefined : t('pages.beFirst'),
+                action: page.locked
+                  ? undefined
+                  : {
+                      label: t('pages.writeFirst'),
+                      needsNetwork: true,
+                      href: formHref(type, page.id, { courseId }),
+                    },
+              }}
+            />
+            <RateBar type={type} page={page} />
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+function ReviewsTitle({ sort, canSort }) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+
+  return (
+    <Row padded between>
+      <SectionTitle title={t('pages.reviews')} style={styles.title} />
+      {canSort && (
+        <Select
+          chip
+          label={t('pages.sortBy')}
+          options={REVIEW_SORTS.map((value) => ({
+            value,
+            label: t(`pages.sorts.${value}`),
+          }))}
+          value={sort ?? REVIEW_SORTS[0]}
+          disabled={!isOnline}
+          onChange={(chosen) => router.setParams({ sort: chosen })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACE.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { UniversityPicker } from '@/components/catalog/UniversityPicker';
+import { ChipRow, Select } from '@/components/ui';
+import { EMIRATES } from '@/domain/emirates';
+import { CRITERIA } from '@/domain/ratings';
+import { useDepartments } from '@/hooks/reviews/useReviewLists';
+
+const setFilter = (name) => (value) =>
+  router.setParams({ [name]: value ?? undefined });
+
+export function ProfessorFilters({ universityId, department }) {
+  const { t } = useTranslation();
+  const departments = useDepartments(universityId).data?.items ?? [];
+
+  return (
+    <ChipRow>
+      <UniversityPicker
+        chip
+        placeholder={t('rankings.allUniversities')}
+        clearLabel={t('rankings.allUniversities')}
+        value={universityId}
+        onChange={(id) =>
+          router.setParams({
+            universityId: id ?? undefined,
+            department: undefined,
+          })
+        }
+      />
+      {departments.length > 0 && (
+        <Select
+          chip
+          label={t('rankings.department')}
+          placeholder={t('rankings.allDepartments')}
+          clearLabel={t('rankings.allDepartments')}
+          options={departments.map(({ name }) => ({
+            value: name,
+            label: name,
+          }))}
+          value={department}
+          onChange={setFilter('department')}
+        />
+      )}
+    </ChipRow>
+  );
+}
+
+export function UniversityFilters({ emirate, criterion }) {
+  const { t } = useTranslation();
+
+  return (
+    <ChipRow>
+      <Select
+        chip
+        label={t('rankings.emirate')}
+        placeholder={t('rankings.allEmirates')}
+        clearLabel={t('rankings.allEmirates')}
+        options={EMIRATES.map((value) => ({
+          value,
+          label: t(`emirates.${value}`),
+        }))}
+        value={emirate}
+        onChange={setFilter('emirate')}
+      />
+      <Select
+        chip
+        label={t('rankings.criterion')}
+        placeholder={t('criteria.overall.label')}
+        clearLabel={t('criteria.overall.label')}
+        options={CRITERIA.university.map((value) => ({
+          value,
+          label: t(`criteria.${value}.label`),
+        }))}
+        value={criterion}
+        onChange={setFilter('criterion')}
+      />
+    </ChipRow>
+  );
+}

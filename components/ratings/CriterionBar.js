@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, ProgressBar, Row, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useLocale';
+
+function useCriterion(name, value) {
+  const { t } = useTranslation();
+  const score = useFormat().score(value);
+  const label = t(`criteria.${name}.label`);
+  const spoken = `${label}: ${t('ui.outOfFive', { score })}`;
+  return {
+    label,
+    score,
+    speech: { accessible: true, role: 'img', 'aria-label': spoken },
+  };
+}
+
+export function CriterionBar({ name, value }) {
+  const { label, score, speech } = useCriterion(name, value);
+
+  return (
+    <Row gap="md" {...speech}>
+      <Text variant="detail" style={styles.label}>
+        {label}
+      </Text>
+      <ProgressBar value={value / 5} style={styles.fill} />
+      <Text variant="label">{score}</Text>
+    </Row>
+  );
+}
+
+/** For a criterion where high is not good: grey, with both ends named. */
+export function NeutralScale({ name, value }) {
+  const { t } = useTranslation();
+  const { label, score, speech } = useCriterion(name, value);
+
+  return (
+    <Column gap="xs" grow {...speech}>
+      <Row>
+        <Text variant="detail" style={styles.fill}>
+          {label}
+        </Text>
+        <Text variant="label">{score}</Text>
+      </Row>
+      <ProgressBar value={value / 5} color="muted" />
+      <Row between>
+        <Text variant="caption" color="muted">
+          {t(`criteria.${name}.low`)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t(`criteria.${name}.high`)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: '38%' },
+  fill: { flex: 1 },
+});

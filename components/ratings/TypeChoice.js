@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Choice } from '@/components/ui';
+
+/** Switches the `type` in the URL between professors and universities. */
+export function TypeChoice({ label, type }) {
+  const { t } = useTranslation();
+  const options = [
+    { value: 'professor', label: t('pages.professors') },
+    { value: 'university', label: t('pages.universities') },
+  ];
+  return (
+    <Choice
+      hideLabel
+      label={label}
+      options={options}
+      value={type}
+      onChange={(chosen) => router.setParams({ type: chosen })}
+    />
+  );
+}
