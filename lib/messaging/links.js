@@ -16,7 +16,7 @@ function ownPageOf(href) {
 }
 
 /** Cuts text into `{ text, href?, page? }`. `page` is a professor or course of ours. */
-export function splitLinks(text) {
+function splitLinks(text) {
   const parts = [];
   let done = 0;
   for (const { start, end, href } of find(text, { defaultProtocol: 'https' })) {
@@ -33,4 +33,13 @@ export function splitLinks(text) {
     done = end;
   }
   return [...parts, { text: text.slice(done) }].filter((part) => part.text);
+}
+
+/** The first link of ours becomes the `page` of a card, and leaves the text's `parts`. */
+export function readLinks(text) {
+  const parts = splitLinks(text);
+  const card = parts.find(({ page }) => page);
+  if (!card) return { page: null, parts };
+  const rest = parts.map((part) => (part === card ? '' : part.text)).join('');
+  return { page: card.page, parts: splitLinks(rest.trim()) };
 }

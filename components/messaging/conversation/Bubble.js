@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
-import { splitLinks } from '@/lib/messaging/links';
+import { readLinks } from '@/lib/messaging/links';
 import { DeliveryMark } from '../DeliveryMark';
 import { menuGestures } from '../menuGestures';
 import { PageCard } from './PageCard';
@@ -25,8 +25,7 @@ export function Bubble({
   const styles = useStyles();
   const format = useFormat();
   const { text, replyTo, deletedForAll, createdAt } = message;
-  const parts = splitLinks(text);
-  const page = parts.find((part) => part.page)?.page;
+  const { page, parts } = readLinks(text);
   const words = parts.filter(({ href }) => !href).map((part) => part.text);
 
   // A screen reader must still reach a quote or card inside the bubble.

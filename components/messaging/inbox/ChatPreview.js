@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Text, UserText } from '@/components/ui';
 import { excerptOf } from '@/domain/messaging';
+import { readLinks } from '@/lib/messaging/links';
 import { useChatDrafts, useChatState } from '@/stores/chat';
 import { DeliveryMark } from '../DeliveryMark';
 
@@ -24,9 +25,16 @@ function Line({ lead, color = 'muted', children }) {
 /** A chat's second line: typing, a draft, an unsent message, or the last one. */
 export function ChatPreview({ conversation, pending }) {
   const { t } = useTranslation();
-  const { id, partner, lastMessage, partnerReadSeq, unreadCount } = conversation;
+  const { id, partner, lastMessage, partnerReadSeq, unreadCount } =
+    conversation;
   const isTyping = useChatState(({ typing }) => id in typing);
   const draft = useChatDrafts(({ drafts }) => drafts[id]?.trim());
+
+  function describe({ text }) {
+    const { page, parts } = readLinks(text);
+    const words = parts.map((part) => part.text).join('');
+    return words || t(`chat.cards.${page.kind}`);
+  }
 
   if (isTyping) return <Line color="brand">{t('chat.typing')}</Line>;
   if (draft && unreadCount === 0) {
@@ -39,7 +47,7 @@ export function ChatPreview({ conversation, pending }) {
   }
   if (pending) {
     const mark = <DeliveryMark status={pending.status} />;
-    return <Line lead={mark}>{pending.text}</Line>;
+    return <Line lead={mark}>{describe(pending)}</Line>;
   }
   if (!lastMessage) return <Line>{t('chat.noMessages')}</Line>;
   if (lastMessage.deletedForAll) return <Line>{t('chat.messageDeleted')}</Line>;
@@ -52,7 +60,7 @@ export function ChatPreview({ conversation, pending }) {
       lead={isMine && <DeliveryMark status={status} />}
       color={unreadCount > 0 ? 'text' : 'muted'}
     >
-      {lastMessage.text}
+      {describe(lastMessage)}
     </Line>
   );
 }
