@@ -1,0 +1,1 @@
+export { TutorsScreen as default } from '@/components/tutoring/TutorsScreen';

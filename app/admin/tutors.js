@@ -1,0 +1,1 @@
+export { TutorQueueScreen as default } from '@/components/tutoring/TutorQueueScreen';

@@ -1,0 +1,1 @@
+export { EditOfferScreen as default } from '@/components/tutoring/dashboard/EditOfferScreen';

@@ -1,0 +1,1 @@
+export { TutoringScreen as default } from '@/components/tutoring/dashboard/TutoringScreen';

@@ -1,0 +1,1 @@
+export { NewSlotScreen as default } from '@/components/tutoring/dashboard/NewSlotScreen';

@@ -1,0 +1,1 @@
+export { TutorScreen as default } from '@/components/tutoring/TutorScreen';

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, Badge, Column, Icon, Row, Text } from '@/components/ui';
+import { useFormat, useLocalName } from '@/hooks/useLocale';
+import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+
+const SUBJECTS_SHOWN = 4;
+
+export function TutorRating({ tutor: { ratingAvg, reviewCount } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (ratingAvg === null) {
+    return (
+      <Text variant="detail" color="muted">
+        {t('tutoring.unrated')}
+      </Text>
+    );
+  }
+  const score = format.score(ratingAvg);
+
+  return (
+    <Row gap="xs">
+      <Row
+        accessible
+        role="img"
+        aria-label={t('ui.outOfFive', { score })}
+        gap="xs"
+      >
+        <Icon name="star" size={18} color="star" />
+        <Text variant="label">{score}</Text>
+      </Row>
+      <Text variant="detail" color="muted">
+        {t('tutoring.reviewCount', { count: reviewCount })}
+      </Text>
+    </Row>
+  );
+}
+
+/** What a card says of a tutor: who, which subjects, how good, how much. */
+export function TutorSummary({ tutor }) {
+  const localName = useLocalName();
+  const lesson = useLessonFormat();
+  const more = tutor.subjects.length - SUBJECTS_SHOWN;
+
+  return (
+    <>
+      <Row gap="md">
+        <Avatar name={tutor.displayName} url={tutor.avatarUrl} size={48} />
+        <Column grow gap="none">
+          <Text variant="heading" numberOfLines={1}>
+            {tutor.displayName}
+          </Text>
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {localName(tutor.universityName, tutor.universityNameAr)}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap gap="xs">
+        {tutor.subjects.slice(0, SUBJECTS_SHOWN).map(({ id, code }) => (
+          <Badge key={id} label={code} />
+        ))}
+        {more > 0 && <Badge label={`+${more}`} />}
+      </Row>
+      <Row between wrap>
+        <TutorRating tutor={tutor} />
+        <Text variant="label" color="brand">
+          {lesson.rate(tutor.hourlyRateAed)}
+        </Text>
+      </Row>
+    </>
+  );
+}

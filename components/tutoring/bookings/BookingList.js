@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, Badge, ListRow, PagedList, Text } from '@/components/ui';
+import { useBookings } from '@/hooks/tutoring/useBookings';
+import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { STATE_LOOKS } from './states';
+
+function BookingRow({ booking }) {
+  const { t } = useTranslation();
+  const lesson = useLessonFormat();
+  const { id, other, state, start, canRate } = booking;
+  const badge = canRate
+    ? { tone: 'brand', icon: 'star', label: t('tutoring.review.prompt') }
+    : {
+        tone: STATE_LOOKS[state].tone,
+        label: t(`tutoring.states.${state}.name`),
+      };
+
+  return (
+    <ListRow
+      href={`/bookings/${id}`}
+      title={other?.displayName ?? t('tutoring.deletedUser')}
+      subtitle={lesson.day(start)}
+      leading={<Avatar name={other?.displayName} url={other?.avatarUrl} />}
+      trailing={<Badge {...badge} />}
+      lines={1}
+    >
+      <Text variant="detail" color="muted">
+        {lesson.span(booking)}
+      </Text>
+    </ListRow>
+  );
+}
+
+/** The bookings that the user made as a student, or got as a tutor. */
+export function BookingList({ role, when, action }) {
+  const { t } = useTranslation();
+  const bookings = useBookings({ role, when });
+
+  return (
+    <PagedList
+      key={when}
+      query={bookings}
+      renderItem={(booking) => <BookingRow booking={booking} />}
+      empty={{
+        icon: 'event',
+        title: t(`tutoring.bookings.none.${when}`),
+        action,
+      }}
+    />
+  );
+}

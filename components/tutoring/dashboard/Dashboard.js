@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListChoice } from '@/components/connections/ListChoice';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Footer,
+  IconButton,
+  ListRow,
+  PagedList,
+} from '@/components/ui';
+import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { useRemoveSlot } from '@/hooks/tutoring/useTutors';
+import { BookingList } from '../bookings/BookingList';
+
+function SlotRow({ slot }) {
+  const { t } = useTranslation();
+  const lesson = useLessonFormat();
+  const remove = useRemoveSlot();
+  const row = { title: lesson.day(slot.start), subtitle: lesson.span(slot) };
+  if (slot.booked) {
+    return (
+      <ListRow
+        {...row}
+        trailing={<Badge tone="brand" label={t('tutoring.slots.booked')} />}
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      {...row}
+      actions={
+        <IconButton
+          icon="delete"
+          color="muted"
+          label={t('tutoring.slots.remove', {
+            when: `${row.title} ${lesson.time(slot.start)}`,
+          })}
+          needsNetwork
+          onPress={() => remove.mutate(slot.id)}
+        />
+      }
+    />
+  );
+}
+
+/** A verified tutor's lessons and slots. `own` is the query of both profile and slots. */
+export function Dashboard({ own }) {
+  const { t } = useTranslation();
+  const lesson = useLessonFormat();
+  const [list, setList] = useState('upcoming');
+  const { profile, slots } = own.data;
+  const options = ['upcoming', 'slots', 'past'].map((value) => ({
+    value,
+    label: t(`tutoring.lists.${value}`),
+  }));
+
+  return (
+    <>
+      <ListRow
+        title={lesson.rate(profile.hourlyRateAed)}
+        subtitle={profile.subjects.map(({ code }) => code).join(' · ')}
+        leading={<Avatar icon="school" />}
+        lines={1}
+        href={`/tutors/${profile.id}`}
+        actions={
+          <Button
+            compact
+            variant="tonal"
+            label={t('common.edit')}
+            href="/me/tutoring/edit"
+          />
+        }
+      />
+      <ListChoice
+        label={t('tutoring.dashboard')}
+        options={options}
+        value={list}
+        onChange={setList}
+      />
+      {list === 'slots' ? (
+        <PagedList
+          query={own}
+          items={slots}
+          renderItem={(slot) => <SlotRow slot={slot} />}
+          empty={{
+            icon: 'event',
+            title: t('tutoring.slots.none'),
+            message: t('tutoring.slots.noneHint'),
+          }}
+        />
+      ) : (
+        <BookingList role="tutor" when={list} />
+      )}
+      <Footer>
+        <Button
+          icon="add"
+          label={t('tutoring.slots.new')}
+          needsNetwork
+          href="/me/tutoring/slot"
+          onPress={() => setList('slots')}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState, ScreenHeader } from '@/components/ui';
+import { useOwnTutoring } from '@/hooks/tutoring/useTutors';
+import { showToast } from '@/lib/feedback/toast';
+import { goBack } from '@/lib/navigation/goBack';
+import { OfferForm } from './OfferForm';
+
+export function EditOfferScreen() {
+  const { t } = useTranslation();
+  const own = useOwnTutoring();
+
+  function leave() {
+    showToast(t('common.saved'));
+    goBack('/me/tutoring');
+  }
+
+  return (
+    <>
+      <ScreenHeader title={t('tutoring.offer.title')} />
+      <QueryState query={own}>
+        {({ profile }) => (
+          <OfferForm
+            profile={profile}
+            submitLabel={t('common.save')}
+            onSaved={leave}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}

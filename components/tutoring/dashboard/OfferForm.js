@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { CoursePicker } from '@/components/catalog/CoursePicker';
+import { Field, FormScreen, TextField } from '@/components/ui';
+import { toWesternDigits } from '@/domain/text';
+import {
+  RATE_AED,
+  TUTOR_BIO_LENGTH,
+  tutorProfileSchema,
+} from '@/domain/tutoring';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useSaveOffer } from '@/hooks/tutoring/useTutors';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+/** A whole number, or null while the field is empty. */
+function AmountField({ value, onChange, ...field }) {
+  function read(text) {
+    const [digits] = toWesternDigits(text).match(/\d{1,5}/) ?? [];
+    onChange(digits ? Number(digits) : null);
+  }
+  return (
+    <TextField
+      kind="number"
+      value={String(value ?? '')}
+      onChange={read}
+      {...field}
+    />
+  );
+}
+
+/** A tutor's subjects, rate and bio: the application, and later their profile. */
+export function OfferForm({ profile, submitLabel, onSaved, children }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const save = useSaveOffer();
+  const subjects = profile?.subjects ?? [];
+  const form = useSchemaForm(tutorProfileSchema, {
+    defaultValues: {
+      subjects: subjects.map(({ id }) => id),
+      hourlyRateAed: profile?.hourlyRateAed ?? null,
+      bio: profile?.bio ?? '',
+    },
+    async onSubmit(offer) {
+      await save.mutateAsync(offer);
+      onSaved?.();
+    },
+  });
+
+  return (
+    <FormScreen form={form} submitLabel={submitLabel} guardChanges>
+      {children}
+      <Field
+        form={form}
+        name="subjects"
+        as={CoursePicker}
+        multiple
+        label={t('tutoring.subjects')}
+        universityId={me.universityId}
+        preferred={[...subjects, ...me.courses]}
+      />
+      <Field
+        form={form}
+        name="hourlyRateAed"
+        as={AmountField}
+        label={t('tutoring.offer.rate')}
+        hint={t('tutoring.offer.rateHint', RATE_AED)}
+      />
+      <Field
+        form={form}
+        name="bio"
+        label={t('tutoring.offer.bio')}
+        hint={t('tutoring.offer.bioHint')}
+        multiline
+        max={TUTOR_BIO_LENGTH.max}
+      />
+    </FormScreen>
+  );
+}
