@@ -20,7 +20,7 @@ export function ComparisonTable({ type, entries }) {
             </Text>
             {row.isNeutral && (
               <Text variant="caption" color="muted">
-                {t('compare.ends', {
+                {t('ratings.ends', {
                   low: t(`criteria.${row.name}.low`),
                   high: t(`criteria.${row.name}.high`),
                 })}

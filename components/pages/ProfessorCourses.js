@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   Card,
   Chip,
@@ -15,11 +15,10 @@ import { GUTTER, SPACE } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
 import { pageHref } from '@/lib/reviews/links';
 
-/** `courseId` is the course that the numbers on screen are for. */
 export function CourseFilter({ courses, courseId }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  if (courses.length < 2 && !courseId) return <View />;
+
   const options = [{ id: null, code: t('pages.allCourses') }, ...courses];
 
   return (

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RatingSummary } from '@/components/ratings/RatingSummary';
 import { Column, Notice } from '@/components/ui';
 import { CourseFilter, CoursesTaught } from './ProfessorCourses';
@@ -19,12 +20,19 @@ export function ProfessorScreen() {
   );
 }
 
-function ProfessorOverview({ page }) {
+/** `isOutdated` says that `page` is still the one from before the filter changed. */
+function ProfessorOverview({ page, isOutdated }) {
   const { t } = useTranslation();
+  const { courseId: wanted = null } = useLocalSearchParams();
+  const courseId = isOutdated ? wanted : page.courseId;
+  const canFilter =
+    courseId !== null ||
+    (page.courses.length > 1 &&
+      page.courses.some(({ reviewCount }) => reviewCount > 0));
 
   return (
     <>
-      <Column gap="sm">
+      <Column gap={canFilter ? 'sm' : 'lg'}>
         <Column padded gap="md">
           <EntryHeading type="professor" entry={page} />
           {page.locked && (
@@ -35,8 +43,14 @@ function ProfessorOverview({ page }) {
             />
           )}
         </Column>
-        <CourseFilter courses={page.courses} courseId={page.courseId} />
-        <Column padded>
+        {canFilter && (
+          <CourseFilter courses={page.courses} courseId={courseId} />
+        )}
+        <Column
+          padded
+          aria-busy={isOutdated}
+          style={courseId !== page.courseId && styles.outdated}
+        >
           <RatingSummary type="professor" rating={page} />
         </Column>
       </Column>
@@ -44,3 +58,5 @@ function ProfessorOverview({ page }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.4 } });

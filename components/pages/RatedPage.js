@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewList } from '@/components/reviews/ReviewList';
-import { Column, QueryState, Row, SectionTitle, Select } from '@/components/ui';
+import { Column, QueryState, Row, Select, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { REVIEW_SORTS } from '@/domain/reviews';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
@@ -40,7 +40,7 @@ export function RatedPage({ type, id, courseId, Overview }) {
               onScroll={onScroll}
               header={
                 <Column gap="lg" style={styles.header}>
-                  <Overview page={page} />
+                  <Overview page={page} isOutdated={query.isPlaceholderData} />
                   {page.items.length > 0 && (
                     <ReviewsTitle sort={sort} canSort={page.items.length > 1} />
                   )}
@@ -75,7 +75,9 @@ function ReviewsTitle({ sort, canSort }) {
 
   return (
     <Row padded between>
-      <SectionTitle title={t('pages.reviews')} style={styles.title} />
+      <Text role="heading" aria-level={2} variant="title">
+        {t('pages.reviews')}
+      </Text>
       {canSort && (
         <Select
           chip
@@ -95,5 +97,4 @@ function ReviewsTitle({ sort, canSort }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACE.md },
-  title: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { UniversityPicker } from '@/components/catalog/UniversityPicker';
 import { ChipRow, Select } from '@/components/ui';
 import { EMIRATES } from '@/domain/emirates';
 import { CRITERIA } from '@/domain/ratings';
-import { useDepartments } from '@/hooks/reviews/useReviewLists';
+import { useDepartments } from '@/hooks/catalog/useCatalog';
 
 const setFilter = (name) => (value) =>
   router.setParams({ [name]: value ?? undefined });

@@ -42,17 +42,13 @@ function MyReview({ review }) {
   const { t } = useTranslation();
   const localName = useLocalName();
   const { target, editable, courseId } = review;
-  const isTutor = target.type === 'tutor';
-  const href = isTutor
-    ? `/tutors/${target.id}`
-    : pageHref(target.type, target.id);
 
   return (
     <OwnReviewCard
       review={review}
       editHref={
         editable &&
-        !isTutor &&
+        target.type !== 'tutor' &&
         formHref(target.type, target.id, { courseId, back: 1 })
       }
       heading={
@@ -63,7 +59,7 @@ function MyReview({ review }) {
               : t('reviews.mine.withdrawn')
           }
           subtitle={review.course?.title ?? t(`pages.types.${target.type}`)}
-          href={target.name ? href : undefined}
+          href={target.name ? pageHref(target.type, target.id) : undefined}
           style={styles.target}
         />
       }

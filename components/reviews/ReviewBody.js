@@ -1,7 +1,6 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, Text, UserText } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
 import { CRITERIA } from '@/domain/ratings';
 
 /** What a review says: its course and facts, its text and its stars. */
@@ -26,20 +25,25 @@ export function ReviewBody({ review }) {
         </Row>
       )}
       {text ? <UserText>{text}</UserText> : null}
-      {kind !== 'tutor' && (
-        <Row wrap style={styles.ratings}>
-          {CRITERIA[kind].map((name) => (
-            <Text key={name} variant="detail" color="muted">
-              {`${t(`criteria.${name}.short`)} `}
-              <Text variant="label">{ratings[name] ?? '–'}</Text>
-            </Text>
-          ))}
-        </Row>
-      )}
+      {kind !== 'tutor' && <CriterionStars kind={kind} ratings={ratings} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  ratings: { columnGap: SPACE.md, rowGap: 0 },
-});
+// The first three criteria have a line of their own, so none is left hanging alone.
+function CriterionStars({ kind, ratings }) {
+  const { t } = useTranslation();
+  const separatorBefore = (index) => (index === 3 ? '\n' : '  ·  ');
+
+  return (
+    <Text variant="detail" color="muted">
+      {CRITERIA[kind].map((name, index) => (
+        <Fragment key={name}>
+          {index > 0 && separatorBefore(index)}
+          {`${t(`criteria.${name}.short`)}\u00a0`}
+          <Text variant="label">{ratings[name] ?? '–'}</Text>
+        </Fragment>
+      ))}
+    </Text>
+  );
+}

@@ -37,7 +37,8 @@ export function ReviewList({ type, query, revealId, onRevealed, ...list }) {
           onReport={setReported}
         />
       );
-    const isEditable = !locked && review.outcome !== 'superseded';
+    const isEditable =
+      type !== 'tutor' && !locked && review.outcome !== 'superseded';
     return (
       <OwnReviewCard
         review={review}

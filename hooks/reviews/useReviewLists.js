@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { REVIEW_KEYS } from '@/lib/reviews/cache';
 import {
-  fetchDepartments,
   fetchMyReviews,
   fetchRankings,
   fetchSaved,
@@ -28,11 +27,4 @@ export const useReviewSuggestions = (courseIds) =>
   useQuery({
     queryKey: [...REVIEW_KEYS.suggestions, courseIds],
     queryFn: () => fetchSuggestions(SUGGESTIONS),
-  });
-
-export const useDepartments = (universityId) =>
-  useQuery({
-    queryKey: ['catalog', 'departments', universityId],
-    queryFn: () => fetchDepartments(universityId),
-    enabled: Boolean(universityId),
   });

@@ -13,7 +13,12 @@ export const REVIEW_KEYS = {
 };
 
 /** Everything that shows a rating, and so changes with a review. */
-export const RATED_KEYS = [REVIEW_KEYS.all, ['search'], ['catalog']];
+export const RATED_KEYS = [
+  REVIEW_KEYS.all,
+  ['search'],
+  ['catalog'],
+  ['tutoring'],
+];
 
 const changePages = (queryKey, change) =>
   queryClient.setQueriesData(

@@ -2,6 +2,7 @@ const FOLDERS = {
   professor: 'professors',
   university: 'universities',
   course: 'courses',
+  tutor: 'tutors',
 };
 
 /** The app and the API name an entry by the same path. */

@@ -25,8 +25,3 @@ export const fetchSuggestions = (limit) =>
 export const fetchSaved = (cursor) => api.get('/me/saved', { cursor });
 export const setSaved = ({ type, id, saved }) =>
   api[saved ? 'put' : 'delete'](`/me/saved/${type}/${id}`);
-
-export const fetchDepartments = (universityId) =>
-  api.get(`${entryPath('university', universityId)}/departments`, {
-    limit: 200,
-  });

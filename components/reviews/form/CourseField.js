@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Chip, Column, Row } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
@@ -28,7 +28,7 @@ export function CourseField({ professor, course, error, onPick }) {
           wrap
           role="radiogroup"
           aria-label={t('reviewForm.likelyCourses')}
-          style={styles.chips}
+          style={{ rowGap: 0 }}
         >
           {courses.slice(0, QUICK_PICKS).map((option) => (
             <Chip
@@ -44,5 +44,3 @@ export function CourseField({ professor, course, error, onPick }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -104,6 +104,14 @@ function CriterionField({ form, name }) {
       name={`ratings.${name}`}
       as={StarInput}
       label={t(`criteria.${name}.label`)}
+      hint={
+        neutral
+          ? t('ratings.ends', {
+              low: t(`criteria.${name}.low`),
+              high: t(`criteria.${name}.high`),
+            })
+          : undefined
+      }
       words={STARS.map((stars) => t(`reviewForm.words.${scale}.${stars}`))}
       neutral={neutral}
     />
