@@ -1,34 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { LRUCache } from 'lru-cache';
 import { SECOND } from '#domain/time.js';
+import { cacheStatements } from './sqliteStatements.js';
 
 const LOCK_PATIENCE = 30 * SECOND;
-
-function cacheStatements(handle) {
-  const statements = new LRUCache({
-    max: 1000,
-    memoMethod: (sql) => handle.prepare(sql),
-  });
-  return (sql) => statements.get(sql) ?? statements.memo(sql);
-}
-
-function run(statement, parameters) {
-  if (statement.reader) return { rows: statement.all(parameters) };
-  return {
-    rows: [],
-    numAffectedRows: BigInt(statement.run(parameters).changes),
-  };
-}
-
-async function* inBatches(iterator, size) {
-  let rows = [];
-  for (const row of iterator) {
-    if (rows.push(row) < size) continue;
-    yield { rows };
-    rows = [];
-  }
-  if (rows.length > 0) yield { rows };
-}
 
 /**
  * Kysely's own driver queues reads behind a transaction, and freezes the
@@ -49,28 +23,26 @@ export class SqliteDriver {
 
   async acquireConnection() {
     const connection = {
-      transaction: null,
+      // Set while this connection's transaction has the writer.
+      endTurn: null,
       executeQuery: (query) => this.#execute(connection, query),
-      streamQuery: (query, size) =>
-        inBatches(
-          connection.transaction.prepare(query.sql).iterate(query.parameters),
-          size
-        ),
+      streamQuery: ({ sql, parameters }, batchSize) =>
+        this.onWriter(sql).stream(parameters, batchSize),
     };
     return connection;
   }
 
-  async #execute({ transaction }, { sql, parameters }) {
-    if (transaction) return run(transaction.prepare(sql), parameters);
+  async #execute({ endTurn }, { sql, parameters }) {
+    if (endTurn) return this.onWriter(sql).run(parameters);
 
     const prepare = this.writer.inTransaction ? this.onReader : this.onWriter;
     const statement = prepare(sql);
-    if (statement.readonly) return run(statement, parameters);
+    if (statement.readonly) return statement.run(parameters);
 
     const single = {};
     await this.beginTransaction(single, {});
     try {
-      const result = run(this.onWriter(sql), parameters);
+      const result = this.onWriter(sql).run(parameters);
       await this.commitTransaction(single);
       return result;
     } catch (error) {
@@ -91,7 +63,7 @@ export class SqliteDriver {
       endTurn();
       throw error;
     }
-    connection.transaction = { prepare: this.onWriter, endTurn };
+    connection.endTurn = endTurn;
   }
 
   async #takeWriteLock() {
@@ -128,8 +100,8 @@ export class SqliteDriver {
   }
 
   #finish(connection) {
-    connection.transaction.endTurn();
-    connection.transaction = null;
+    connection.endTurn();
+    connection.endTurn = null;
   }
 
   async releaseConnection() {}

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import pLimit from 'p-limit';
+import { MINUTE } from '#domain/time.js';
+import { spawnServer } from '../support/cli.js';
+import { assertRefused, createClient, PASSWORD } from '../support/client.js';
+import { useServer } from '../support/useServer.js';
+
+const server = await useServer();
+const skip = !process.env.TEST_DATABASE_URL && 'needs PostgreSQL';
+
+async function statusesOf(count, request) {
+  const limit = pLimit(16);
+  const answers = await Promise.all(
+    Array.from({ length: count }, (_, index) => limit(request, index))
+  );
+  return new Set(answers.map(({ status }) => status));
+}
+
+test('500 sign-ins from one address within a minute all succeed', async () => {
+  server.clock.freeze();
+  const students = await Promise.all(
+    Array.from({ length: 50 }, () => server.signUp())
+  );
+  const signIn = (index) =>
+    server.guest.post('/auth/signin', {
+      email: students[index % 50].email,
+      password: PASSWORD,
+    });
+  assert.deepEqual(await statusesOf(500, signIn), new Set([200]));
+});
+
+test('one account that floods is paused, and its neighbour is not', async () => {
+  server.clock.freeze();
+  const [flooder, neighbour] = [await server.signUp(), await server.signUp()];
+  assert.deepEqual(
+    await statusesOf(2999, () => flooder.get('/ai/allowance')),
+    new Set([200])
+  );
+  assertRefused(await flooder.get('/me'), 429, 'rate_limited');
+  await neighbour.ok.get('/me');
+
+  server.clock.advance(MINUTE);
+  await flooder.ok.get('/me');
+});
+
+test('two processes share the limits', { skip }, async (t) => {
+  const processes = await Promise.all([
+    spawnServer(server.env),
+    spawnServer(server.env),
+  ]);
+  t.after(() => Promise.all(processes.map((process) => process.stop())));
+  const { email, token } = await processes[0].signUp();
+
+  for (let guess = 0; guess < 10; guess++)
+    await processes[guess % 2].guest.post('/auth/signin', {
+      email,
+      password: 'wrong',
+    });
+  assertRefused(
+    await processes[1].guest.post('/auth/signin', {
+      email,
+      password: PASSWORD,
+    }),
+    429,
+    'too_many_attempts'
+  );
+
+  const clients = processes.map((process) => createClient(process, token));
+  assert.ok(
+    (
+      await statusesOf(3600, (index) => clients[index % 2].get('/ai/allowance'))
+    ).has(429)
+  );
+});
+
+test('answers of the API are never cached or run as a page', async () => {
+  const { headers } = await server.guest.get('/me');
+  assert.equal(headers.get('cache-control'), 'no-store');
+  assert.equal(headers.get('x-content-type-options'), 'nosniff');
+  assert.match(headers.get('content-security-policy'), /default-src 'none'/);
+});
