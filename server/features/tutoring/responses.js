@@ -5,18 +5,6 @@ import { reviewList } from '#server/features/reviews/responses.js';
 
 const optionalText = z.string().nullable();
 
-const offer = {
-  bio: z.string(),
-  hourlyRateAed: z.int(),
-  subjects: z.array(
-    z.object({ id: z.string(), code: z.string(), title: z.string() })
-  ),
-  status: z.enum(TUTOR_STATUSES),
-  verified: z.boolean(),
-  ratingAvg: z.number().nullable(),
-  reviewCount: z.int(),
-};
-
 export const slot = z.object({
   id: z.string(),
   tutorId: z.string(),
@@ -25,7 +13,20 @@ export const slot = z.object({
   booked: z.boolean(),
 });
 
-export const tutor = person.extend(offer);
+export const listedTutor = person.extend({
+  hourlyRateAed: z.int(),
+  subjects: z.array(
+    z.object({ id: z.string(), code: z.string(), title: z.string() })
+  ),
+  ratingAvg: z.number().nullable(),
+  reviewCount: z.int(),
+});
+
+export const tutor = listedTutor.extend({
+  bio: z.string(),
+  status: z.enum(TUTOR_STATUSES),
+  verified: z.boolean(),
+});
 
 export const tutorPage = tutor.extend({
   slots: z.array(slot),
@@ -36,8 +37,6 @@ export const ownTutoring = z.object({
   profile: tutor.nullable(),
   slots: z.array(slot),
 });
-
-export const application = tutor.extend({ appliedAt: z.string() });
 
 export const booking = z.object({
   id: z.string(),

@@ -45,6 +45,10 @@ for (const [way, go] of Object.entries(WAYS_TO_GO)) {
 test('a student who leaves frees the slot, and takes their name and note along', async () => {
   const { tutor, student, slot, id, path } = await addLesson(server);
   assert.equal((await student.ok.get('/me/export')).data.bookings[0].id, id);
+  assert.equal(
+    (await tutor.ok.get('/me/export')).data.tutoring.slots[0].booked,
+    true
+  );
   await student.ok.delete('/me', { password: PASSWORD });
   const { state, other, note } = await tutor.ok.get(path);
   assert.deepEqual([state, other, note], ['cancelled', null, null]);

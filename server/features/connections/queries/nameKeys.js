@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
+import { inJson } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
 import { precompile } from '#server/db/precompile.js';
 import { selectPeople, visibleTo } from './people.js';
+import { connected } from './relations.js';
 
 /** The `word` of the row that holds a whole name. */
 export const WHOLE_NAME = '';
-export const WORDS_PER_LOOK_UP = 16;
 
 const LAST_CHARACTER = '\u{10FFFF}';
 
@@ -27,22 +28,14 @@ export const listDistinctWords = (db, after, limit) =>
     .limit(limit)
     .execute();
 
-// A side of a look-up is a prefix or a list of words. Each list is padded to one
-// length, so that a handful of prepared statements serves every search.
-const PLACES = [...Array(WORDS_PER_LOOK_UP).keys()];
+// A side of a look-up is a list of words, or a prefix.
+const toRange = (side) =>
+  Array.isArray(side) ? [JSON.stringify(side)] : [side, side + LAST_CHARACTER];
 
-const sideValues = (column, side) =>
-  Object.fromEntries(
-    (Array.isArray(side)
-      ? PLACES.map((place) => side[place] ?? side[0])
-      : [side, side + LAST_CHARACTER]
-    ).map((value, place) => [column + place, value])
-  );
-
-const sideCondition = (column, isList, values) =>
+const sideMatches = (db, column, isList, from, to) =>
   isList
-    ? sql`${sql.ref(column)} in (${sql.join(PLACES.map((place) => values[column + place]))})`
-    : sql`${sql.ref(column)} between ${values[column + 0]} and ${values[column + 1]}`;
+    ? inJson(db, column, from)
+    : sql`${sql.ref(column)} between ${from} and ${to}`;
 
 const SCOPES = {
   everywhere: (query) => query.orderBy('word').orderBy('other'),
@@ -58,28 +51,48 @@ const prepareLookUp = (scope, hasWords, hasOthers) =>
   precompile((db, values) =>
     db
       .selectFrom('nameKeys')
-      .select(['userId as id', 'universityId'])
-      .select(
-        sql`(select "displayName" from users where id = "userId")`.as('name')
-      )
-      .where(sideCondition('word', hasWords, values))
-      .where(sideCondition('other', hasOthers, values))
+      .select([
+        'userId as id',
+        'universityId',
+        sql`(select "displayName" from users where id = "userId")`.as('name'),
+        connected(values.viewerId, sql.ref('nameKeys.userId')).as(
+          'isConnected'
+        ),
+      ])
+      .where(sideMatches(db, 'word', hasWords, values.word, values.wordEnd))
+      .where(sideMatches(db, 'other', hasOthers, values.other, values.otherEnd))
       .$call((query) => SCOPES[scope](query, values))
       .limit(values.limit)
   );
 
 const lookUps = new Map();
 
-/** Up to `limit` people in `scope` whose name has both `word` and `other`. */
-export function findByWords(db, { word, other }, { scope, ...values }) {
-  const shape = [scope, Array.isArray(word), Array.isArray(other)];
+/** Up to `limit` people in `scope` whose name has both sides of `lookUp`. */
+export function findByWords(
+  db,
+  lookUp,
+  scope,
+  { viewerId, universityId, limit }
+) {
+  const shape = [
+    scope,
+    Array.isArray(lookUp.word),
+    Array.isArray(lookUp.other),
+  ];
   const key = shape.join();
   if (!lookUps.has(key)) lookUps.set(key, prepareLookUp(...shape));
-  return lookUps.get(key)(db, {
-    ...values,
-    ...sideValues('word', word),
-    ...sideValues('other', other),
-  });
+  const [word, wordEnd] = toRange(lookUp.word);
+  const [other, otherEnd] = toRange(lookUp.other);
+  const values = {
+    viewerId,
+    universityId,
+    limit,
+    word,
+    wordEnd,
+    other,
+    otherEnd,
+  };
+  return lookUps.get(key)(db, values);
 }
 
 export const listMembers = precompile(

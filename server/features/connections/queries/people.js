@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { inJson } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
 import { blockedEitherWay, connectionState } from './relations.js';
 
@@ -31,16 +32,21 @@ export const selectPeople = (db, viewerId) =>
     .$call(withPerson)
     .select(connectionState(viewerId, THEM).as('state'));
 
-/** The people of `ids` whom the viewer may find, in that order. */
-export async function listPeople(db, viewerId, ids, columns = []) {
-  if (ids.length === 0) return [];
-  const rows = await selectPeople(db, viewerId)
-    .select(columns)
-    .where('users.id', 'in', ids)
-    .where(visibleTo(viewerId))
-    .execute();
-  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+/** Makes a query for the people of `ids` whom the viewer may find, in that order. */
+export function peopleByIds(columnsOf = () => []) {
+  const select = precompile((db, values) =>
+    selectPeople(db, values.viewerId)
+      .select(columnsOf(values))
+      .where(inJson(db, 'users.id', values.ids))
+      .where(visibleTo(values.viewerId))
+  );
+  return async (db, ids, values) => {
+    const rows = await select(db, { ...values, ids: JSON.stringify(ids) });
+    return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  };
 }
+
+export const listPeople = peopleByIds();
 
 const selectProfile = precompile((db, { id }) =>
   db

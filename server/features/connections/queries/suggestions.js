@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { precompile } from '#server/db/precompile.js';
-import { THEM } from './people.js';
+import { peopleByIds, THEM } from './people.js';
 import { connectionState } from './relations.js';
 
 const isStranger = (viewerId, id) =>
@@ -64,20 +64,20 @@ export const strangersTwoStepsAway = precompile(
       .limit(limit)
 );
 
-/** Exact reasons for each of `users`. Courses count only for who is findable. */
-export const reasonColumns = (viewer) => [
+/** People with their exact reasons. Courses count only for who is findable. */
+export const listWithReasons = peopleByIds((viewer) => [
   sql`users.findable * (
     select count(*) from enrolments as theirs
     where theirs."userId" = users.id
-      and theirs."courseId" in (select "courseId" from enrolments where "userId" = ${viewer.id})
+      and theirs."courseId" in (select "courseId" from enrolments where "userId" = ${viewer.viewerId})
   )`.as('sharedCourses'),
   sql`(
     select count(*) from connections as theirs
     where theirs."userId" = users.id and theirs.state = 'connected'
       and theirs."otherId" in (
         select "otherId" from connections join users as friend on friend.id = "otherId"
-        where "userId" = ${viewer.id} and state = 'connected' and friend."suspendedAt" is null
+        where "userId" = ${viewer.viewerId} and state = 'connected' and friend."suspendedAt" is null
       )
   )`.as('mutualCount'),
   sql`coalesce(${inCohort(viewer)}, false)`.as('sameMajorAndYear'),
-];
+]);

@@ -1,9 +1,8 @@
 import { findUser } from '#server/features/accounts/queries/users.js';
 import { found } from '#server/support/errors.js';
-import { listPeople } from '../queries/people.js';
 import {
   listOwnCourseIds,
-  reasonColumns,
+  listWithReasons,
   strangersInCohort,
   strangersInCourse,
   strangersTwoStepsAway,
@@ -33,7 +32,8 @@ async function someOf(db, group, values) {
   return [...later, ...earlier.filter(({ id }) => id < values.viewerId)];
 }
 
-async function shortlist(db, { id: viewerId, universityId, major, year }) {
+async function shortlist(db, viewer) {
+  const { viewerId } = viewer;
   const scores = new Map();
   const add = (rows, weight) =>
     rows.forEach(({ id }) => scores.set(id, (scores.get(id) ?? 0) + weight));
@@ -43,9 +43,8 @@ async function shortlist(db, { id: viewerId, universityId, major, year }) {
     const values = { viewerId, courseId };
     add(await someOf(db, strangersInCourse, values), WEIGHTS.course);
   }
-  if (major && year) {
-    const values = { viewerId, universityId, major, year };
-    add(await someOf(db, strangersInCohort, values), WEIGHTS.cohort);
+  if (viewer.major && viewer.year) {
+    add(await someOf(db, strangersInCohort, viewer), WEIGHTS.cohort);
   }
   const values = { viewerId, through: NEAR_CONNECTIONS, limit: PATHS };
   add(await strangersTwoStepsAway(db, values), WEIGHTS.mutual);
@@ -57,9 +56,10 @@ async function shortlist(db, { id: viewerId, universityId, major, year }) {
 
 /** One short page of people whom the user may know, each with the reasons. */
 export async function suggestPeople({ db }, userId) {
-  const viewer = found(await findUser(db, userId));
+  const { universityId, major, year } = found(await findUser(db, userId));
+  const viewer = { viewerId: userId, universityId, major, year };
   const ids = await shortlist(db, viewer);
-  const people = await listPeople(db, userId, ids, reasonColumns(viewer));
+  const people = await listWithReasons(db, ids, viewer);
   const items = people
     .filter((person) => scoreOf(person) > 0)
     .sort((a, b) => scoreOf(b) - scoreOf(a))

@@ -1,58 +1,63 @@
 import { findByWords } from '../queries/nameKeys.js';
-import { lastResorts, likelyLookUps } from './lookUps.js';
+import { lookUpRounds } from './lookUps.js';
 
-// About what the viewer's own university is worth in a score.
+// A little more than the viewer's own university is worth in a score.
 const CONNECTED_BONUS = 0.04;
-const LOOK_UPS_AMONG_CONNECTIONS = 4;
+// The closeness of a word's start. A round that reaches it is the last.
+const PLAUSIBLE = 0.85;
+const LEAST_FROM_AFAR = 15;
 
 /** Runs look-ups in order until `enough` people are found, so the work is bounded. */
-async function gather(db, lookUps, scopes, { enough, hidden, ...values }) {
+async function gather(db, lookUps, scope, search) {
+  const { viewerId, universityId, enough, hidden } = search;
+  const values = { viewerId, universityId, limit: enough + hidden.size };
   const people = new Map();
   for (const lookUp of lookUps) {
-    for (const scope of scopes) {
-      const rows = await findByWords(db, lookUp, {
-        ...values,
-        scope,
-        limit: enough + hidden.size,
-      });
-      for (const row of rows) {
-        if (!hidden.has(row.id)) people.set(row.id, row);
-        if (people.size === enough) return [...people.values()];
-      }
+    for (const row of await findByWords(db, lookUp, scope, values)) {
+      if (!hidden.has(row.id)) people.set(row.id, row);
+      if (people.size === enough) return [...people.values()];
     }
   }
   return [...people.values()];
 }
 
-/** People anywhere who may be called `words`, as `{ id, score, closeness }`. */
-export async function findByName({ db, nameWords }, words, search) {
-  const scopes = ['university', 'everywhere'];
-  const likely = likelyLookUps(words, nameWords.vocabulary);
-  const strangers = await gather(db, likely, scopes, search);
-  if (strangers.length === 0) {
-    const unlikely = lastResorts(words, nameWords.vocabulary);
-    strangers.push(...(await gather(db, unlikely, scopes, search)));
-  }
-  const connections = await gather(
-    db,
-    likely.slice(0, LOOK_UPS_AMONG_CONNECTIONS),
-    ['connections'],
-    search
-  );
-
-  const isConnected = new Set(connections.map(({ id }) => id));
-  const people = [...connections, ...strangers];
-  return nameWords
-    .rank(words.join(' '), people, search.universityId)
-    .map((hit) => ({
-      ...hit,
-      score: hit.score + (isConnected.has(hit.id) ? CONNECTED_BONUS : 0),
-    }));
+/** Where a name is too common to take everyone, those near the viewer come first. */
+async function gatherNearFirst(db, lookUps, search) {
+  const anyone = await gather(db, lookUps, 'everywhere', search);
+  if (anyone.length < search.enough) return anyone;
+  const near = [
+    ...(await gather(db, lookUps, 'connections', search)),
+    ...(await gather(db, lookUps, 'university', search)),
+  ];
+  const room = Math.max(LEAST_FROM_AFAR, search.enough - near.length);
+  const people = [...near, ...anyone.slice(0, room)];
+  return [...new Map(people.map((one) => [one.id, one])).values()];
 }
 
-/** The same among the students of `search.universityId`. */
+function rank(nameWords, words, people, universityId) {
+  const hits = nameWords.rank(words.join(' '), people, universityId);
+  const connections = people.filter(({ isConnected }) => isConnected);
+  for (const hit of hits) {
+    if (connections.some(({ id }) => id === hit.id))
+      hit.score += CONNECTED_BONUS;
+  }
+  return hits;
+}
+
+/** People who may be called `words`, as `{ id, score, closeness }`. */
+export async function findByName({ db, nameWords }, words, search) {
+  const hits = [];
+  for (const lookUps of lookUpRounds(words, nameWords.vocabulary)) {
+    const people = await gatherNearFirst(db, lookUps, search);
+    hits.push(...rank(nameWords, words, people, search.universityId));
+    if (search.isStrict || hits.some((hit) => hit.closeness >= PLAUSIBLE))
+      break;
+  }
+  return hits;
+}
+
+/** The likely ones among the students of `search.universityId`. */
 export async function findByNameAt({ db, nameWords }, words, search) {
-  const likely = likelyLookUps(words, nameWords.vocabulary);
-  const people = await gather(db, likely, ['university'], search);
-  return nameWords.rank(words.join(' '), people);
+  const [likely] = lookUpRounds(words, nameWords.vocabulary);
+  return rank(nameWords, words, await gather(db, likely, 'university', search));
 }

@@ -1,10 +1,11 @@
 import { regroupedReadings } from '#domain/search/readings.js';
 import { joinCompounds } from '#domain/search/words.js';
-import { WHOLE_NAME, WORDS_PER_LOOK_UP } from '../queries/nameKeys.js';
+import { WHOLE_NAME } from '../queries/nameKeys.js';
 
 // A look-up is `{ word, other }`, where each side is a prefix or a list of words.
 const ANYTHING = '';
 const SAME_NAME = 0.9;
+const WORDS_PER_LOOK_UP = 20;
 // One letter may mean a tenth of all words, which is no list worth making.
 const isInitial = (text) => text.length < 2;
 
@@ -32,50 +33,56 @@ function meaningsOf(text, vocabulary) {
 
 function forOneWord(text, vocabulary) {
   const { close, loose } = meaningsOf(text, vocabulary);
-  return [[text], close, text, loose].map((word) => ({
-    word,
-    other: ANYTHING,
-  }));
+  const alone = (word) => ({ word, other: ANYTHING });
+  return { likely: [[text], close, text].map(alone), loose: [alone(loose)] };
 }
 
-function forTwoWords([first, last], vocabulary) {
+function forTwoWords(first, last, vocabulary) {
   const a = meaningsOf(first, vocabulary);
   const b = meaningsOf(last, vocabulary);
-  return [
-    { word: [first], other: [last] },
-    { word: a.close, other: b.close },
-    { word: a.close, other: last },
-    { word: b.close, other: first },
-    { word: a.close, other: b.loose },
-    { word: b.close, other: a.loose },
-    { word: a.loose, other: b.loose },
-  ];
+  return {
+    likely: [
+      { word: [first], other: [last] },
+      { word: a.close, other: b.close },
+      { word: a.close, other: last },
+    ],
+    loose: [
+      { word: b.close, other: first },
+      { word: a.close, other: b.loose },
+      { word: b.close, other: a.loose },
+      { word: a.loose, other: b.loose },
+    ],
+  };
 }
 
-function forWords(words, vocabulary) {
-  if (words.length === 1) return forOneWord(words[0], vocabulary);
-  // The stored name may lack any one of three typed words.
-  const pairs = [[words[0], words.at(-1)]];
-  if (words.length > 2) pairs.push(words.slice(0, 2), words.slice(-2));
-  return pairs.flatMap((pair) => forTwoWords(pair, vocabulary));
-}
+const forWords = (words, vocabulary) =>
+  words.length === 1
+    ? forOneWord(words[0], vocabulary)
+    : forTwoWords(words[0], words.at(-1), vocabulary);
 
-const canMatch = ({ word, other }) =>
-  [word, other].every((side) => !Array.isArray(side) || side.length > 0);
+const usable = (lookUps) =>
+  lookUps.filter(({ word, other }) =>
+    [word, other].every((side) => !Array.isArray(side) || side.length > 0)
+  );
 
-/** The look-ups that may find the typed words, the likeliest first. */
-export function likelyLookUps(typed, vocabulary) {
+/** Rounds of look-ups for the typed words, each looser than the one before. */
+export function* lookUpRounds(typed, vocabulary) {
+  const likelyFor = (some) => forWords(some, vocabulary).likely;
+  const words = joinCompounds(typed);
   const whole = { word: [WHOLE_NAME], other: typed.join('') };
-  const byWords = forWords(joinCompounds(typed), vocabulary).filter(canMatch);
-  return typed.length > 1 ? [whole, ...byWords] : [...byWords, whole];
-}
+  const { likely, loose } = forWords(words, vocabulary);
+  yield usable(typed.length > 1 ? [whole, ...likely] : likely);
 
-/** For a search that found nobody: a space is misplaced, or one word is far off. */
-export function lastResorts(typed, vocabulary) {
-  const regrouped = regroupedReadings(typed, vocabulary)
-    .slice(0, 3)
-    .flatMap(({ words }) => forWords(words, vocabulary).slice(0, 2));
-  const ends = typed.length > 1 ? [typed.at(-1), typed[0]] : [];
-  const alone = ends.map((text) => forOneWord(text, vocabulary)[1]);
-  return [...regrouped, ...alone].filter(canMatch);
+  // The stored name may lack the first or the last of three typed words.
+  const shortened =
+    words.length > 2 ? [words.slice(0, 2), words.slice(-2)] : [];
+  yield usable([...loose, ...shortened.flatMap(likelyFor), whole]);
+
+  // A space is misplaced, or one word is too far off for the vocabulary to offer it.
+  const regrouped = regroupedReadings(typed, vocabulary).slice(0, 3);
+  const ends = words.length > 1 ? [words.at(-1), words[0]] : [];
+  yield usable([
+    ...regrouped.flatMap((reading) => likelyFor(reading.words)),
+    ...ends.flatMap((word) => likelyFor([word])),
+  ]);
 }

@@ -10,7 +10,7 @@ const MAX_WORDS = 8;
 const LEAST_CANDIDATES = 50;
 const MAX_UNIVERSITIES = 4;
 const NAMES_A_UNIVERSITY = 0.85;
-const SURE = 0.9;
+const CONVINCING = 0.97;
 const AS_CLOSE = 0.05;
 // "Sara Zayed" is rather Sara Zayed than a Sara at Zayed University.
 const NARROWED_PENALTY = 0.17;
@@ -25,7 +25,7 @@ async function universitiesCalled({ search }, words, prefer) {
     limit: MAX_UNIVERSITIES,
   });
   const floor = Math.max(NAMES_A_UNIVERSITY, hits[0]?.closeness - AS_CLOSE);
-  return hits.filter((hit) => hit.closeness >= floor).map(({ id }) => id);
+  return hits.filter((hit) => hit.closeness >= floor);
 }
 
 /** Reads the query's end as a university, as in "sara aus". */
@@ -34,8 +34,12 @@ async function findNarrowed(context, words, search) {
     const [name, place] = [words.slice(0, cut), words.slice(cut)];
     if (place.join('').length < 2) break;
     const hits = [];
-    const ids = await universitiesCalled(context, place, search.universityId);
-    for (const universityId of ids) {
+    const places = await universitiesCalled(
+      context,
+      place,
+      search.universityId
+    );
+    for (const { id: universityId } of places) {
       hits.push(
         ...(await findByNameAt(context, name, { ...search, universityId }))
       );
@@ -50,7 +54,10 @@ async function findNarrowed(context, words, search) {
   return [];
 }
 
-async function rankedIds(context, viewer, words, limit) {
+const hasConvincing = (hits) => hits.some((hit) => hit.closeness >= CONVINCING);
+
+/** `isStrict` tries no loose reading, for a query that plainly names a university. */
+async function rankedIds(context, viewer, words, { limit, isStrict }) {
   await context.nameWords.ready();
   const estranged = await listEstranged(context.db, { userId: viewer.id });
   const search = {
@@ -58,9 +65,10 @@ async function rankedIds(context, viewer, words, limit) {
     universityId: viewer.universityId,
     hidden: new Set([viewer.id, ...estranged.map(({ id }) => id)]),
     enough: Math.max(LEAST_CANDIDATES, limit + 1),
+    isStrict,
   };
   const hits = await findByName(context, withoutTitles(words), search);
-  if (hits.filter((hit) => hit.closeness >= SURE).length < limit) {
+  if (!isStrict && !hasConvincing(hits)) {
     hits.push(...(await findNarrowed(context, words, search)));
   }
   return [...new Set(withoutStragglers(hits).map(({ id }) => id))];
@@ -77,18 +85,22 @@ export async function searchPeople(context, viewer, { q, cursor, limit }) {
   if (words.length === 0) return toPage([], limit);
   const [start, lastName, lastId] = cursor ?? [0, '', ''];
 
-  const ids = await rankedIds(context, viewer, words, limit);
+  const universities = await universitiesCalled(
+    context,
+    words,
+    viewer.universityId
+  );
+  const isStrict = hasConvincing(universities);
+  const ids = await rankedIds(context, viewer, words, { limit, isStrict });
   const named = ids.slice(start, start + limit + 1);
-  const rows = (await listPeople(db, viewer.id, named)).map((row) => ({
-    ...row,
-    next: [ids.indexOf(row.id) + 1, '', ''],
-  }));
+  const rows = (await listPeople(db, named, { viewerId: viewer.id })).map(
+    (row) => ({
+      ...row,
+      next: [ids.indexOf(row.id) + 1, '', ''],
+    })
+  );
 
-  const universityIds =
-    rows.length > limit
-      ? []
-      : await universitiesCalled(context, words, viewer.universityId);
-  for (const [index, universityId] of universityIds.entries()) {
+  for (const [index, { id: universityId }] of universities.entries()) {
     const place = ids.length + index;
     if (place < start || rows.length > limit) continue;
     const members = await listMembers(db, {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { inJson } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
 import { precompile } from '#server/db/precompile.js';
 import {
@@ -11,13 +12,20 @@ import { withRating } from '#server/features/reviews/queries/totals.js';
 const withOffer = (query) =>
   withRating(query.innerJoin('users', 'users.id', 'tutors.userId'), 'users.id')
     .$call(withPerson)
-    .select(['tutors.bio', 'hourlyRateAed', 'status', 'appliedAt']);
+    .select('hourlyRateAed');
+
+const selectInFull = (db) =>
+  withOffer(db.selectFrom('tutors')).select([
+    'tutors.bio',
+    'status',
+    'appliedAt',
+  ]);
 
 const bookableBy = (viewerId) =>
   sql`(status = 'verified' and users."suspendedAt" is null and not ${blockedEitherWay(viewerId, THEM)})`;
 
 const selectTutor = (db, id) =>
-  withOffer(db.selectFrom('tutors')).where('tutors.userId', '=', id);
+  selectInFull(db).where('tutors.userId', '=', id);
 
 const selectOwn = precompile((db, { id }) => selectTutor(db, id));
 const selectBookable = precompile((db, { viewerId, id }) =>
@@ -50,7 +58,7 @@ export const listTutorsOfCourse = precompile((db, values) =>
 );
 
 export const listApplications = (db, status, [appliedAt, id], limit) =>
-  withOffer(db.selectFrom('tutors'))
+  selectInFull(db)
     .where('status', '=', status)
     .where(sql`("appliedAt", tutors."userId") > (${appliedAt}, ${id})`)
     .orderBy('appliedAt')
@@ -75,14 +83,17 @@ export const setTutorStatus = (db, userId, status) =>
 export const deleteTutor = (db, userId) =>
   db.deleteFrom('tutors').where('userId', '=', userId).execute();
 
-export const listSubjects = (db, tutorIds) =>
+const selectSubjects = precompile((db, { tutorIds }) =>
   db
     .selectFrom('tutorSubjects')
     .innerJoin('courses', 'courses.id', 'courseId')
     .select(['tutorId', 'id', 'code', 'title'])
-    .where('tutorId', 'in', tutorIds)
+    .where(inJson(db, 'tutorId', tutorIds))
     .orderBy('codeKey')
-    .execute();
+);
+
+export const listSubjects = (db, tutorIds) =>
+  selectSubjects(db, { tutorIds: JSON.stringify(tutorIds) });
 
 export const findCourses = (db, ids) =>
   db

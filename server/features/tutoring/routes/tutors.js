@@ -10,7 +10,7 @@ import {
   textKey,
 } from '#server/support/paging.js';
 import { idParams } from '#server/support/schemas.js';
-import { tutor, tutorPage } from '../responses.js';
+import { listedTutor, tutorPage } from '../responses.js';
 import { readTutor, readTutorReviews, readTutors } from '../rules/tutors.js';
 
 const listQuery = pageQuery(numberKey.min(0).max(RATE_AED.max), textKey).extend(
@@ -25,7 +25,7 @@ export function tutorRoutes(app, context) {
     schema: {
       summary: 'Verified tutors by course and price, cheapest first',
       querystring: listQuery,
-      response: { 200: pageOf(tutor) },
+      response: { 200: pageOf(listedTutor) },
     },
     handler: ({ user, query }) => readTutors(context, user.id, query),
   });

@@ -7,7 +7,7 @@ import {
   textKey,
 } from '#server/support/paging.js';
 import { idParams, noContent } from '#server/support/schemas.js';
-import { application } from '../responses.js';
+import { tutor } from '../responses.js';
 import { readApplications, ruleOnTutor } from '../rules/applications.js';
 
 const config = { access: 'admin' };
@@ -21,7 +21,7 @@ export function verificationRoutes(app, context) {
       querystring: pageQuery(numberKey, textKey).extend({
         status: status.default('pending'),
       }),
-      response: { 200: pageOf(application) },
+      response: { 200: pageOf(tutor) },
     },
     handler: ({ query }) => readApplications(context, query),
   });

@@ -1,5 +1,6 @@
 import { listAllBookings, updateBooking } from '../queries/bookings.js';
 import { deleteTutor } from '../queries/tutors.js';
+import { ownTutoring } from '../responses.js';
 import { readOwnTutoring } from './applications.js';
 import { presentBooking } from './bookingViews.js';
 import { callOff } from './endings.js';
@@ -8,7 +9,7 @@ export async function exportTutoring(context, { userId }) {
   const now = context.clock.now();
   const bookings = await listAllBookings(context.db, userId);
   return {
-    tutoring: await readOwnTutoring(context, userId),
+    tutoring: ownTutoring.parse(await readOwnTutoring(context, userId)),
     bookings: bookings.map((row) => presentBooking(row, userId, now)),
   };
 }

@@ -19,7 +19,11 @@ import { findTutor } from '../queries/tutors.js';
 
 const LONGEST = Math.max(...DURATIONS) * MINUTE;
 
-const presentSlot = (slot) => ({ ...slot, start: toIso(slot.start) });
+const presentSlot = (slot) => ({
+  ...slot,
+  start: toIso(slot.start),
+  booked: Boolean(slot.booked),
+});
 
 export async function readSlots({ db, clock }, tutorId, ahead) {
   const now = clock.now();
@@ -76,7 +80,7 @@ export const addSlot = (context, tutorId, { start, durationMin }) =>
     };
     await requireFreeTime(tx, slot);
     await insertSlot(tx.db, slot);
-    return presentSlot({ ...slot, booked: false });
+    return presentSlot(slot);
   });
 
 export const removeSlot = (context, tutorId, id) =>

@@ -1,5 +1,4 @@
 import { briefRating } from '#domain/ratings.js';
-import { toIso } from '#domain/time.js';
 import { RATE_AED, SHOWN_AHEAD } from '#domain/tutoring.js';
 import { listReviews } from '#server/features/reviews/rules/reading.js';
 import { found } from '#server/support/errors.js';
@@ -14,21 +13,26 @@ import { readSlots } from './slots.js';
 
 const FIRST_REVIEWS = { limit: 20, sort: 'newest' };
 
-/** Adds each tutor's subjects and rating. */
+/** Adds each tutor's subjects and rating to their row. */
 export async function presentTutors(db, rows) {
-  const ids = rows.map(({ id }) => id);
-  const subjects = ids.length > 0 ? await listSubjects(db, ids) : [];
-  return rows.map((row) => {
+  const byId = new Map();
+  for (const row of rows) {
     const { reviewCount, overall } = briefRating('tutor', row);
-    return {
-      ...row,
-      subjects: subjects.filter(({ tutorId }) => tutorId === row.id),
-      verified: row.status === 'verified',
-      appliedAt: toIso(row.appliedAt),
-      reviewCount,
-      ratingAvg: overall,
-    };
-  });
+    const verified = row.status === 'verified';
+    byId.set(
+      row.id,
+      Object.assign(row, {
+        subjects: [],
+        reviewCount,
+        ratingAvg: overall,
+        verified,
+      })
+    );
+  }
+  for (const subject of await listSubjects(db, [...byId.keys()])) {
+    byId.get(subject.tutorId).subjects.push(subject);
+  }
+  return rows;
 }
 
 export async function readTutors({ db }, viewerId, query) {
