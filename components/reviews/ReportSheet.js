@@ -8,10 +8,11 @@ const TOPICS = ['abuse', 'private', 'fake', 'wrongTarget', 'spam', 'other'];
 export function ReportSheet({ review, onClose }) {
   const { t } = useTranslation();
   const report = useReportReview();
+  if (!review) return null;
 
   return (
     <ReasonSheet
-      open={Boolean(review)}
+      open
       onClose={onClose}
       title={t('reviews.report.title')}
       explanation={t('reviews.report.explain')}

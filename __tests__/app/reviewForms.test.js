@@ -1,0 +1,94 @@
+import {
+  fireEvent,
+  listOf,
+  openApp,
+  screen,
+  student,
+  waitFor,
+  within,
+} from '../support';
+import {
+  course,
+  professorPage,
+  review,
+  universityPage,
+} from '../support/ratedPages';
+
+const preview = () => within(screen.getByTestId('review-preview'));
+const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+
+async function editOwnReview(changes) {
+  const own = { ...review, mine: true, showGrade: false, ...changes };
+  const app = await openApp('/professors/huda/review', {
+    answers: {
+      'GET /professors/huda': { ...professorPage, reviews: listOf([own]) },
+      'PUT /professors/huda/review': own,
+    },
+  });
+  await screen.findByDisplayValue(review.text);
+  return app;
+}
+
+test('the preview hides the name and the grade until the author shows them', async () => {
+  await editOwnReview({ grade: 'B+' });
+  expect(preview().getByText('Student')).toBeTruthy();
+  expect(preview().queryByText('Grade B+')).toBeNull();
+
+  press('checkbox', 'Show my grade');
+  expect(preview().getByText('Grade B+')).toBeTruthy();
+
+  press('switch', 'Post anonymously');
+  expect(preview().getByText(student.displayName)).toBeTruthy();
+});
+
+test('an edit keeps a named review named, and returns to the page', async () => {
+  const app = await editOwnReview({ anonymous: false });
+
+  press('button', 'Update review');
+
+  await waitFor(() => expect(app.pathname()).toBe('/professors/huda'));
+  expect(
+    app.requests.find(({ route }) => route.startsWith('PUT /professors')).body
+  ).toMatchObject({
+    courseId: course.id,
+    ratings: review.ratings,
+    anonymous: false,
+  });
+});
+
+test('an unfinished university review marks each gap and sends nothing', async () => {
+  const app = await openApp('/universities/falaj/review', {
+    answers: { 'GET /universities/falaj': universityPage },
+  });
+  fireEvent.changeText(
+    await screen.findByLabelText('Your review'),
+    'Too short'
+  );
+  expect(screen.getByText('21 more characters to go')).toBeTruthy();
+
+  press('button', 'Publish');
+
+  expect(await screen.findByText('Use at least 30 characters.')).toBeTruthy();
+  expect(screen.getAllByText('This is required.')).toHaveLength(5);
+  expect(
+    app.requests.filter(({ route }) => route.startsWith('PUT /universities'))
+  ).toEqual([]);
+});
+
+test('Profile suggests a professor of my courses', async () => {
+  const app = await openApp('/profile', {
+    answers: {
+      'GET /me/review-suggestions': listOf([
+        { professor: professorPage, course },
+      ]),
+      'GET /professors/huda': professorPage,
+    },
+  });
+
+  fireEvent.press(await screen.findByText(professorPage.name));
+
+  expect(
+    await screen.findByRole('radio', { name: course.code, checked: true })
+  ).toBeTruthy();
+  expect(app.pathname()).toBe('/professors/huda/review');
+});
