@@ -14,7 +14,9 @@ import { questionSchema } from '@/domain/assistant';
 import { validate } from '@/domain/validation';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useLanguage } from '@/hooks/useLocale';
+import { useOnline } from '@/hooks/useOnline';
 import { errorMessage, fieldMessage } from '@/lib/i18n/errors';
+import { composerInput } from '@/lib/messaging/composerInput';
 import { setQuestionDraft, useQuestionDrafts } from '@/stores/questionDrafts';
 import { AllowanceText } from '../AllowanceText';
 
@@ -26,7 +28,11 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
   const draft = useQuestionDrafts(({ drafts }) => drafts[draftId] ?? '');
   const { data, fields } = validate(questionSchema, { text: draft });
   const problem = draft.trim() && fields?.text;
-  const send = () => onAsk(data.text);
+  const isOnline = useOnline();
+  const canSend = Boolean(data) && isOnline && !isAsking;
+  const send = () => canSend && onAsk(data.text);
+  const shown = isAsking ? '' : draft;
+  const { inputStyle, ...keyboard } = composerInput(shown, send);
 
   return (
     <Footer>
@@ -52,21 +58,21 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
               multiline
               aria-label={t('hakeem.question')}
               placeholder={t('hakeem.question')}
-              value={isAsking ? '' : draft}
+              value={shown}
               readOnly={isAsking}
               invalid={Boolean(problem)}
               onChange={(text) => setQuestionDraft(draftId, text)}
-              inputStyle={styles.input}
+              style={styles.box}
+              inputStyle={[styles.input, inputStyle]}
+              {...keyboard}
             />
           </Column>
           <IconButton
             filled
             icon="send"
             label={t('common.send')}
-            needsNetwork
-            disabled={!data || isAsking}
+            disabled={!canSend}
             onPress={send}
-            style={styles.send}
           />
         </Row>
       </FieldFrame>
@@ -77,6 +83,6 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'flex-end' },
-  input: { minHeight: TARGET, maxHeight: 140 },
-  send: { marginBottom: SPACE.xs / 2 },
+  box: { minHeight: TARGET, borderRadius: TARGET / 2 },
+  input: { minHeight: 40, maxHeight: 136, paddingVertical: SPACE.sm },
 });

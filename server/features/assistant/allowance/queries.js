@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { precompile } from '#server/db/precompile.js';
 
 /** Counts one message unless `limit` is reached; one statement, so it cannot race. */
 export async function countMessage(db, { userId, day }, limit) {
@@ -24,15 +25,16 @@ export const uncountMessage = (db, { userId, day }) =>
     .where('day', '=', day)
     .execute();
 
-export async function readUsed(db, { userId, day }) {
-  const row = await db
+const usage = precompile((db, { userId, day }) =>
+  db
     .selectFrom('aiUsage')
     .select('used')
     .where('userId', '=', userId)
     .where('day', '=', day)
-    .executeTakeFirst();
-  return row?.used ?? 0;
-}
+);
+
+export const readUsed = async (db, today) =>
+  (await usage(db, today))[0]?.used ?? 0;
 
 export const deleteUsageBefore = (db, day) =>
   db.deleteFrom('aiUsage').where('day', '<', day).execute();

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { precompile } from '#server/db/precompile.js';
 
 const selectPlans = (db, userId) =>
   db
@@ -8,25 +9,29 @@ const selectPlans = (db, userId) =>
     .select(['courses.code as courseCode', 'courses.title as courseTitle'])
     .where('userId', '=', userId);
 
-export const findPlan = (db, userId, id) =>
-  selectPlans(db, userId).where('studyPlans.id', '=', id).executeTakeFirst();
+const byId = precompile((db, { userId, id }) =>
+  selectPlans(db, userId).where('studyPlans.id', '=', id)
+);
+
+export const findPlan = async (db, userId, id) =>
+  (await byId(db, { userId, id }))[0];
 
 export const listPlansOf = (db, userId) => selectPlans(db, userId).execute();
 
-export const listSavedPlans = (db, userId, { cursor, limit }) =>
+const newestSaved = precompile((db, { userId, time, id, limit }) =>
   selectPlans(db, userId)
     .where('saved', '=', 1)
-    .$if(Boolean(cursor), (query) =>
-      query.where(
-        sql`("createdAt", "studyPlans".id)`,
-        '<',
-        sql`(${sql.join(cursor)})`
-      )
-    )
+    .where(sql`("createdAt", "studyPlans".id)`, '<', sql`(${time}, ${id})`)
     .orderBy('createdAt', 'desc')
     .orderBy('studyPlans.id', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit)
+);
+
+export const listSavedPlans = (
+  db,
+  userId,
+  { cursor: [time, id] = [Number.MAX_SAFE_INTEGER, ''], limit }
+) => newestSaved(db, { userId, time, id, limit: limit + 1 });
 
 export const insertPlan = (db, row) =>
   db.insertInto('studyPlans').values(row).execute();
