@@ -26,6 +26,15 @@ function recordVideoRequests(page) {
   return urls;
 }
 
+async function chooseFile(page, buffer) {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Video file/ }).click();
+  await (
+    await choosing
+  ).setFiles({ name: `${buffer.length}.mp4`, mimeType: 'video/mp4', buffer });
+  await expect(shown(page, `${buffer.length}.mp4`)).toBeVisible();
+}
+
 const videoOf = (page) => page.locator('video');
 const readVideo = (page, name) =>
   videoOf(page).evaluate((video, key) => video[key], name);
@@ -165,12 +174,7 @@ test('a moderator uploads a recording, after a file that is no video, and delete
   });
 
   async function upload(buffer) {
-    const choosing = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: /^Video file/ }).click();
-    await (
-      await choosing
-    ).setFiles({ name: `${buffer.length}.mp4`, mimeType: 'video/mp4', buffer });
-    await expect(shown(page, `${buffer.length}.mp4`)).toBeVisible();
+    await chooseFile(page, buffer);
     await page.getByRole('button', { name: 'Upload' }).click();
   }
 
@@ -185,4 +189,35 @@ test('a moderator uploads a recording, after a file that is no video, and delete
   await page.getByRole('button', { name: 'Delete “Eigenvalues”' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByRole('link', { name: /Eigenvalues/ })).toHaveCount(0);
+});
+
+test('an upload shows its progress, and can be cancelled', async ({
+  server,
+  open,
+}) => {
+  const course = await addCourse(server);
+  const admin = await server.signUpAdmin();
+  const page = await open(`/admin/recordings/new?courseId=${course.id}`, {
+    user: admin,
+  });
+  await page.getByLabel('Title').fill('Slow');
+  await chooseFile(page, Buffer.alloc(5_000_000));
+  const network = await page.context().newCDPSession(page);
+  await network.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 200_000,
+  });
+
+  await page.getByRole('button', { name: 'Upload' }).click();
+  await expect(
+    page.getByRole('progressbar', { name: /Uploading: [1-9]/ })
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('button', { name: 'Upload' })).toBeEnabled();
+  await expect(page.getByLabel('Title')).toHaveValue('Slow');
+  expect(
+    (await admin.ok.get(`/courses/${course.id}/recordings`)).items
+  ).toEqual([]);
 });

@@ -64,13 +64,22 @@ export const reportedAnswer = z.object({
 export const dated = (row) => ({ ...row, createdAt: toIso(row.createdAt) });
 
 export const presentThread = (row) => ({
-  ...dated(row),
+  id: row.id,
+  title: row.title,
+  courseId: row.courseId,
+  courseCode: row.courseCode,
+  courseTitle: row.courseTitle,
+  createdAt: toIso(row.createdAt),
   updatedAt: toIso(row.updatedAt),
 });
 
 export const presentMessage = (row) => ({
-  ...dated(row),
+  id: row.id,
+  threadId: row.threadId,
+  role: row.role,
+  text: row.text,
   reported: Boolean(row.reportId),
+  createdAt: toIso(row.createdAt),
 });
 
 export const presentPlan = (row) => ({

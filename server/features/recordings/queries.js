@@ -15,8 +15,14 @@ const selectRecordings = (db, userId) =>
         .onRef('watchProgress.recordingId', '=', 'recordings.id')
         .on('watchProgress.userId', '=', userId)
     )
-    .selectAll('recordings')
     .select([
+      'recordings.id',
+      'recordings.courseId',
+      'recordings.professorId',
+      'recordings.title',
+      'recordings.durationSec',
+      'recordings.minTier',
+      'recordings.createdAt',
       'courses.code as courseCode',
       'courses.title as courseTitle',
       'professors.name as professorName',
@@ -56,15 +62,19 @@ export const listOfCourse = (
   { cursor: [time, id] = [0, ''], limit }
 ) => ofCourse(db, { userId, courseId, time, id, limit: limit + 1 });
 
-export const listNewest = (db, userId, { cursor, limit }) =>
+const newest = precompile((db, { userId, time, id, limit }) =>
   selectRecordings(db, userId)
-    .$if(Boolean(cursor), (query) =>
-      query.where(ORDER, '<', sql`(${sql.join(cursor)})`)
-    )
+    .where(ORDER, '<', sql`(${time}, ${id})`)
     .orderBy('recordings.createdAt', 'desc')
     .orderBy('recordings.id', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit)
+);
+
+export const listNewest = (
+  db,
+  userId,
+  { cursor: [time, id] = [Number.MAX_SAFE_INTEGER, ''], limit }
+) => newest(db, { userId, time, id, limit: limit + 1 });
 
 export const insertRecording = (db, row) =>
   db.insertInto('recordings').values(row).execute();

@@ -24,7 +24,14 @@ export const playback = z.object({
 });
 
 export const presentRecording = (row, tier) => ({
-  ...row,
+  id: row.id,
+  courseId: row.courseId,
+  courseCode: row.courseCode,
+  courseTitle: row.courseTitle,
+  title: row.title,
+  durationSec: row.durationSec,
+  minTier: row.minTier,
+  professorName: row.professorName,
   // A withdrawn professor's page is gone, and so is the link to it.
   professorId: row.professorName && row.professorId,
   positionSec: row.positionSec ?? 0,
