@@ -3,31 +3,16 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useWrite } from '@/hooks/useWrite';
 import {
   fetchDepartments,
-  fetchMatches,
   fetchProfessors,
   sendCorrection,
 } from '@/lib/catalog/service';
 import { fetchEntry } from '@/lib/reviews/service';
 
-/** A university's professors by name or, given `q`, by how well they match it. */
-export const useProfessors = ({ universityId, department, q }) =>
+export const useProfessors = (filter) =>
   usePagedQuery({
-    queryKey: ['catalog', 'professors', { universityId, department, q }],
-    fetchPage: (cursor) =>
-      q
-        ? fetchMatches({ type: 'professor', universityId, q }, cursor)
-        : fetchProfessors({ universityId, department }, cursor),
+    queryKey: ['catalog', 'professors', filter],
+    fetchPage: (cursor) => fetchProfessors(filter, cursor),
     keepPrevious: true,
-    meta: { persist: !q },
-  });
-
-export const useMatches = (filter) =>
-  usePagedQuery({
-    queryKey: ['catalog', 'matches', filter],
-    fetchPage: (cursor) => fetchMatches(filter, cursor),
-    enabled: Boolean(filter.q),
-    keepPrevious: true,
-    meta: { persist: false },
   });
 
 export const useDepartments = (universityId) =>

@@ -6,9 +6,6 @@ const LARGEST_PAGE = 200;
 export const fetchProfessors = (filter, cursor) =>
   api.get('/professors', { ...filter, cursor, limit: 50 });
 
-export const fetchMatches = (filter, cursor) =>
-  api.get('/search', { ...filter, cursor });
-
 export const fetchDepartments = (universityId) =>
   api.get(`${entryPath('university', universityId)}/departments`, {
     limit: LARGEST_PAGE,

@@ -10,7 +10,7 @@ import {
   ScreenHeader,
 } from '@/components/ui';
 import { ENTRY_TYPES } from '@/domain/catalog';
-import { useMatches } from '@/hooks/catalog/useCatalog';
+import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
 import { editHref } from '@/lib/catalog/links';
 import { ListSearch } from '../lists/ListSearch';
@@ -30,7 +30,7 @@ export function CatalogAdminScreen() {
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
   const q = useDebounced(typed.trim());
-  const matches = useMatches({ q });
+  const matches = useSearch({ q });
   const add = { label: t('catalog.add.any'), onPress: () => setAdding(true) };
 
   return (

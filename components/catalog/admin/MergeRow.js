@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet, SheetList } from '@/components/ui';
-import { useMatches } from '@/hooks/catalog/useCatalog';
 import { useConfirmedMerge } from '@/hooks/catalog/useConfirmedMerge';
+import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useOnline } from '@/hooks/useOnline';
 import { afterSheetCloses } from '@/lib/device/afterSheetCloses';
@@ -46,7 +46,7 @@ function Candidates({ type, record, onPick }) {
   const suggested = record.title ?? record.name.split(' ').at(-1);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim()) || suggested;
-  const matches = useMatches({ type, universityId: record.universityId, q });
+  const matches = useSearch({ type, universityId: record.universityId, q });
 
   return (
     <>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useProfessors } from '@/hooks/catalog/useCatalog';
+import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
 import { withParams } from '@/lib/reviews/links';
 import { ProfessorRow } from '../ProfessorRow';
@@ -14,7 +15,8 @@ export function ProfessorListScreen() {
   const { id: universityId, department } = useLocalSearchParams();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  const professors = useProfessors({ universityId, department, q });
+  const professors = useProfessors({ universityId, department });
+  const matches = useSearch({ type: 'professor', universityId, q });
   const add = {
     label: t('catalog.add.professor'),
     href: withParams('/professors/new', { universityId, name: q }),
@@ -55,7 +57,7 @@ export function ProfessorListScreen() {
       <PagedList
         // Another department starts from the top.
         key={department}
-        query={professors}
+        query={q ? matches : professors}
         empty={{
           icon: q ? 'search-off' : 'school',
           title: t(q ? 'catalog.lists.noMatch' : 'catalog.lists.noProfessors'),

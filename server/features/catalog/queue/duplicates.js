@@ -8,7 +8,7 @@ import { presentProfessor } from '../responses.js';
 import { listDistinctFrom, listNames, markDistinct } from './queries.js';
 
 const LIKELY_DUPLICATE = 0.9;
-const NAMES_PER_PAGE = 1000;
+const NAMES_PER_PAGE = 250;
 
 /** The colleagues who may be this professor, less those ruled to be someone else. */
 export async function findLookAlikes(
