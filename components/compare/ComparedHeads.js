@@ -25,6 +25,11 @@ export function ComparedHeads({ type, entries, onRemove }) {
               <Text variant="label" center numberOfLines={3}>
                 {name}
               </Text>
+              {entry.department && !entry.courseId ? (
+                <Text variant="caption" color="muted" center numberOfLines={2}>
+                  {entry.department}
+                </Text>
+              ) : null}
               <Text variant="caption" color="muted" center>
                 {t('ratings.reviews', { count: entry.reviewCount })}
               </Text>

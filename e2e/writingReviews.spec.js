@@ -1,0 +1,265 @@
+import { addCourse, addProfessor } from '../server/test/support/catalog.js';
+import { PASSWORD } from '../server/test/support/client.js';
+import {
+  addClass,
+  CIVIL_TEXT,
+  signUpMany,
+} from '../server/test/support/reviews.js';
+import { expect, expectAccessible, shown, test } from './support/index.js';
+import {
+  button,
+  fillProfessorReview,
+  giveStars,
+  reviewsInOrder,
+  reviewText,
+  star,
+  UNIVERSITY_CRITERIA,
+} from './support/reviewForm.js';
+
+const MY_TEXT = 'Patient in office hours, and every exam matched the lectures.';
+
+async function signIn(page, { email }) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+}
+
+test('a first review appears first, and the page still says "Not enough ratings"', async ({
+  server,
+  open,
+}) => {
+  const { path } = await addClass(server);
+  const user = await server.signUp();
+  const page = await open(path, { user });
+
+  await button(page, 'Rate').click();
+  await fillProfessorReview(page, MY_TEXT);
+  await expect(page.getByTestId('review-preview')).toContainText('Student');
+  await expectAccessible(page);
+  await button(page, 'Publish').click();
+
+  await expect(page).toHaveURL(path);
+  await expect(page.getByRole('article')).toHaveText([new RegExp(MY_TEXT)]);
+  await expect(shown(page, 'Not enough ratings')).toBeVisible();
+  await expectAccessible(page);
+  const { reviews } = await user.ok.get(path);
+  expect(reviews.items).toMatchObject([
+    {
+      anonymous: true,
+      ratings: {
+        teaching: 5,
+        grading: 4,
+        communication: 3,
+        difficulty: 2,
+        workload: 1,
+      },
+    },
+  ]);
+});
+
+test('rating again opens the form prefilled, and saving updates the review', async ({
+  server,
+  open,
+}) => {
+  const { path, rate, rateAll } = await addClass(server);
+  const user = await server.signUp();
+  await rate(user, { stars: [2, 2, 2] });
+  await rateAll(await signUpMany(server, 2), () => [2, 2, 2]);
+  const page = await open(path, { user });
+
+  await button(page, 'Rate').click();
+  await expect(reviewText(page)).toHaveValue(CIVIL_TEXT);
+  await expect(star(page, 'Teaching quality', 2)).toBeChecked();
+  await star(page, 'Teaching quality', 5).click();
+  await reviewText(page).fill(MY_TEXT);
+  await button(page, 'Update review').click();
+
+  await expect(
+    page.getByRole('img', { name: 'Teaching quality: 3.0 out of 5' })
+  ).toBeAttached();
+  await expect(
+    page.getByRole('article').filter({ hasText: MY_TEXT })
+  ).toBeInViewport();
+  expect((await reviewsInOrder(page))[0]).toContain(MY_TEXT);
+  expect((await user.ok.get(path)).reviewCount).toBe(3);
+});
+
+test('another course of the same professor gets a review of its own', async ({
+  server,
+  open,
+}) => {
+  const [first, second] = [await addCourse(server), await addCourse(server)];
+  const { path, rate } = await addClass(server, { course: first });
+  const user = await server.signUp({ courseIds: [second.id] });
+  await rate(user);
+  const page = await open(`${path}/review`, { user });
+  await expect(reviewText(page)).toHaveValue(CIVIL_TEXT);
+  const courses = page
+    .getByRole('radiogroup', { name: 'Suggested courses' })
+    .getByRole('radio');
+  await expect(courses).toHaveText([second.code, first.code]);
+
+  await courses.first().click();
+  await expect(reviewText(page)).toHaveValue('');
+  await fillProfessorReview(page, MY_TEXT);
+  await button(page, 'Publish').click();
+
+  await expect(page.getByRole('article')).toHaveCount(2);
+});
+
+test('a missing course is added without leaving the form', async ({
+  server,
+  open,
+}) => {
+  const professor = await addProfessor(server);
+  const page = await open(`/professors/${professor.id}/review`, {
+    user: await server.signUp(),
+  });
+  await fillProfessorReview(page, MY_TEXT);
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'This is required.')).toBeVisible();
+
+  await button(page, 'Course').click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: /^Add/ }).click();
+  await sheet.getByRole('textbox').first().fill('GEO 210');
+  await sheet.getByRole('textbox').last().fill('Desert Landforms');
+  await sheet.getByRole('button', { name: /^Add/ }).click();
+  await expect(
+    button(page, 'Course: GEO 210 · Desert Landforms')
+  ).toBeVisible();
+  await button(page, 'Publish').click();
+
+  await expect(page.getByRole('article')).toContainText('GEO 210');
+});
+
+test('a refused text names the words, and is published once they are gone', async ({
+  server,
+  open,
+}) => {
+  const { path } = await addClass(server);
+  const page = await open(`${path}/review`, { user: await server.signUp() });
+  await fillProfessorReview(page, `${MY_TEXT} Call 050 123 4567`);
+  await button(page, 'Publish').click();
+
+  const advice = page
+    .getByRole('alert')
+    .filter({ hasText: 'Remove the phone number' });
+  await expect(advice).toContainText('050 123 4567');
+  await expect(reviewText(page)).toHaveValue(/4567$/);
+
+  await reviewText(page).fill(MY_TEXT);
+  await expect(advice).toBeHidden();
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('article')).toContainText(MY_TEXT);
+});
+
+test('a draft survives leaving and a restart, until it is discarded', async ({
+  server,
+  open,
+}) => {
+  const { path } = await addClass(server);
+  const page = await open(path, { user: await server.signUp() });
+  await button(page, 'Rate').click();
+  await star(page, 'Workload', 4).click();
+  await reviewText(page).fill('Half a thought');
+  await page.goBack();
+  await page.reload();
+
+  await button(page, 'Finish draft').click();
+  await expect(reviewText(page)).toHaveValue('Half a thought');
+  await expect(star(page, 'Workload', 4)).toBeChecked();
+
+  await button(page, 'Discard draft').click();
+  await expect(reviewText(page)).toHaveValue('');
+  await page.goBack();
+  await expect(button(page, 'Rate')).toBeVisible();
+});
+
+test.describe('when the session expires under a half-written review', () => {
+  async function expireWhileWriting({ server, open }) {
+    const { path } = await addClass(server);
+    const author = await server.signUp();
+    const page = await open(`${path}/review`, { user: author });
+    await fillProfessorReview(page, MY_TEXT);
+    // The server closes the session's socket, so the app finds out by itself.
+    await author.ok.post('/auth/signout', {});
+    await expect(page).toHaveURL('/sign-in');
+    return { page, path, author };
+  }
+
+  test('the text and stars are back after sign-in', async ({
+    server,
+    open,
+  }) => {
+    const { page, author } = await expireWhileWriting({ server, open });
+    await signIn(page, author);
+
+    await expect(reviewText(page)).toHaveValue(MY_TEXT);
+    await expect(star(page, 'Grading fairness', 4)).toBeChecked();
+    await button(page, 'Publish').click();
+    await expect(page.getByRole('article')).toContainText(MY_TEXT);
+  });
+
+  test('another account sees an empty form', async ({ server, open }) => {
+    const { page, path } = await expireWhileWriting({ server, open });
+    await signIn(page, await server.signUp());
+    await expect(page).toHaveURL(/explore/);
+    await page.goto(`${path}/review`);
+
+    await expect(reviewText(page)).toHaveValue('');
+    await expect(star(page, 'Grading fairness', 4)).not.toBeChecked();
+    expect(
+      await page.evaluate(() => JSON.stringify(localStorage))
+    ).not.toContain(MY_TEXT);
+  });
+});
+
+test('a university review is written, edited and deleted', async ({
+  server,
+  open,
+}) => {
+  const page = await open('/universities/uaeu', {
+    user: await server.signUp(),
+  });
+  await button(page, 'Rate').click();
+  await giveStars(page, UNIVERSITY_CRITERIA, [5, 4, 3, 2, 1]);
+  await reviewText(page).fill(MY_TEXT);
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('article')).toContainText(MY_TEXT);
+
+  await page.goto('/me/reviews');
+  await button(page, 'Edit').click();
+  await reviewText(page).fill(CIVIL_TEXT);
+  await button(page, 'Update review').click();
+  await expect(page).toHaveURL('/me/reviews');
+  await expect(page.getByRole('article')).toContainText(CIVIL_TEXT);
+  await expectAccessible(page);
+
+  await button(page, 'Delete').click();
+  await button(page, 'Delete').last().click();
+  await expect(shown(page, "You haven't written a review yet")).toBeVisible();
+});
+
+test('a shared link opens at its page after sign-in', async ({
+  server,
+  open,
+}) => {
+  const { path, professor } = await addClass(server);
+  const sender = await open(path, {
+    user: await server.signUp(),
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await button(sender, 'Share').click();
+  await expect(shown(sender, 'Link copied')).toBeVisible();
+
+  const page = await open(
+    await sender.evaluate(() => navigator.clipboard.readText())
+  );
+  await signIn(page, await server.signUp());
+
+  await expect(page).toHaveURL(path);
+  await expect(
+    page.getByRole('heading', { name: professor.name })
+  ).toBeVisible();
+});
