@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useLocale';
+import { factsOfEntry, hrefOfEntry } from '@/lib/moderation/auditEntries';
+
+const ICONS = {
+  review: 'rate-review',
+  professor: 'person',
+  course: 'menu-book',
+  university: 'account-balance',
+  user: 'people',
+  import: 'upload-file',
+  recording: 'videocam',
+  answer: 'auto-awesome',
+};
+
+export function AuditRow({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { action, targetType, targetName, moderatorName, createdAt } = entry;
+  // A name without a translation is still better than nothing.
+  const labelOf = (group, name) =>
+    t(`moderation.log.${group}.${name}`, { defaultValue: name });
+
+  return (
+    <ListRow
+      leading={<Avatar icon={ICONS[targetType] ?? 'history'} size={40} />}
+      title={labelOf('actions', action)}
+      subtitle={targetName}
+      href={hrefOfEntry(entry)}
+    >
+      {factsOfEntry(entry).map(([name, value]) => (
+        <Text key={name} variant="detail" color="muted">
+          {t('moderation.log.fact', { label: labelOf('facts', name), value })}
+        </Text>
+      ))}
+      <Text variant="caption" color="muted">
+        {t('moderation.log.by', {
+          name: moderatorName ?? t('moderation.log.formerModerator'),
+          time: format.dayTime(createdAt),
+        })}
+      </Text>
+    </ListRow>
+  );
+}
