@@ -1,18 +1,22 @@
 import { Avatar } from '@/components/ui';
 
-const LONGEST_MONOGRAM = 4;
+const LONGEST_MONOGRAM = 5;
+const CUT_MONOGRAM = 3;
 
 /** The logo, or else the capitals that students know it by, such as AUS. */
 export function UniversityLogo({ university: { name, logoUrl }, size }) {
   const capitals = name.replace(/[^A-Z]/g, '');
-  const fits = capitals.length > 0 && capitals.length <= LONGEST_MONOGRAM;
+  const monogram =
+    capitals.length > LONGEST_MONOGRAM
+      ? capitals.slice(0, CUT_MONOGRAM)
+      : capitals;
 
   return (
     <Avatar
       square
       name={name}
       url={logoUrl}
-      initials={fits ? capitals : undefined}
+      initials={monogram || undefined}
       size={size}
     />
   );

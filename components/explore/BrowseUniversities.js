@@ -56,6 +56,7 @@ export function BrowseUniversities({ emirate }) {
           {best.length > 0 && (
             <Section
               title={t('explore.bestRated')}
+              note={t('explore.bestRatedNote')}
               action={{
                 label: t('common.seeAll'),
                 href: withParams('/rankings', { type: 'university', emirate }),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Column,
   IconButton,
@@ -6,6 +7,7 @@ import {
   SearchField,
   SectionTabs,
 } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { setSearchText, useExplore } from '@/stores/explore';
 import { rememberSearch } from '@/stores/recentSearches';
 
@@ -50,7 +52,7 @@ function QueryField() {
   const text = useExplore((explore) => explore.text);
 
   return (
-    <Column padded>
+    <Column padded style={styles.field}>
       <SearchField
         label={t('explore.search')}
         value={text}
@@ -60,3 +62,5 @@ function QueryField() {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ field: { paddingTop: SPACE.sm } });

@@ -7,7 +7,7 @@
 //          آ alef before ي     ة final ه     ى final ي     چ تش
 
 const LATIN_SPELLINGS = [
-  [/^abd(?:(?:ou|[aeiou])?l|(?:ou|[aeiou])(?=[nrstz]))/, 'abdl'],
+  [/^abe?d(?:(?:ou|[aeiou])?l|(?:ou|[aeiou])(?=[nrstz]))/, 'abdl'],
   [/l(?=d+(?:ee|[ie])ne?$)/, ''],
   [/^kn/, 'n'],
   [/^wr/, 'r'],

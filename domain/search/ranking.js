@@ -66,9 +66,10 @@ export class Ranking {
     if (closeness === 1) bonus += EXACT;
     if (covered === count && closeness >= NEARLY_EXACT) bonus += WHOLE_NAME;
     if (entry.group === this.#preferred) bonus += PREFERRED;
-    const score = closeness + bonus + (COVERAGE * covered) / count;
+    const coverage = covered / count;
+    const score = closeness + bonus + COVERAGE * coverage;
     if (score >= this.#lowestKept) {
-      this.#keep({ id: entry.id, score, closeness, isPartial });
+      this.#keep({ id: entry.id, score, closeness, coverage, isPartial });
     }
   }
 

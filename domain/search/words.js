@@ -3,7 +3,7 @@ import { fold } from './fold.js';
 const ARTICLE = /^(al|el|ul|ال)$/;
 // Words that writers join to the next word, or to the one before, as they please.
 const LEADS =
-  /^(abd(ou|[aeiou])?[lr]?|ab(ou|oo|[ou])l?|b[ei]n|bou?|bu|ma?c|v[ao]n(de[nr]?)?|d[aei]|de?l[ae]?|l[ae]|عبد|ابو|بن|بو)$/;
+  /^(abe?d(ou|[aeiou])?[lr]?|ab(ou|oo|[ou])l?|b[ei]n|bou?|bu|ma?c|v[ao]n(de[nr]?)?|d[aei]|de?l[ae]?|l[ae]|عبد|ابو|بن|بو)$/;
 const TRAILS =
   /^(([aeu][ld]?)?d?d(ee|[ie])ne?|([aeu]l)?[aeu]llah?|الدين|الله)$/;
 const TITLE =

@@ -142,3 +142,10 @@ test('a query with no words finds nothing', async () => {
     assert.deepEqual(await find(student, q), [], q);
   }
 });
+
+test('a university leads the professors who share its name, unless that is a small part of it', async () => {
+  await addProfessor(server, { name: 'Khalifa Rashid' });
+  const firstType = async (q) => (await find(student, q))[0].type;
+  assert.equal(await firstType('khalifa'), 'university');
+  assert.equal(await firstType('rashid'), 'professor');
+});

@@ -13,7 +13,11 @@ const NAMES = {
   'Hamad Zorbani': ['hamed zorbani', 'حمد زرباني'],
   'Samir Quillan': ['sameer quillan', 'سمير كويلان'],
   'Samira Quillan': ['sameera quillan', 'سميرة كويلان'],
-  'Abd El Rahman Tolbeh': ['abdurrahman tolba', 'عبدالرحمن طلبة'],
+  'Abd El Rahman Tolbeh': [
+    'abdurrahman tolba',
+    'عبدالرحمن طلبة',
+    'abed al rahman',
+  ],
   'Abdulrahim Tolbeh': ['abdel raheem tolbeh', 'عبد الرحيم طلبة'],
   'Salah Eddin Abou-Chakrun': ['salahuddin abushakrun', 'صلاح الدين أبو شكرون'],
   'Nour Essabbagh': ['noor al sabbagh', 'نور الصباغ'],

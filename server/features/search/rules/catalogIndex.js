@@ -5,7 +5,9 @@ import { splitWords, withoutFillers } from '#domain/search/words.js';
 
 const LISTED_STATUSES = ['active', 'locked'];
 // In a mixed list, Khalifa University comes before the many professors named Khalifa.
-const LEAD = { professor: 0, university: 0.04, course: 0 };
+// One that merely has Mohamed in its long name does not.
+const leadOf = (type, { coverage }) =>
+  type === 'university' && coverage >= 0.5 ? 0.04 : 0;
 
 const linesOf = (text) => text?.split('\n') ?? [];
 
@@ -70,7 +72,11 @@ export class CatalogIndex {
     const hits = types.flatMap((each) =>
       this.#indexes[each]
         .search(q, { accept, prefer, limit })
-        .map((hit) => ({ ...hit, type: each, score: hit.score + LEAD[each] }))
+        .map((hit) => ({
+          ...hit,
+          type: each,
+          score: hit.score + leadOf(each, hit),
+        }))
     );
     return withoutStragglers(hits).slice(0, limit);
   }
