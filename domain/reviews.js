@@ -3,6 +3,7 @@ import { clearable, id, line, text } from './fields.js';
 import { CRITERIA } from './ratings.js';
 
 export const REVIEW_LENGTH = { min: 30, max: 1000 };
+export const MAX_GRADE_LENGTH = 16;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_COURSES_PER_PROFESSOR = 5;
 export const DAILY_REVIEWS = 20;
@@ -15,6 +16,7 @@ export const REVIEW_STATUSES = ['visible', 'reported', 'hidden'];
 export const SAVED_TYPES = ['professor', 'course'];
 export const DECISIONS = ['approve', 'hide'];
 
+/** What the form offers. Scales differ between universities, so the API takes others. */
 // prettier-ignore
 export const GRADES = [
   'A+', 'A', 'A-', 'B+', 'B', 'B-', 'C+', 'C', 'C-', 'D+', 'D', 'D-', 'F',
@@ -34,7 +36,7 @@ export const professorReviewSchema = z.object({
   ratings: ratingsOf('professor'),
   wouldTakeAgain: z.boolean(),
   text: reviewText,
-  grade: clearable(line(1, 10).toUpperCase().pipe(z.enum(GRADES))),
+  grade: clearable(line(1, MAX_GRADE_LENGTH)),
   showGrade: z.boolean().optional(),
   anonymous: z.boolean().optional(),
 });

@@ -63,4 +63,8 @@ test('a moderator clears the queue, undoes a ruling, bars an author and reads th
   await expect(shown(page, 'Barred a review’s author')).toBeVisible();
   await expect(shown(page, /Maha Moderator/)).toHaveCount(7);
   await expectAccessible(page);
+
+  await press('Undo this ruling');
+  await expect(shown(page, 'Undid a ruling on a review')).toHaveCount(2);
+  expect(await outcomes()).toEqual(['approved', null, 'approved']);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListRow, Text } from '@/components/ui';
+import { Avatar, IconButton, ListRow, Text, UserText } from '@/components/ui';
+import { useUndoRuling } from '@/hooks/moderation/useModeration';
 import { useFormat } from '@/hooks/useLocale';
 import { factsOfEntry, hrefOfEntry } from '@/lib/moderation/auditEntries';
 
@@ -17,6 +18,7 @@ const ICONS = {
 export function AuditRow({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const undo = useUndoRuling();
   const { action, targetType, targetName, moderatorName, createdAt } = entry;
   // A name without a translation is still better than nothing.
   const labelOf = (group, name) =>
@@ -28,7 +30,23 @@ export function AuditRow({ entry }) {
       title={labelOf('actions', action)}
       subtitle={targetName}
       href={hrefOfEntry(entry)}
+      actions={
+        entry.undoable && (
+          <IconButton
+            needsNetwork
+            icon="undo"
+            label={t('moderation.log.undo')}
+            disabled={undo.isPending}
+            onPress={() => undo.mutate(entry.details.rulingId)}
+          />
+        )
+      }
     >
+      {entry.excerpt ? (
+        <UserText variant="detail" numberOfLines={2}>
+          {entry.excerpt}
+        </UserText>
+      ) : null}
       {factsOfEntry(entry).map(([name, value]) => (
         <Text key={name} variant="detail" color="muted">
           {t('moderation.log.fact', { label: labelOf('facts', name), value })}

@@ -31,14 +31,19 @@ export const useBars = () => useModerationList('bars', fetchBars);
 
 export const useAuditLog = () => useModerationList('log', fetchAuditLog);
 
-/** Rules on `{ decision, cases }`, and offers to undo it. */
-export function useRuling() {
+export function useUndoRuling() {
   const { t } = useTranslation();
-  const undo = useWrite({
+  return useWrite({
     mutationFn: undoRuling,
     invalidates: AFTER_A_RULING,
     onSuccess: () => showToast(t('moderation.undone')),
   });
+}
+
+/** Rules on `{ decision, cases }`, and offers to undo it. */
+export function useRuling() {
+  const { t } = useTranslation();
+  const undo = useUndoRuling();
   return useWrite({
     mutationFn: sendRuling,
     invalidates: AFTER_A_RULING,

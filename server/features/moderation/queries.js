@@ -97,8 +97,11 @@ export const listAuditEntries = (db, { cursor, limit }) =>
     .leftJoin('professors', 'professors.id', 'auditLog.targetId')
     .leftJoin('courses', 'courses.id', 'auditLog.targetId')
     .leftJoin('universities', 'universities.id', 'auditLog.targetId')
+    .leftJoin('reviews', 'reviews.id', 'auditLog.targetId')
     .selectAll('auditLog')
     .select([
+      'reviews.text as reviewText',
+      'reviews.rulingId as standingRulingId',
       'moderators.displayName as moderatorName',
       sql`coalesce(users."displayName", professors.name, courses.code, universities.name)`.as(
         'targetName'

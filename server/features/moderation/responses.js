@@ -37,6 +37,10 @@ export const auditLog = pageOf(
     targetId: optionalText,
     targetName: optionalText,
     details: z.looseObject({}),
+    // Of a review, as it reads now.
+    excerpt: optionalText,
+    // Whether `details.rulingId` still stands on this review.
+    undoable: z.boolean(),
     createdAt: z.string(),
   })
 );

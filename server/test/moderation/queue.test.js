@@ -184,6 +184,11 @@ test('every action is in the log, newest first', async () => {
   }
   const entries = (await readAll(admin, '/admin/log', 4)).slice(0, 5);
   assert.deepEqual(
+    entries.map(({ undoable }) => undoable),
+    [true, false, false, false, false]
+  );
+  assert.equal(entries[0].excerpt, CIVIL_TEXT);
+  assert.deepEqual(
     entries.map(({ action, targetId, targetName, moderatorName }) => [
       action,
       targetId,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { publishReview } from '#server/features/reviews/rules/publish.js';
 import { assertRefused, PASSWORD, UNIVERSITY } from '../support/client.js';
 import {
   addClass,
@@ -122,4 +123,25 @@ test('a user reports twenty times a day', async () => {
     await rate(author, { text: `${CIVIL_TEXT} Version ${count}.` });
   }
   assertRefused(await report(), 429, 'report_limit');
+});
+
+test('a tutor’s reviews are reported like any other, and go with the tutor’s account', async () => {
+  const [tutor, author, ...reporters] = await signUpMany(server, 5);
+  const lesson = {
+    kind: 'tutor',
+    targetId: tutor.id,
+    scopeId: 'lesson',
+    ratings: { stars: 2 },
+    text: '',
+  };
+  await reportBy(
+    reporters,
+    await publishReview(server.context, author, lesson)
+  );
+  assert.equal(
+    (await author.ok.get('/me/reviews')).items[0].status,
+    'reported'
+  );
+  await tutor.ok.delete('/me', { password: PASSWORD });
+  assert.deepEqual((await author.ok.get('/me/reviews')).items, []);
 });

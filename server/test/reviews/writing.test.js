@@ -49,7 +49,7 @@ test('an edit keeps the date of creation and the choices that it leaves out', as
   const author = await server.signUp();
   const first = await rate(author, {
     anonymous: false,
-    grade: 'b+',
+    grade: 'B+',
     showGrade: true,
   });
   server.clock.advance(DAY);
@@ -77,7 +77,7 @@ test('bad input is refused with the field named', async () => {
     [{ stars: [0, 4, 4] }, 'ratings.teaching'],
     [{ stars: [4, 4.5, 4] }, 'ratings.grading'],
     [{ wouldTakeAgain: 'yes' }, 'wouldTakeAgain'],
-    [{ grade: '0501234567' }, 'grade'],
+    [{ grade: 'A'.repeat(17) }, 'grade'],
     [{ courseId: 'missing' }, 'courseId', 'unknown_course'],
     [{ courseId: elsewhere.id }, 'courseId', 'unknown_course'],
   ]) {
@@ -112,6 +112,12 @@ test('refused text names its words and changes nothing', async () => {
     { kind: 'abuse', words: ['idiot'] },
     { kind: 'phone', words: ['050 123 4567'] },
   ]);
+  assertRefused(
+    await submit(author, { grade: '0501234567' }),
+    422,
+    'text_refused',
+    'grade'
+  );
   assert.match(answer.body.message, /Rephrase without “idiot”/);
   assert.equal((await read(reader)).reviews.items[0].text, text);
 });

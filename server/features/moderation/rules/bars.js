@@ -1,4 +1,3 @@
-import { truncate } from '#domain/text.js';
 import { toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { claimReview } from '#server/features/reviews/rules/changes.js';
@@ -9,9 +8,7 @@ import {
   insertBar,
   listBars,
 } from '../queries.js';
-import { auditReview } from './log.js';
-
-const EXCERPT_LENGTH = 140;
+import { auditReview, excerptOf } from './log.js';
 
 /**
  * Bars whoever wrote a review. The answer is the same if they are already
@@ -25,7 +22,7 @@ export const barAuthor = (context, moderator, reviewId) =>
     const isNew = await insertBar(db, {
       reviewId,
       authorId: review.authorId,
-      excerpt: truncate(text, EXCERPT_LENGTH),
+      excerpt: excerptOf(text),
       createdAt: clock.now(),
     });
     if (isNew) await auditReview(tx, moderator, 'review.bar', reviewId);

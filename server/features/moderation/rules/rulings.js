@@ -42,6 +42,7 @@ export const ruleOnReviews = (
   transaction(context, async (tx) => {
     const { db } = tx;
     const rulingId = newId();
+    const count = new Set(ids).size;
     const readEditions = new Map(Object.entries(editions));
     await claimTargets(db, ids);
     for (const id of new Set(ids)) {
@@ -63,9 +64,12 @@ export const ruleOnReviews = (
         queuedAt: null,
         rulingId,
       });
-      await auditReview(tx, moderator, `review.${decision}`, id);
+      await auditReview(tx, moderator, `review.${decision}`, id, {
+        rulingId,
+        ...(count > 1 && { together: count }),
+      });
     }
-    return { id: rulingId, count: new Set(ids).size };
+    return { id: rulingId, count };
   });
 
 /** Puts reviews and their reports back, unless a later ruling stands on one. */

@@ -31,6 +31,9 @@ export const updateReview = (db, id, changes) =>
 export const deleteReview = (db, id) =>
   db.deleteFrom('reviews').where('id', '=', id).execute();
 
+export const deleteReviewsOf = (db, targetId) =>
+  db.deleteFrom('reviews').where('targetId', '=', targetId).execute();
+
 export const moveReviews = (db, column, { fromId, intoId }) =>
   db
     .updateTable('reviews')

@@ -42,6 +42,9 @@ export async function claim(db, ...ids) {
   for (const id of [...new Set(ids)].sort()) await raiseVersion(db, { id });
 }
 
+export const deleteVersion = (db, id) =>
+  db.deleteFrom('reviewVersions').where('id', '=', id).execute();
+
 export const saveTotals = (db, totals) =>
   db
     .insertInto('ratingTotals')

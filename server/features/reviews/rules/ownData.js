@@ -9,12 +9,13 @@ import {
   listVotesBy,
 } from '../queries/marks.js';
 import {
+  deleteReviewsOf,
   disownReviews,
   listReviewsBy,
   listTargetsNaming,
 } from '../queries/reviews.js';
 import { listSaved } from '../queries/saved.js';
-import { claim } from '../queries/totals.js';
+import { claim, deleteVersion, replaceTotals } from '../queries/totals.js';
 import { claimReview, eraseReview } from './changes.js';
 import { presentOwnReview, presentTarget } from './present.js';
 
@@ -43,6 +44,14 @@ export async function exportReviewData(context, { userId }) {
   };
 }
 
+/** What was written about a user as a tutor goes with their profile. */
+async function forgetTutor(db, userId) {
+  await claim(db, userId);
+  await deleteReviewsOf(db, userId);
+  await replaceTotals(db, [userId], []);
+  await deleteVersion(db, userId);
+}
+
 export async function releaseReviewData(tx, { userId, deleteReviews }) {
   const { db } = tx;
   const reviews = await listReviewsBy(db, 'authorId', [userId]);
@@ -58,4 +67,5 @@ export async function releaseReviewData(tx, { userId, deleteReviews }) {
       await eraseReview(tx, review);
   }
   await disownReviews(db, userId, newId());
+  await forgetTutor(db, userId);
 }

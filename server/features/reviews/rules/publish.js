@@ -83,6 +83,7 @@ async function store(tx, account, input) {
     );
   }
   requirePublishable(input.text);
+  requirePublishable(input.grade ?? '', 'grade');
 
   const own = await listByAuthorAndTarget(tx.db, { authorId, targetId });
   const before = own.find(
