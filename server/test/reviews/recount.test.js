@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { rebuildTotals } from '#server/features/reviews/rules/totals.js';
 import { addCourse, addProfessor } from '../support/catalog.js';
 import { PASSWORD } from '../support/client.js';

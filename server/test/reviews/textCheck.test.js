@@ -42,6 +42,7 @@ const REFUSED = {
     ['Just f u c k off, you bastard.', 'bastard', 'f u c k'],
     ['ｆｕｃｋ and sh\u200bit', 'fuck', 'shit'],
     ['This professor is an idiot and a moron.', 'idiot', 'moron'],
+    ['A faggot, a fucktard.', 'faggot', 'fucktard'],
     ['Honestly he is so stupid.', 'he is so stupid'],
     ['هذا الدكتور حمار وغبي', 'حمار', 'وغبي'],
     ['يا كلب يا ابن الكلب', 'كلب', 'الكلب'],

@@ -31,7 +31,7 @@ const COURSE_CODE = /\b[A-Z]{2,5}[ -]?\d{3,4}\b|\b[A-Z]\d+\b/g;
 const BEFORE =
   /^(?:|bull|horse|dip|ape|bat|dog|mother|motha|cluster|mind|dumb)$/;
 const AFTER =
-  /^(?:s|es|ed|e?ry?|ers|ing|in|t?y|t?iest|ting|(?:head|hole|face|bag|wit|wipe|show|sucker|load)s?|)$/;
+  /^(?:s|es|ed|e?ry?|ers|ing|in|t?y|t?iest|ting|(?:got|tard|head|hole|face|bag|wit|wipe|show|sucker|load)s?|)$/;
 
 // Surnames and terms that are one of the library's roots plus an ending.
 const HARMLESS =
@@ -41,7 +41,7 @@ const AFTER_ARTICLE = /\b(?:an?|total|complete|absolute|real) $/i;
 
 // The library lists obscenities. These are the plain insults.
 const INSULT =
-  /^(?:idiots?|morons?|imbeciles?|cretins?|scum(?:bags?)?|douche(?:bags?)?|(?:jack|dumb|fat)ass(?:es)?)$/;
+  /^(?:idiots?|morons?|imbeciles?|cretins?|scum(?:bags?)?|cocksuckers?|douche(?:bags?)?|(?:jack|dumb|fat)ass(?:es)?)$/;
 const PERSON =
   '(?:prof|professor|teacher|instructor|lecturer|doctor|man|woman|guy)';
 const SLUR = '(?:stupid|dumb|ugly|brainless|loser|pig|donkey|jerk|clown)';
@@ -74,9 +74,17 @@ function isAbusive(word, lead) {
 export function findEnglishAbuse(text) {
   const prose = text.replace(COURSE_CODE, ';');
   const leadOf = ({ index }) => prose.slice(Math.max(0, index - 50), index);
-  const words = [...prose.matchAll(WORD)]
-    .map((match) => [match[0].replace(/^\*+|\*+$/g, ''), leadOf(match)])
-    .filter(([word, lead]) => isAbusive(word, lead))
+  const all = [...prose.matchAll(WORD)].map((match) => [
+    match[0].replace(/^\*+|\*+$/g, ''),
+    leadOf(match),
+  ]);
+  // Most texts are clean, and one pass over all words is far cheaper than one each.
+  const isSuspect = matcher.hasMatch(all.map(([word]) => word).join('\n'));
+  const words = all
+    .filter(
+      ([word, lead]) =>
+        (isSuspect || INSULT.test(word.toLowerCase())) && isAbusive(word, lead)
+    )
     .map(([word]) => word);
   const speltOut = (prose.match(SPELT_OUT) ?? []).filter((letters) =>
     isAbusive(letters.replace(/^a |\P{L}/gu, '').toLowerCase(), '')
