@@ -55,7 +55,7 @@ test('the emirate and university filters narrow a search, and can be lifted', as
   });
   const page = await open('/explore', { user: await server.signUp() });
   await field(page).fill('hamdoun');
-  await expect(link(page, /Physics/)).toBeVisible();
+  await expect(link(page, /Law/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Emirate' }).click();
   await page.getByRole('radio', { name: 'Ajman' }).click();

@@ -29,6 +29,7 @@ export function BrowseProfessors() {
   const ranking = useRankings('professor', { universityId });
   const professors = useProfessorsAt(universityId);
   const best = ranking.data?.items.slice(0, BEST_SHOWN) ?? [];
+  const isEmpty = professors.data?.items.length === 0;
   const hasProfessors = professors.data?.items.length > 0;
 
   return (
@@ -44,7 +45,7 @@ export function BrowseProfessors() {
         <>
           <Filters />
           <RecentSearches />
-          {university.isMine && (
+          {university.isMine && !isEmpty && (
             <MyCourseCards courses={myCourses.data?.items} />
           )}
           {best.length > 0 && (

@@ -4,7 +4,7 @@ import { PagedList } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
 import { useRankings } from '@/hooks/reviews/useReviewLists';
-import { useLocalName } from '@/hooks/useLocale';
+import { useLanguage, useLocalName } from '@/hooks/useLocale';
 import { compareHref, withParams } from '@/lib/reviews/links';
 import { byEmirate } from '@/lib/search/byEmirate';
 import { AddEntry } from './AddEntry';
@@ -21,6 +21,7 @@ const rowOf = (university) => (
 /** My university, the best rated, then all of them by emirate. */
 export function BrowseUniversities({ emirate }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const localName = useLocalName();
   const { universityId } = useMe();
   const all = useAllUniversities();
@@ -34,7 +35,11 @@ export function BrowseUniversities({ emirate }) {
   return (
     <PagedList
       query={all}
-      items={byEmirate(shown, ({ name, nameAr }) => localName(name, nameAr))}
+      items={byEmirate(
+        shown,
+        ({ name, nameAr }) => localName(name, nameAr),
+        language
+      )}
       getItemType={({ heading }) => (heading ? 'heading' : 'university')}
       onRefresh={() => Promise.all([all.refetch(), ranking.refetch()])}
       keyboardDismissMode="on-drag"
