@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { precompile } from '#server/db/precompile.js';
 
 export const findOwnAnswer = (db, userId, id) =>
   db
@@ -17,7 +18,7 @@ export const insertReport = (db, report) =>
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const listOpenReports = (db, { cursor, limit }) =>
+const oldestOpen = precompile((db, { time, id, limit }) =>
   db
     .selectFrom('aiReports')
     .innerJoin('aiMessages as answer', 'answer.id', 'aiReports.messageId')
@@ -34,17 +35,18 @@ export const listOpenReports = (db, { cursor, limit }) =>
       'aiReports.createdAt',
     ])
     .where('reviewedAt', 'is', null)
-    .$if(Boolean(cursor), (query) =>
-      query.where(
-        sql`("aiReports"."createdAt", "messageId")`,
-        '>',
-        sql`(${sql.join(cursor)})`
-      )
+    .where(
+      sql`("aiReports"."createdAt", "messageId")`,
+      '>',
+      sql`(${time}, ${id})`
     )
     .orderBy('aiReports.createdAt')
     .orderBy('messageId')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit)
+);
+
+export const listOpenReports = (db, { cursor: [time, id] = [0, ''], limit }) =>
+  oldestOpen(db, { time, id, limit: limit + 1 });
 
 export const closeReport = (db, messageId, reviewedAt) =>
   db
