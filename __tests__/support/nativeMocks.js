@@ -83,3 +83,14 @@ global.WebSocket = class {
   addEventListener() {}
   removeEventListener() {}
 };
+
+// Turns at once, where a phone turns after the reload.
+jest.mock('react-native/Libraries/ReactNative/I18nManager', () => {
+  const manager = {
+    isRTL: false,
+    getConstants: () => manager,
+    allowRTL() {},
+    forceRTL: (isRTL) => Object.assign(manager, { isRTL }),
+  };
+  return { __esModule: true, default: manager };
+});

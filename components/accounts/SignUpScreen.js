@@ -5,7 +5,6 @@ import { signUpSchema } from '@/domain/accounts';
 import { useSignUp } from '@/hooks/accounts/useAuth';
 import { useLanguage } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { LanguageButton } from './LanguageButton';
 import { LegalLinks } from './LegalLinks';
 
 export function SignUpScreen() {
@@ -24,7 +23,7 @@ export function SignUpScreen() {
 
   return (
     <FormScreen form={form} submitLabel={t('common.continue')}>
-      <ScreenHeader title={t('auth.signUp')} actions={<LanguageButton />} />
+      <ScreenHeader title={t('auth.signUp')} />
       <Field
         form={form}
         name="displayName"

@@ -10,6 +10,7 @@ import {
 } from '@/components/ui';
 import { useSignOut } from '@/hooks/accounts/useAuth';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useConnectionCounts } from '@/hooks/connections/useConnections';
 import { reloadAll } from '@/lib/query/client';
 import { MyCourses } from './MyCourses';
 import { ProfileSummary } from './ProfileSummary';
@@ -18,9 +19,11 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const signOut = useSignOut();
-  const tile = (name, icon) => (
+  const requests = useConnectionCounts().data?.incoming;
+  const tile = (name, icon, count) => (
     <IconTile
       icon={icon}
+      count={count}
       label={t(`profile.tiles.${name}`)}
       href={`/me/${name}`}
     />
@@ -41,7 +44,7 @@ export function ProfileScreen() {
       <TileGroup title={t('profile.groups.activity')}>
         {tile('reviews', 'rate-review')}
         {tile('saved', 'bookmark')}
-        {tile('connections', 'group')}
+        {tile('connections', 'group', requests)}
         {tile('bookings', 'event')}
         {tile('plans', 'checklist')}
         {tile('tutoring', 'school')}

@@ -49,7 +49,7 @@ export function MainTabs({ badges }) {
 
 const useStyles = createStyles((colors) => ({
   bar: { height: 60, paddingTop: 2 },
-  label: { ...TYPE.caption, flexShrink: 0 },
+  label: { ...TYPE.caption, flexShrink: 0, maxWidth: 'none' },
   badge: {
     backgroundColor: colors.brand,
     color: colors.onBrand,

@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/hooks/useOnline';
 import { afterSheetCloses } from '@/lib/device/afterSheetCloses';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 /** `actions` are `{ label, icon, onPress, destructive?, needsNetwork? }`; falsy ones are skipped. */
-export function ActionSheet({ actions, ...sheet }) {
+export function ActionSheet({ title, actions, ...sheet }) {
+  const { t } = useTranslation();
   const isOnline = useOnline();
 
   function run(action) {
@@ -13,7 +15,7 @@ export function ActionSheet({ actions, ...sheet }) {
   }
 
   return (
-    <Sheet flush {...sheet}>
+    <Sheet flush title={title || t('common.more')} {...sheet}>
       {actions.filter(Boolean).map((action) => (
         <ListRow
           key={action.label}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { HOME } from '@/constants/navigation';
 import { errorMessage } from '@/lib/i18n/errors';
 import { EmptyState } from './EmptyState';
+import { NotFound } from './NotFound';
 import { SkeletonRows } from './Skeleton';
 
 const hasNoItems = (data) => (data?.items ?? data)?.length === 0;
@@ -20,16 +20,7 @@ export function QueryState({
   const { t } = useTranslation();
   const { data, error, isPaused, isFetching, refetch } = query;
 
-  if (error?.status === 404) {
-    return (
-      <EmptyState
-        icon="search-off"
-        title={t('ui.missing.title')}
-        message={t('ui.missing.message')}
-        action={{ label: t('ui.missing.action'), href: HOME }}
-      />
-    );
-  }
+  if (error?.status === 404) return <NotFound />;
   if (data !== undefined) {
     return empty && isEmpty(data) ? <EmptyState {...empty} /> : children(data);
   }

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { STORAGE_KEYS } from '../../constants/storageKeys.js';
 import { startServer } from '../../server/test/support/server.js';

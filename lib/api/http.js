@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import axios from 'axios';
+import { create } from 'axios';
 import { SECOND } from '@/domain/time';
 import { endSession, useSession } from '@/stores/session';
 import { ApiError } from './ApiError';
@@ -7,7 +7,7 @@ import { noteServerDate } from './clock';
 import { API_URL } from './urls';
 
 // Only XHR reports upload progress and sends a phone's files by their URI.
-export const http = axios.create({
+export const http = create({
   baseURL: API_URL,
   adapter: 'xhr',
   timeout: 15 * SECOND,

@@ -3,6 +3,7 @@ import { STORAGE_KEYS } from '@/constants/storageKeys';
 
 // Read once at launch, so that a store holds its saved state on first render.
 const values = new Map();
+let lastWrite = Promise.resolve();
 
 // A full or blocked disk must not stop the app: the state lives on in memory.
 const ignore = () => {};
@@ -21,7 +22,7 @@ export const savedState = {
   getItem: (key) => values.get(key) ?? null,
   setItem(key, value) {
     values.set(key, value);
-    AsyncStorage.setItem(key, JSON.stringify(value)).catch(ignore);
+    lastWrite = AsyncStorage.setItem(key, JSON.stringify(value)).catch(ignore);
   },
   removeItem(key) {
     values.delete(key);
@@ -30,3 +31,5 @@ export const savedState = {
   keysUnder: (prefix) =>
     [...values.keys()].filter((key) => key.startsWith(prefix)),
 };
+
+export const savedStateWritten = () => lastWrite;
