@@ -26,7 +26,7 @@ const person = (id, displayName, more) => ({
 
 const noor = person('noor', 'Noor Halwani', {
   sharedCourses: 2,
-  mutualCount: 3,
+  mutualCount: 1,
   sameMajorAndYear: false,
 });
 const zaid = person('zaid', 'Zaid Qarmouti', { state: 'incoming' });
@@ -50,11 +50,9 @@ const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 const routesOf = (app) => app.requests.map(({ route }) => route);
 
-test('a suggestion gives its reasons, and stays in place once asked', async () => {
+test('a suggestion gives its strongest reason, and stays in place once asked', async () => {
   await openApp('/messages/people', { answers });
-  expect(
-    await screen.findByText('2 shared courses · 3 mutual connections')
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('2 shared courses')).toBeOnTheScreen();
   expect(
     screen.getByRole('button', { name: 'Accept Zaid Qarmouti' })
   ).toBeEnabled();
@@ -64,9 +62,7 @@ test('a suggestion gives its reasons, and stays in place once asked', async () =
 
 test('reasons take Arabic plurals', async () => {
   await openApp('/messages/people', { answers, language: 'ar' });
-  expect(
-    await screen.findByText('مساقان مشتركان · 3 زملاء مشتركين')
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('مساقان مشتركان')).toBeOnTheScreen();
 });
 
 test('a profile shows what is shared, and cannot connect offline', async () => {

@@ -7,7 +7,7 @@ import {
   useConnections,
 } from '@/hooks/connections/useConnections';
 import { useSuggestions } from '@/hooks/connections/usePeople';
-import { reasonsFor } from '@/lib/connections/reasons';
+import { reasonFor } from '@/lib/connections/describe';
 import { ConnectableRow } from './ConnectableRow';
 import { FindableNotice } from './FindableNotice';
 
@@ -47,9 +47,10 @@ export function PeopleOverview() {
     <>
       <ListRow
         title={t('people.mine')}
-        subtitle={t('people.connections', {
-          count: counts.data?.connected ?? 0,
-        })}
+        subtitle={
+          counts.data &&
+          t('people.connections', { count: counts.data.connected })
+        }
         leading={<Avatar icon="group" />}
         href="/me/connections"
       />
@@ -68,10 +69,7 @@ export function PeopleOverview() {
       header={header}
       onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
       renderItem={(person) => (
-        <ConnectableRow
-          person={person}
-          reason={reasonsFor(t, person).slice(0, 2).join(' · ')}
-        />
+        <ConnectableRow person={person} reason={reasonFor(t, person)} />
       )}
       empty={{
         icon: 'group-add',

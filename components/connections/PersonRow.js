@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useLocalName } from '@/hooks/useLocale';
-import { studiesOf } from '@/lib/connections/reasons';
+import { studiesOf } from '@/lib/connections/describe';
 
 /** A person in a list. One's own university goes without saying, unless `showUniversity`. */
 export function PersonRow({ person, reason, showUniversity, ...row }) {

@@ -30,7 +30,9 @@ export function CommonGround({
       )}
       {mutualCount > 0 && (
         <>
-          <SectionTitle title={t('people.mutuals', { count: mutualCount })} />
+          <SectionTitle
+            title={t('people.mutualCount', { count: mutualCount })}
+          />
           <Card flush>
             {mutuals.map((mutual) => (
               <PersonRow key={mutual.id} person={mutual} />

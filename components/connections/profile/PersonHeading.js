@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, Text, Touchable } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
-import { studiesOf } from '@/lib/connections/reasons';
+import { studiesOf } from '@/lib/connections/describe';
 
 /** The top of a student's or a tutor's page. */
 export function PersonHeading({ person, children }) {

@@ -27,7 +27,11 @@ export function PersonScreen() {
     <>
       <ScreenHeader
         title={t('people.profile')}
-        actions={query.data && !isMe && <PersonMenu person={query.data} />}
+        actions={
+          query.data &&
+          !query.error &&
+          !isMe && <PersonMenu person={query.data} />
+        }
       />
       <QueryState query={query}>
         {(person) => (

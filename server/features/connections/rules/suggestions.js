@@ -1,3 +1,7 @@
+import {
+  REASON_WEIGHTS as WEIGHTS,
+  suggestionScore,
+} from '#domain/connections.js';
 import { findUser } from '#server/features/accounts/queries/users.js';
 import { found } from '#server/support/errors.js';
 import {
@@ -15,13 +19,6 @@ const NEAR_CONNECTIONS = 15;
 const PATHS = 150;
 const SHORTLIST = 24;
 const SUGGESTIONS = 20;
-
-const WEIGHTS = { course: 3, cohort: 2, mutual: 2 };
-
-const scoreOf = ({ sharedCourses, sameMajorAndYear, mutualCount }) =>
-  sharedCourses * WEIGHTS.course +
-  sameMajorAndYear * WEIGHTS.cohort +
-  mutualCount * WEIGHTS.mutual;
 
 /** Ids are random, so starting at the viewer's own gives each viewer other people. */
 async function someOf(db, group, values) {
@@ -41,13 +38,13 @@ async function shortlist(db, viewer) {
   const courses = await listOwnCourseIds(db, { viewerId, limit: COURSES });
   for (const { courseId } of courses) {
     const values = { viewerId, courseId };
-    add(await someOf(db, strangersInCourse, values), WEIGHTS.course);
+    add(await someOf(db, strangersInCourse, values), WEIGHTS.sharedCourses);
   }
   if (viewer.major && viewer.year) {
-    add(await someOf(db, strangersInCohort, viewer), WEIGHTS.cohort);
+    add(await someOf(db, strangersInCohort, viewer), WEIGHTS.sameMajorAndYear);
   }
   const values = { viewerId, through: NEAR_CONNECTIONS, limit: PATHS };
-  add(await strangersTwoStepsAway(db, values), WEIGHTS.mutual);
+  add(await strangersTwoStepsAway(db, values), WEIGHTS.mutualCount);
 
   return [...scores.keys()]
     .sort((a, b) => scores.get(b) - scores.get(a))
@@ -61,8 +58,8 @@ export async function suggestPeople({ db }, userId) {
   const ids = await shortlist(db, viewer);
   const people = await listWithReasons(db, ids, viewer);
   const items = people
-    .filter((person) => scoreOf(person) > 0)
-    .sort((a, b) => scoreOf(b) - scoreOf(a))
+    .filter((person) => suggestionScore(person) > 0)
+    .sort((a, b) => suggestionScore(b) - suggestionScore(a))
     .slice(0, SUGGESTIONS);
   return { items, nextCursor: null };
 }
