@@ -192,6 +192,18 @@ test('a file that cannot be read is refused with the cause', async () => {
     [`# saved today\n${banner}`, 'no_header'],
     [Buffer.from(`\uFEFF${banner}`, 'utf16le'), 'json_not_utf8'],
     ['[{"colour":"red"},null]', 'unknown_json'],
+    [`[${'{},'.repeat(LIMITS.jsonValues)}{}]`, 'too_large'],
+    [gzipSync(`professor${'\n'.repeat(9e6)}`), 'too_large'],
+    [
+      toCsv([
+        ['professor', 'department'],
+        ...Array.from({ length: 101 }, (_, room) => [
+          'Lina Haddar',
+          `A-${room}`,
+        ]),
+      ]),
+      'wrong_columns',
+    ],
     [gzipSync(banner).subarray(0, 100), 'bad_gzip'],
     [SAME_TABLE.XLSX.subarray(0, 900), 'bad_workbook'],
     [zipSync({ 'notes.txt': new Uint8Array(9) }), 'bad_workbook'],

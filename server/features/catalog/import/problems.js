@@ -5,6 +5,8 @@ export const LIMITS = {
   workbookBytes: 64 * MEGABYTE,
   readerHeapMegabytes: 256,
   rows: 500_000,
+  jsonValues: 4_000_000,
+  departmentsPerName: 100,
 };
 
 const REFUSALS = {
@@ -29,6 +31,8 @@ const REFUSALS = {
     'No header row was found. Name the columns, for example: university, professor, department, course_code, course_title.',
   unclear_column: ({ value }) =>
     `The column "${value}" could hold professors or course titles. Rename it to "professor" or "course_title".`,
+  wrong_columns: ({ value }) =>
+    `"${value}" has over ${LIMITS.departmentsPerName} departments. Check that each header is above the right column.`,
   needs_university: () =>
     'The file does not name its university. Say which it is, with --university SLUG.',
   unknown_university: ({ value }) =>

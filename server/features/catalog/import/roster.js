@@ -1,4 +1,5 @@
 import { readDepartment } from './cells.js';
+import { ImportRefusal, LIMITS } from './problems.js';
 
 // Of two spellings of one name, accents and inner capitals show the more careful.
 const countDetail = (name) => name.replace(/[a-z ]/g, '').length;
@@ -41,8 +42,8 @@ export function createRoster(universityId) {
     if (known) {
       known.subject ??= subject;
       known.rows.push(...rows);
-    } else {
-      group.mentions.push(mention);
+    } else if (group.mentions.push(mention) > LIMITS.departmentsPerName) {
+      throw new ImportRefusal('wrong_columns', { value: name });
     }
   }
 

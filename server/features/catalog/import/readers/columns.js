@@ -2,6 +2,7 @@ import { ImportRefusal } from '../problems.js';
 import { recogniseHeader } from './headers.js';
 
 export const HEADER_SEARCH_ROWS = 50;
+const MAX_DESCRIBED_COLUMNS = 200;
 
 const UNIVERSITY_FIELDS = [
   ...['slug', 'name', 'nameAr', 'aliases', 'emirate', 'city'],
@@ -93,6 +94,7 @@ export function describeColumns({ cells, fields, unclearColumn }) {
   const fieldAt = (index) =>
     Object.keys(fields).find((field) => fields[field].includes(index)) ?? null;
   return cells
+    .slice(0, MAX_DESCRIBED_COLUMNS)
     .map((cell, index) => ({ header: cell.trim(), field: fieldAt(index) }))
     .filter(({ header }) => header !== '');
 }

@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { ImportRefusal } from '../problems.js';
+import { ImportRefusal, LIMITS } from '../problems.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './columns.js';
 import { openTable } from './table.js';
 
@@ -66,6 +66,8 @@ export function readDelimited(bytes, sink) {
   const table = openTable(header, sink);
   let index = 0;
   eachRecord(bytes, { delimiter }, (cells, line) => {
+    // A spreadsheet may save its million empty rows too.
+    if (index > 3 * LIMITS.rows) throw new ImportRefusal('too_large');
     if (index++ > header.index) table.addRow(cells, { line });
   });
   return { format: 'csv', columns: table.columns };

@@ -6,9 +6,15 @@ import { readJson } from './json.js';
 const startsWith = (bytes, hex) =>
   bytes.toString('hex', 0, hex.length / 2) === hex;
 
+// Real lists shrink some twentyfold; a file made to exhaust memory, a thousandfold.
+const MAX_RATIO = 200;
+const HARMLESS_BYTES = 8_000_000;
+
 function gunzip(bytes) {
+  const plausible = Math.max(bytes.length * MAX_RATIO, HARMLESS_BYTES);
+  const maxOutputLength = Math.min(plausible, LIMITS.fileBytes);
   try {
-    return gunzipSync(bytes, { maxOutputLength: LIMITS.fileBytes });
+    return gunzipSync(bytes, { maxOutputLength });
   } catch (error) {
     const isTooLarge = error.code === 'ERR_BUFFER_TOO_LARGE';
     throw new ImportRefusal(isTooLarge ? 'too_large' : 'bad_gzip');

@@ -1,4 +1,4 @@
-import { ImportRefusal } from '../problems.js';
+import { ImportRefusal, LIMITS } from '../problems.js';
 import { banner } from './banner.js';
 import { openAlex } from './openAlex.js';
 
@@ -12,7 +12,18 @@ function decode(bytes) {
   }
 }
 
+// JSON.parse cannot be interrupted, so the thread's memory limit would come too late.
+function checkSize(text) {
+  let at = -1;
+  for (let count = 0; count < LIMITS.jsonValues; count++) {
+    at = text.indexOf(',', at + 1);
+    if (at < 0) return;
+  }
+  throw new ImportRefusal('too_large');
+}
+
 function parse(text, line) {
+  checkSize(text);
   try {
     return JSON.parse(text);
   } catch {
