@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { allowOfflineLaunch } from '@/lib/device/offlineLaunch';
 import { i18n } from '@/lib/i18n';
 import { watchConnectivity } from '@/lib/query/connectivity';
 import { keepQueriesSaved, restoreQueries } from '@/lib/query/persistence';
@@ -21,6 +22,7 @@ export function useLaunch() {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
+    allowOfflineLaunch();
     followLanguage(useSettings.getState());
     const stops = [
       useSettings.subscribe(followLanguage),

@@ -7,7 +7,7 @@ export { expect };
 
 // Chromium logs every refused or failed request, and tests cause those on purpose.
 const NETWORK_NOISE =
-  /Failed to load resource|WebSocket (connection|is closed)/;
+  /Failed to load resource|WebSocket (connection|is closed)|blocked by Playwright/;
 
 async function deviceStorage({ user, theme = 'system', language = 'en' }) {
   const saved = (state) => JSON.stringify({ state, version: 0 });

@@ -1,0 +1,2 @@
+/** An installed app starts without a network already. */
+export function allowOfflineLaunch() {}
