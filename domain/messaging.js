@@ -42,7 +42,8 @@ export const deleteMessageSchema = z.object({
 export const pushTokenSchema = z.object({ token: text(1, 1000).nullable() });
 
 /** What a push or a quote shows of a message. */
-export const excerptOf = (value) => truncate(value, EXCERPT_LENGTH);
+export const excerptOf = (value) =>
+  value.length > EXCERPT_LENGTH ? truncate(value, EXCERPT_LENGTH) : value;
 
 // Times below are the server's milliseconds.
 

@@ -281,3 +281,23 @@ test('a person found by name can be messaged, muted and blocked', async ({
   await button(a, 'Unblock').click();
   await expect(composer(a)).toBeVisible();
 });
+
+test('a message sent at 21:30 UTC reads as today at 01:30 in Dubai', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, id, url } = await pair(server);
+  const moveTo = (time) =>
+    server.clock.advance(Date.parse(time) - server.clock.now());
+  const present = new Date(server.clock.now()).toISOString();
+  const year = new Date(present).getUTCFullYear() - 1;
+  moveTo(`${year}-03-09T21:30:05Z`);
+  await sayAs(server, amal, id, 'Still awake?');
+  moveTo(`${year}-03-10T05:00Z`);
+
+  const b = await open(url, { user: badr });
+  await expect(exactly(b, 'Today')).toBeVisible();
+  await hold(exactly(b, 'Still awake?'));
+  await expect(exactly(b, 'Today 01:30')).toBeVisible();
+  moveTo(present);
+});

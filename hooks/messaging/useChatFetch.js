@@ -19,7 +19,7 @@ export function useChatFetch({ data, hasMore, load, loadMore }) {
     isFetchingNextPage: more.isPending,
     isFetchNextPageError: more.isError,
     fetchNextPage: () => more.mutate(),
-    refetch: () =>
-      new Promise((onSettled) => first.mutate(null, { onSettled })),
+    // The failure is in `error`.
+    refetch: () => first.mutateAsync().catch(() => {}),
   };
 }

@@ -1,9 +1,10 @@
 import { SECOND } from '../../domain/time.js';
 import { createAttention } from './attention.js';
+import { toSaved } from './cache.js';
 import { createCatchUp } from './catchUp.js';
 import { createConnection } from './connection.js';
 import { createOutbox } from './outbox.js';
-import { initialState, reduce, toSaved } from './reducer.js';
+import { initialState, reduce } from './reducer.js';
 import { createTimer } from './timer.js';
 
 const SAVE_DELAY = SECOND / 2;
@@ -59,9 +60,9 @@ export function createChatClient({ api, stores, onEvent, ...device }) {
   }
 
   function onOpen() {
-    dispatch({ type: 'connectionChanged', isConnected: true });
     outbox.resume();
     attention.tell();
+    dispatch({ type: 'connectionChanged', isConnected: true });
     recover();
   }
 

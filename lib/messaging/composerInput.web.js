@@ -1,14 +1,15 @@
 const hasKeyboard = window.matchMedia('(pointer: fine)').matches;
 
-/** The input grows with its text. On a real keyboard Enter sends, unless with Shift. */
-export const composerInput = (text, send) => ({
+export const growingInput = (text) => ({
   inputStyle: { fieldSizing: 'content' },
   // For browsers without `field-sizing`.
   rows: text.split('\n').length,
-  onKeyPress(event) {
-    const { key, shiftKey, isComposing } = event.nativeEvent;
-    if (key !== 'Enter' || shiftKey || isComposing || !hasKeyboard) return;
-    event.preventDefault();
-    send();
-  },
 });
+
+/** On a real keyboard Enter sends, and so types nothing, unless with Shift. */
+export function claimSendKey(event) {
+  const { key, shiftKey, isComposing } = event.nativeEvent;
+  const isSendKey = hasKeyboard && key === 'Enter' && !shiftKey && !isComposing;
+  if (isSendKey) event.preventDefault();
+  return isSendKey;
+}

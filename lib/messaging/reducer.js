@@ -1,14 +1,11 @@
+import { latestThreads } from './cache.js';
 import { pick, without } from './records.js';
 import {
   applyDeletions,
   emptyThread,
   mergeMessages,
   NEVER_FETCHED,
-  trimThread,
 } from './threads.js';
-
-const KEPT_THREADS = 20;
-const KEPT_MESSAGES = 50;
 
 export const initialState = {
   isConnected: false,
@@ -157,27 +154,14 @@ const REDUCERS = {
   }),
 
   /** Keeps the end of the latest threads, and all of those in `keep`. */
-  trimmed(state, { keep = [] }) {
-    const activeAt = (id) =>
-      Date.parse(state.conversations[id]?.lastMessageAt) || 0;
-    const latest = Object.keys(state.threads)
-      .filter(activeAt)
-      .sort((a, b) => activeAt(b) - activeAt(a))
-      .slice(0, KEPT_THREADS)
-      .map((id) => [id, trimThread(state.threads[id], KEPT_MESSAGES)]);
-    const kept = pick(state.threads, (id) => keep.includes(id));
-    return { ...state, threads: { ...Object.fromEntries(latest), ...kept } };
-  },
+  trimmed: (state, { keep }) => ({
+    ...state,
+    threads: {
+      ...latestThreads(state),
+      ...pick(state.threads, (id) => keep.includes(id)),
+    },
+  }),
 };
 
 export const reduce = (state, action) =>
   REDUCERS[action.type]?.(state, action) ?? state;
-
-/** What is kept on the device, to read offline and to start from. */
-export function toSaved(state, keep) {
-  const { conversations, threads, isListed, unreadTotal } = reduce(state, {
-    type: 'trimmed',
-    keep,
-  });
-  return { conversations, threads, isListed, unreadTotal };
-}

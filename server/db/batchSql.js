@@ -1,6 +1,7 @@
 import { PostgresAdapter, sql } from 'kysely';
+import { precompile } from './precompile.js';
 
-// A batch travels as one JSON parameter, so one prepared statement serves any size.
+// Statements for batches, each prepared once whatever the batch's size.
 
 const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -10,20 +11,44 @@ export const inJson = (db, column, json) =>
     ? sql`${sql.ref(column)} = any(array(select json_array_elements_text(${json})))`
     : sql`${sql.ref(column)} in (select value from json_each(${json}))`;
 
-/** A `select` of `{ column: type }` from a JSON array of arrays, to insert from. */
-export function selectJson(db, columns, json) {
-  const elements = isPostgres(db) ? 'json_array_elements' : 'json_each';
-  const values = Object.values(columns).map((type, index) =>
-    sql.raw(`cast(value ->> ${index} as ${type})`)
+/**
+ * Gives a function of `(db, rows)` that inserts rows of `{ column: type }`. `refine`
+ * may add an `on conflict`. PostgreSQL takes all in one round trip. SQLite has no
+ * round trips, and would journal each page that a many-row statement touches.
+ */
+export function precompileInsert(table, columns, refine = (query) => query) {
+  const names = Object.keys(columns);
+  const insertOne = precompile((db, row) =>
+    refine(
+      db
+        .insertInto(table)
+        .columns(names)
+        .expression(sql`values (${sql.join(names.map((name) => row[name]))})`)
+    )
   );
-  // SQLite needs the `where` to tell a following `on conflict` from a join.
-  return sql`select ${sql.join(values)} from ${sql.raw(elements)}(${json}) where true`;
-}
+  const insertAll = precompile((db, { json }) => {
+    const values = Object.values(columns).map((type, index) =>
+      sql.raw(`(value ->> ${index})::${type}`)
+    );
+    return refine(
+      db
+        .insertInto(table)
+        .columns(names)
+        .expression(
+          sql`select ${sql.join(values)} from jsonb_array_elements(${json})`
+        )
+    );
+  });
 
-export const toJsonRows = (columns, rows) =>
-  JSON.stringify(
-    rows.map((row) => Object.keys(columns).map((name) => row[name]))
-  );
+  return async (db, rows) => {
+    if (isPostgres(db)) {
+      const values = rows.map((row) => names.map((name) => row[name]));
+      await insertAll(db, { json: JSON.stringify(values) });
+    } else {
+      for (const row of rows) await insertOne(db, row);
+    }
+  };
+}
 
 /** Locks a table's selected rows in the query's order. SQLite has one writer anyway. */
 export const lockingRows = (db, query, table) =>

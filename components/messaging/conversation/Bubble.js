@@ -60,9 +60,7 @@ export function Bubble({
         {deletedForAll ? (
           <Row gap="xs">
             <Icon name="block" size={16} color="muted" />
-            <Text color="muted" style={styles.deleted}>
-              {t('chat.messageDeleted')}
-            </Text>
+            <Text color="muted">{t('chat.messageDeleted')}</Text>
           </Row>
         ) : (
           <Text
@@ -121,7 +119,6 @@ const useStyles = createStyles((colors) => ({
     columnGap: SPACE.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
-  deleted: { fontStyle: 'italic' },
   link: { color: colors.brand, textDecorationLine: 'underline' },
   stamp: { paddingBottom: 1 },
 }));

@@ -25,13 +25,18 @@ export function BubbleLine({ isMine, onReply, children }) {
     .activeOffsetX(sign * 16)
     .failOffsetX(sign * -8)
     .failOffsetY([-12, 12])
-    .onUpdate(({ translationX }) =>
-      pulled.set(clamp(sign * translationX, 0, REPLY_DISTANCE))
-    )
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      pulled.set(clamp(sign * translationX, 0, REPLY_DISTANCE));
+    })
     .onEnd(() => {
+      'worklet';
       if (pulled.get() === REPLY_DISTANCE) scheduleOnRN(onReply);
     })
-    .onFinalize(() => pulled.set(withTiming(0)));
+    .onFinalize(() => {
+      'worklet';
+      pulled.set(withTiming(0));
+    });
 
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: sign * pulled.get() }],

@@ -7,7 +7,7 @@ import { MAX_MESSAGE_LENGTH, messageText } from '@/domain/messaging';
 import { textLength } from '@/domain/text';
 import { useChat } from '@/hooks/messaging/useChat';
 import { useOnline } from '@/hooks/useOnline';
-import { composerInput } from '@/lib/messaging/composerInput';
+import { claimSendKey, growingInput } from '@/lib/messaging/composerInput';
 import { setChatDraft, useChatDrafts } from '@/stores/chat';
 import { Quote } from './Quote';
 
@@ -42,7 +42,7 @@ export function Composer({ conversation, replyTo, onEndReply }) {
     input.current?.focus();
   }
 
-  const { inputStyle, ...keyboard } = composerInput(draft, send);
+  const { inputStyle, rows } = growingInput(draft);
 
   return (
     <>
@@ -80,7 +80,8 @@ export function Composer({ conversation, replyTo, onEndReply }) {
           invalid={length > MAX_MESSAGE_LENGTH}
           style={styles.box}
           inputStyle={[styles.input, inputStyle]}
-          {...keyboard}
+          rows={rows}
+          onKeyPress={(event) => claimSendKey(event) && send()}
         />
         <IconButton
           filled

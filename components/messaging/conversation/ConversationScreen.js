@@ -50,6 +50,7 @@ export function ConversationScreen({ id }) {
               rows={rows}
               unread={unread}
               conversation={conversation}
+              menuKey={menuKey}
               onMenu={setMenuKey}
               onReply={onReply}
             />

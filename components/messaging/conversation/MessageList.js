@@ -29,7 +29,14 @@ function OlderMessages({ query }) {
 }
 
 /** The list is inverted, so older pages join at its far end and nothing jumps. */
-export function MessageList({ query, rows, unread, conversation, ...actions }) {
+export function MessageList({
+  query,
+  rows,
+  unread,
+  conversation,
+  menuKey,
+  ...actions
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const newestFirst = [...rows].reverse();
@@ -48,7 +55,7 @@ export function MessageList({ query, rows, unread, conversation, ...actions }) {
       unreadCount={startsUnread ? unread.count : 0}
       partnerId={partner?.id}
       partnerName={partner?.displayName}
-      isSought={row.message.seq === scroll.soughtSeq}
+      isMarked={key === menuKey || row.message.seq === scroll.soughtSeq}
       onSeek={scroll.seek}
     />
   );

@@ -21,7 +21,7 @@ export const MessageRow = memo(function MessageRow({
   unreadCount,
   partnerId,
   partnerName,
-  isSought,
+  isMarked,
   onMenu,
   onReply,
   onSeek,
@@ -42,7 +42,7 @@ export const MessageRow = memo(function MessageRow({
           {t('chat.unread', { count: unreadCount })}
         </Text>
       )}
-      <View style={[styles.line, isSought && styles.sought]}>
+      <View style={[styles.line, isMarked && styles.marked]}>
         {message.bookingId ? (
           <LessonLine message={message} />
         ) : (
@@ -74,7 +74,7 @@ const useStyles = createStyles((colors) => ({
   startsRun: { paddingTop: SPACE.sm },
   inRun: { paddingTop: 2 },
   line: { paddingHorizontal: SPACE.md },
-  sought: { backgroundColor: colors.warningSoft },
+  marked: { backgroundColor: colors.warningSoft },
   day: { alignSelf: 'center', marginTop: SPACE.xs, marginBottom: SPACE.md },
   unread: {
     marginBottom: SPACE.sm,

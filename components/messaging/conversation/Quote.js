@@ -14,7 +14,7 @@ export function Quote({ message, partner, ground, onPress, ...gestures }) {
   if (!message.text) {
     return (
       <View style={style}>
-        <Text variant="detail" color="muted" style={styles.gone}>
+        <Text variant="detail" color="muted">
           {t('chat.quoteGone')}
         </Text>
       </View>
@@ -43,5 +43,4 @@ const useStyles = createStyles((colors) => ({
     borderStartWidth: 3,
     borderStartColor: colors.brand,
   },
-  gone: { fontStyle: 'italic' },
 }));

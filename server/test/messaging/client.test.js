@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { MINUTE, SECOND } from '#domain/time.js';
+import { toSaved } from '../../../lib/messaging/cache.js';
 import { reconnectDelay } from '../../../lib/messaging/connection.js';
 import { useServer } from '../support/useServer.js';
 import { createDevice, until } from './device.js';
@@ -136,4 +137,21 @@ test('reconnects back off to thirty seconds, with jitter', () => {
     [1, 2, 4, 30, 30]
   );
   assert.equal(reconnectDelay(2, 0), SECOND);
+});
+
+test('the longest chats still fit one storage entry, with the newest kept', () => {
+  const messages = Array(300).fill({ text: 'ش'.repeat(4000) });
+  const ids = Array.from({ length: 400 }, (_, index) => `c${index}`);
+  const recordOf = (make) =>
+    Object.fromEntries(ids.map((id, index) => [id, make(index)]));
+  const state = {
+    threads: recordOf(() => ({ messages, hasOlder: false })),
+    conversations: recordOf((index) => ({
+      lastMessage: messages[0],
+      lastMessageAt: new Date(index + 1).toISOString(),
+    })),
+  };
+  const saved = toSaved(state, ['c0']);
+  assert.ok(Buffer.byteLength(JSON.stringify(saved)) < 2_000_000);
+  assert.ok(saved.threads.c399.hasOlder && saved.conversations.c0);
 });

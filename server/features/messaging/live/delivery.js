@@ -16,15 +16,13 @@ import { createBatcher } from './batcher.js';
 const MAX_BATCH = 400;
 const REMEMBERED_MESSAGES = 50_000;
 
-function frameWriter(type) {
-  const write = serializerFor(
-    z.object({ type: z.string(), [type]: responses[type] })
-  );
+function frameWriter(type, schema) {
+  const write = serializerFor(z.object({ type: z.string(), [type]: schema }));
   return (value) => write({ type, [type]: value });
 }
 
-const messageFrame = frameWriter('message');
-const conversationFrame = frameWriter('conversation');
+const messageFrame = frameWriter('message', responses.message);
+const conversationFrame = frameWriter('conversation', responses.conversation);
 
 /** Gives `rows` to the changes that came without them. */
 async function loadRows(db, changes) {

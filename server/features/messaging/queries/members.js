@@ -1,10 +1,5 @@
 import { sql } from 'kysely';
-import {
-  inJson,
-  lockingRows,
-  selectJson,
-  toJsonRows,
-} from '#server/db/batchSql.js';
+import { inJson, lockingRows, precompileInsert } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
 import {
   connected,
@@ -108,28 +103,18 @@ const selectAndLock = precompile((db, { ids }) =>
 export const lockMembers = (db, conversationIds) =>
   selectAndLock(db, { ids: JSON.stringify(conversationIds) });
 
-const upsertMembers = precompile((db, { rows }) =>
-  db
-    .insertInto('members')
-    .columns(Object.keys(KEYED_STATE))
-    .expression(selectJson(db, KEYED_STATE, rows))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['conversationId', 'userId'])
-        .doUpdateSet(
-          Object.fromEntries(
-            Object.keys(STATE).map((name) => [
-              name,
-              sql.ref(`excluded.${name}`),
-            ])
-          )
-        )
-    )
-);
-
 /** Writes back rows that `lockMembers` gave. */
-export const saveMembers = (db, members) =>
-  upsertMembers(db, { rows: toJsonRows(KEYED_STATE, members) });
+export const saveMembers = precompileInsert('members', KEYED_STATE, (query) =>
+  query.onConflict((conflict) =>
+    conflict
+      .columns(['conversationId', 'userId'])
+      .doUpdateSet(
+        Object.fromEntries(
+          Object.keys(STATE).map((name) => [name, sql.ref(`excluded.${name}`)])
+        )
+      )
+  )
+);
 
 const selectListed = precompile((db, { userId, activeAt, id, limit }) =>
   selectWithPreview(db)

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { inJson, selectJson, toJsonRows } from '#server/db/batchSql.js';
+import { inJson, precompileInsert } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
 
 const NEW_MESSAGE = {
@@ -15,15 +15,7 @@ const NEW_MESSAGE = {
   createdAt: 'bigint',
 };
 
-const insertFromJson = precompile((db, { rows }) =>
-  db
-    .insertInto('messages')
-    .columns(Object.keys(NEW_MESSAGE))
-    .expression(selectJson(db, NEW_MESSAGE, rows))
-);
-
-export const insertMessages = (db, messages) =>
-  insertFromJson(db, { rows: toJsonRows(NEW_MESSAGE, messages) });
+export const insertMessages = precompileInsert('messages', NEW_MESSAGE);
 
 const selectByIds = precompile((db, { ids }) =>
   db

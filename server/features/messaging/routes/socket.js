@@ -26,9 +26,10 @@ export async function socketRoutes(app, context) {
   });
 
   // Any other route answers an upgrade as plain HTTP, and nothing else would end it.
-  app.server.on('upgrade', (_request, stream) =>
-    stream.setTimeout(5 * SECOND, () => stream.destroy())
-  );
+  app.server.on('upgrade', (_request, stream) => {
+    if (isDraining) stream.destroy();
+    else stream.setTimeout(5 * SECOND, () => stream.destroy());
+  });
 
   app.get('/ws', {
     websocket: true,
