@@ -71,7 +71,8 @@ const SAME_TABLE = {
     'utf16le'
   ),
   'bars and old Mac line ends': toCsv(TABLE, '|').replaceAll('\n', '\r'),
-  'spaces after commas': toCsv(TABLE, ', '),
+  'spaces round commas': toCsv(TABLE, ' , '),
+  'values padded with NUL': toCsv(TABLE).replace('Chemistry', '$&\0\0'),
   'a BOM, a separator hint and title rows': `\uFEFFsep=,\nInstructors\n\n${toCsv(TABLE)}\n,,,,\n`,
   'columns in another order': toCsv(reversed),
   'two files joined': `${toCsv(TABLE.slice(0, 2))}\n${toCsv([reversed[0], reversed[2]])}`,
@@ -122,6 +123,17 @@ test('a comma between two long parts follows the custom of its file', async () =
     'Mira Lina Kestrel Veltri||',
     'Omar Veltri||',
   ]);
+});
+
+test('empty cells between tabs keep their columns', async () => {
+  const file =
+    '\uFEFFdepartment\tprofessor\tcode\ttitle\n\t"Lina Haddar"\t\t\n"Law"\t\t"LAW 101"\t';
+  for (const encoding of ['utf8', 'utf16le']) {
+    assert.deepEqual(await read(Buffer.from(file, encoding)), [
+      'Lina Haddar||',
+      'LAW 101|',
+    ]);
+  }
 });
 
 test('every sheet with a header is read, and numbers become codes', async () => {

@@ -6,7 +6,7 @@ import { openTable } from './table.js';
 // Tab comes first: in a file of one column, a comma belongs to the name.
 const SEPARATORS = ['\t', ',', ';', '|', '؛'];
 // Bytes that were no UTF-8, or a NUL that is more than padding after a value.
-const UNREADABLE = /\uFFFD|\0[^\0 ]/;
+const UNREADABLE = /\uFFFD|\0[\p{L}\p{N}]/u;
 const LINE_BREAKS = /\r\n?|\n/g;
 
 /** Calls `visit(cells, line)` for each record, keeping none of them. */
@@ -15,7 +15,7 @@ function eachRecord(bytes, options, visit) {
   try {
     parse(bytes, {
       bom: true,
-      ltrim: true,
+      trim: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
