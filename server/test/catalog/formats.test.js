@@ -71,7 +71,12 @@ const SAME_TABLE = {
     'utf16le'
   ),
   'bars and old Mac line ends': toCsv(TABLE, '|').replaceAll('\n', '\r'),
-  'spaces round commas': toCsv(TABLE, ' , '),
+  'spaces after commas': toCsv(TABLE, ', '),
+  'spaces before values in UTF-16': Buffer.from(
+    `\uFEFF${toCsv(TABLE, '; ').replace('Law', '  Law ')}`,
+    'utf16le'
+  ),
+  'a space after a quote': toCsv(TABLE).replace('Chemistry', '"$&" '),
   'values padded with NUL': toCsv(TABLE).replace('Chemistry', '$&\0\0'),
   'a BOM, a separator hint and title rows': `\uFEFFsep=,\nInstructors\n\n${toCsv(TABLE)}\n,,,,\n`,
   'columns in another order': toCsv(reversed),

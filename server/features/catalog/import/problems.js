@@ -18,7 +18,7 @@ const REFUSALS = {
   not_text: ({ line }) =>
     `Line ${line} is not UTF-8 text, so names would be misread. Save the file again as "CSV UTF-8" or as XLSX.`,
   bad_quotes: ({ line }) =>
-    `A quotation mark on or after line ${line} is not closed at the end of its cell. Close or remove it.`,
+    `A quotation mark on or after line ${line} is never closed. Close or remove it.`,
   bad_gzip: () => 'The gzip file is damaged or cut short. Download it again.',
   bad_workbook: () =>
     'This is not a readable XLSX workbook. Open it in a spreadsheet program and save it as XLSX, without a password.',

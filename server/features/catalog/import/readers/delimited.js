@@ -10,12 +10,13 @@ const UNREADABLE = /\uFFFD|\0[\p{L}\p{N}]/u;
 const LINE_BREAKS = /\r\n?|\n/g;
 
 /** Calls `visit(cells, line)` for each record, keeping none of them. */
-function eachRecord(bytes, options, visit) {
+function eachRecord(bytes, { separator, ...options }, visit) {
   let line = 1;
   try {
     parse(bytes, {
       bom: true,
-      trim: true,
+      // The parser's own trimming garbles UTF-16, yet a space may come before a quote.
+      delimiter: [`${separator} `, separator],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
@@ -40,17 +41,17 @@ function eachRecord(bytes, options, visit) {
 function findLayout(bytes) {
   let best = null;
   let refusal = new ImportRefusal('empty');
-  for (const delimiter of SEPARATORS) {
+  for (const separator of SEPARATORS) {
     const rows = [];
     try {
-      eachRecord(bytes, { delimiter, to: HEADER_SEARCH_ROWS }, (cells) =>
+      eachRecord(bytes, { separator, to: HEADER_SEARCH_ROWS }, (cells) =>
         rows.push(cells)
       );
     } catch (error) {
       if (error.reason !== 'bad_quotes') throw error;
     }
     const header = findHeader(rows);
-    if (header?.score > (best?.header.score ?? 0)) best = { delimiter, header };
+    if (header?.score > (best?.header.score ?? 0)) best = { separator, header };
     const opening = rows.flat().join('').trim();
     if (opening === '') continue;
     const isJson = /^(?:\[\s*)*\{/.test(opening);
@@ -62,10 +63,10 @@ function findLayout(bytes) {
 
 /** CSV, TSV and their relatives. */
 export function readDelimited(bytes, sink) {
-  const { delimiter, header } = findLayout(bytes);
+  const { separator, header } = findLayout(bytes);
   const table = openTable(header, sink);
   let index = 0;
-  eachRecord(bytes, { delimiter }, (cells, line) => {
+  eachRecord(bytes, { separator }, (cells, line) => {
     // A spreadsheet may save its million empty rows too.
     if (index > 3 * LIMITS.rows) throw new ImportRefusal('too_large');
     if (index++ > header.index) table.addRow(cells, { line });

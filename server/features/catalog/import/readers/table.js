@@ -2,6 +2,10 @@ import { describeColumns, readHeader } from './columns.js';
 
 const isBlank = (cell) => cell.trim() === '';
 
+// A value keeps its quotation marks when a space follows them.
+const unquote = (cell) =>
+  (cell.endsWith('" ') ? cell.replace(/^"(.*)" $/s, '$1') : cell).trim();
+
 // Spreadsheets guard leading zeros as ="0103" or '0103, and data tools write 110 as 110.0.
 const unguard = (value) =>
   value.replace(/^="(.*)"$|^'(\d.*)$|^(\d+)\.0$/, '$1$2$3');
@@ -59,7 +63,7 @@ export function openTable(firstHeader, sink) {
     }
     const cellsOf = (field) =>
       (header.fields[field] ?? []).map((index) => cells[index] ?? '');
-    const value = (field) => cells[header.fields[field]?.[0]]?.trim() ?? '';
+    const value = (field) => unquote(cells[header.fields[field]?.[0]] ?? '');
     if (header.kind === 'roster') {
       sink.addRow(place, toRosterRow(value, cellsOf));
     } else {
