@@ -22,6 +22,7 @@ function connect(file) {
   handle.pragma('foreign_keys = ON');
   // Erased messages and accounts must not linger in the file's free space.
   handle.pragma('secure_delete = ON');
+  handle.pragma('temp_store = MEMORY');
   handle.pragma('cache_size = -32000');
   handle.pragma('journal_size_limit = 67108864');
   return handle;

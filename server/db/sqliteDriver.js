@@ -1,114 +1,77 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '#domain/time.js';
 import { cacheStatements } from './sqliteStatements.js';
-
-const LOCK_PATIENCE = 30 * SECOND;
+import { SqliteWriter } from './sqliteWriter.js';
 
 /**
- * Kysely's own driver queues reads behind a transaction, and freezes the
- * process while another one writes. Here writes take turns and wait without
- * blocking, and reads use a second connection while a transaction is open.
+ * Kysely's own driver queues reads behind a transaction and commits each write
+ * alone. Here reads use a second connection while a transaction is open.
  */
 export class SqliteDriver {
-  #lastTurn = Promise.resolve();
-
-  constructor(writer, reader) {
-    this.writer = writer;
-    this.reader = reader;
-    this.onWriter = cacheStatements(writer);
-    this.onReader = cacheStatements(reader);
+  constructor(writing, reading) {
+    this.handles = { writing, reading };
+    this.writer = new SqliteWriter(writing);
+    this.onWriter = cacheStatements(writing);
+    this.onReader = cacheStatements(reading);
   }
 
   async init() {}
 
   async acquireConnection() {
     const connection = {
-      // Set while this connection's transaction has the writer.
-      endTurn: null,
-      executeQuery: (query) => this.#execute(connection, query),
+      turn: null,
+      executeQuery: async (query) =>
+        connection.turn ? this.#runInTransaction(query) : this.#runAlone(query),
       streamQuery: ({ sql, parameters }, batchSize) =>
         this.onWriter(sql).stream(parameters, batchSize),
     };
     return connection;
   }
 
-  async #execute({ endTurn }, { sql, parameters }) {
-    if (endTurn) return this.onWriter(sql).run(parameters);
+  #runInTransaction({ sql, parameters }) {
+    return this.writer.run(() => this.onWriter(sql).run(parameters));
+  }
 
-    const prepare = this.writer.inTransaction ? this.onReader : this.onWriter;
-    const statement = prepare(sql);
-    if (statement.readonly) return statement.run(parameters);
+  #runAlone(query) {
+    // The writer's page cache is the warm one, since its own commits keep it valid.
+    const prepare = this.handles.writing.inTransaction
+      ? this.onReader
+      : this.onWriter;
+    const statement = prepare(query.sql);
+    return statement.readonly
+      ? statement.run(query.parameters)
+      : this.#writeAlone(query);
+  }
 
-    const single = {};
-    await this.beginTransaction(single, {});
+  async #writeAlone(query) {
+    const turn = await this.writer.begin();
     try {
-      const result = this.onWriter(sql).run(parameters);
-      await this.commitTransaction(single);
+      const result = this.#runInTransaction(query);
+      await this.writer.commit(turn);
       return result;
     } catch (error) {
-      await this.rollbackTransaction(single);
+      this.writer.rollback(turn);
       throw error;
     }
   }
 
   async beginTransaction(connection, { accessMode }) {
-    const previousTurn = this.#lastTurn;
-    let endTurn;
-    this.#lastTurn = new Promise((resolve) => (endTurn = resolve));
-    await previousTurn;
-    try {
-      if (accessMode === 'read only') this.writer.exec('begin');
-      else await this.#takeWriteLock();
-    } catch (error) {
-      endTurn();
-      throw error;
-    }
-    connection.endTurn = endTurn;
+    connection.turn = await this.writer.begin({
+      readOnly: accessMode === 'read only',
+    });
   }
 
-  async #takeWriteLock() {
-    const deadline = Date.now() + LOCK_PATIENCE;
-    while (!this.#tryWriteLock(deadline)) await sleep(1);
+  async commitTransaction({ turn }) {
+    await this.writer.commit(turn);
   }
 
-  #tryWriteLock(deadline) {
-    this.writer.exec('pragma busy_timeout = 0');
-    try {
-      this.writer.exec('begin immediate');
-      return true;
-    } catch (error) {
-      if (error.code.startsWith('SQLITE_BUSY') && Date.now() < deadline)
-        return false;
-      throw error;
-    } finally {
-      this.writer.exec('pragma busy_timeout = 5000');
-    }
-  }
-
-  async commitTransaction(connection) {
-    this.writer.exec('commit');
-    this.#finish(connection);
-  }
-
-  async rollbackTransaction(connection) {
-    try {
-      // After some failures, such as a full disk, SQLite has rolled back itself.
-      if (this.writer.inTransaction) this.writer.exec('rollback');
-    } finally {
-      this.#finish(connection);
-    }
-  }
-
-  #finish(connection) {
-    connection.endTurn();
-    connection.endTurn = null;
+  async rollbackTransaction({ turn }) {
+    this.writer.rollback(turn);
   }
 
   async releaseConnection() {}
 
   async destroy() {
-    await this.#lastTurn;
-    this.reader.close();
-    this.writer.close();
+    await this.writer.flush();
+    this.handles.reading.close();
+    this.handles.writing.close();
   }
 }

@@ -8,7 +8,7 @@ const metaResponse = z.object({
   contactEmail: z.string().nullable(),
 });
 
-export function metaRoutes(app, { config, mailer }) {
+export function metaRoutes(app, { config, mailer, receiptVerifier }) {
   app.get('/health', {
     config: { access: 'public', rateLimit: false },
     schema: {
@@ -28,7 +28,7 @@ export function metaRoutes(app, { config, mailer }) {
       demo: config.demo,
       mail: mailer !== null,
       assistant: config.aiUrl !== undefined,
-      purchases: config.localBilling,
+      purchases: receiptVerifier !== null,
       contactEmail: config.contactEmail,
     }),
   });
