@@ -35,11 +35,13 @@ function filesIn(entry) {
     .flatMap((name) => filesIn(path.join(entry, name)));
 }
 
+const sourceFiles = SOURCES.flatMap((source) =>
+  filesIn(path.join(ROOT, source))
+);
+
 function fingerprint() {
   const hash = createHash('sha256').update(String(quality));
-  for (const file of SOURCES.flatMap((source) =>
-    filesIn(path.join(ROOT, source))
-  )) {
+  for (const file of sourceFiles) {
     hash.update(path.relative(ROOT, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -65,6 +67,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
     ...QUIET_EXPO,
     EXPO_PUBLIC_API_URL: '',
   });
+  const { trimIconFont } = await import('./support/trimIconFont.js');
+  await trimIconFont(sourceFiles, filesIn(DIST));
   await Promise.all(
     filesIn(DIST)
       .filter((file) => COMPRESSIBLE.test(file))

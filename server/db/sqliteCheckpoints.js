@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { SqliteDriver } from './sqliteDriver.js';
 
 const THREAD = new URL('sqliteCheckpointThread.js', import.meta.url);
 const COMMITS_BEFORE_THREAD = 200;
@@ -12,19 +11,20 @@ const MAX_LOG_PAGES = 10_000;
  * server for 20 ms many times a second. Here a thread does the copying, and the
  * commit that finds the log long has little left to do before it starts over.
  */
-export class CheckpointingDriver extends SqliteDriver {
+export class Checkpoints {
+  #handle;
   #commits = 0;
   #thread = null;
   #readyAt = 0;
 
-  async init() {
-    this.writer.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
+  constructor(handle) {
+    this.#handle = handle;
+    handle.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
   }
 
-  async commitTransaction(connection) {
-    await super.commitTransaction(connection);
+  afterCommit() {
     // Short commands and quiet servers are spared the thread's memory.
-    if (this.writer.memory || ++this.#commits < COMMITS_BEFORE_THREAD) return;
+    if (this.#handle.memory || ++this.#commits < COMMITS_BEFORE_THREAD) return;
     if (performance.now() < this.#readyAt) return;
     this.#readyAt = Infinity;
     this.#thread ??= this.#startThread();
@@ -33,7 +33,7 @@ export class CheckpointingDriver extends SqliteDriver {
 
   #startThread() {
     const worker = new Worker(THREAD, {
-      workerData: this.writer.name,
+      workerData: this.#handle.name,
       execArgv: [],
     });
     worker.on('message', () => (this.#readyAt = performance.now() + PAUSE));
@@ -42,11 +42,10 @@ export class CheckpointingDriver extends SqliteDriver {
     return { worker, ended: once(worker, 'exit').catch(() => {}) };
   }
 
-  async destroy() {
+  async close() {
     this.#commits = -Infinity;
     this.#thread?.worker.ref();
     this.#thread?.worker.postMessage('close');
     await this.#thread?.ended;
-    await super.destroy();
   }
 }

@@ -70,7 +70,7 @@ export class SqliteDriver {
   async releaseConnection() {}
 
   async destroy() {
-    await this.writer.flush();
+    await this.writer.close();
     this.handles.reading.close();
     this.handles.writing.close();
   }

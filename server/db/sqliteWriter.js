@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#domain/time.js';
+import { Checkpoints } from './sqliteCheckpoints.js';
 
 const LOCK_PATIENCE = 30 * SECOND;
 
@@ -10,12 +11,14 @@ const LOCK_PATIENCE = 30 * SECOND;
  */
 export class SqliteWriter {
   #handle;
+  #checkpoints;
   #lastTurn = Promise.resolve();
   // The `{ resolve, reject }` of each transaction that waits for the commit.
   #waiting = [];
 
   constructor(handle) {
     this.#handle = handle;
+    this.#checkpoints = new Checkpoints(handle);
   }
 
   async #takeTurn() {
@@ -75,7 +78,7 @@ export class SqliteWriter {
   async commit(turn) {
     if (turn.readOnly) return this.rollback(turn);
     this.run(() => turn.joined && this.#handle.exec('release member'));
-    if (!turn.joined) setImmediate(() => this.flush());
+    if (!turn.joined) setImmediate(() => this.#flush());
     const stored = new Promise((resolve, reject) =>
       this.#waiting.push({ resolve, reject })
     );
@@ -96,8 +99,13 @@ export class SqliteWriter {
     }
   }
 
+  async close() {
+    await this.#flush();
+    await this.#checkpoints.close();
+  }
+
   /** Commits once the transactions that have begun are through. */
-  async flush() {
+  async #flush() {
     const end = await this.#takeTurn();
     try {
       this.#commitAll();
@@ -111,6 +119,7 @@ export class SqliteWriter {
     try {
       this.#handle.exec('commit');
       this.#settle();
+      this.#checkpoints.afterCommit();
     } catch (error) {
       this.#settle(error);
       if (this.#handle.inTransaction) this.#handle.exec('rollback');
