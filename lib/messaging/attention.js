@@ -9,6 +9,7 @@ export function createAttention({ getState, clock }, connection) {
   let isForeground = true;
   let toldSeq = 0;
   let typedAt = 0;
+  const readOffline = new Map();
 
   const viewedId = () => (isForeground ? openId : null);
 
@@ -21,10 +22,16 @@ export function createAttention({ getState, clock }, connection) {
     if (!conversation?.unreadCount || revision === NEVER_FETCHED) return;
     if (!(seq > Math.max(toldSeq, conversation.readSeq))) return;
     if (connection.send({ type: 'read', conversationId, seq })) toldSeq = seq;
+    else readOffline.set(conversationId, seq);
   }
 
   function tell() {
     toldSeq = 0;
+    for (const [conversationId, seq] of readOffline) {
+      if (!connection.send({ type: 'read', conversationId, seq })) break;
+      readOffline.delete(conversationId);
+      if (conversationId === viewedId()) toldSeq = seq;
+    }
     connection.send({ type: 'viewing', conversationId: viewedId() });
     markRead();
   }

@@ -114,6 +114,22 @@ test('an open conversation is read in the foreground only', async () => {
   await until(() => b.state().unreadTotal === 0);
 });
 
+test('what was read offline is marked on reconnecting, and nothing newer', async () => {
+  const { a, b, id } = await twoPhones();
+  a.chat.send(id, 'seen');
+  await until(() => b.state().unreadTotal === 1);
+  await b.chat.loadThread(id);
+  b.setOnline(false);
+  b.chat.open(id);
+  b.chat.close(id);
+  a.chat.send(id, 'unseen');
+  await until(a.isSettled);
+
+  b.setOnline(true);
+  await until(() => a.state().conversations[id].partnerReadSeq === 1);
+  assert.equal((await inboxOf(b.user)).unreadTotal, 1);
+});
+
 test('a refused message waits for the user, and holds up no other', async () => {
   const { a, b, id } = await twoPhones();
   const other = await a.chat.openWith((await server.signUp()).id);

@@ -91,6 +91,15 @@ test('frames sent without waiting are stored and delivered in order', async () =
   assert.deepEqual(await textsOf(b, id), received);
 });
 
+test('a burst of the longest messages does not drop a healthy reader', async () => {
+  const { a, b, id } = await startChat(server);
+  await b.live.say(id, 'go on');
+  const text = 'ش'.repeat(4000);
+  await Promise.all(Array.from({ length: 400 }, () => a.live.say(id, text)));
+  await b.live.next('conversation', (f) => f.conversation.unreadCount === 400);
+  assert.equal(b.live.all('message').length, 401);
+});
+
 test('a repeated clientId is acknowledged again and stores nothing', async () => {
   const { a, b, id } = await startChat(server);
   const repeat = () => a.live.say(id, 'once', { clientId: 'same' });

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#domain/time.js';
 import { newId } from '#server/support/ids.js';
 
-const MAX_UNSENT_BYTES = 1024 * 1024;
+const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 const GOODBYE_TIME = SECOND;
 
 /** One open socket of a signed-in user. */

@@ -64,7 +64,7 @@ export function createDelivery({ db, log }, peers) {
     return sockets.filter(({ openedAt }) => openedAt < message.createdAt);
   }
 
-  function framesFor(change, member, totals) {
+  function framesFor(change, member, totals, isLast) {
     const { conversationId, removed, rows } = change;
     const { message } = rows;
     const { userId } = member;
@@ -79,7 +79,7 @@ export function createDelivery({ db, log }, peers) {
         JSON.stringify({ type: 'message_deleted', conversationId, ...removed })
       );
     }
-    frames.push(conversationFrame(presentConversation(member)));
+    if (isLast) frames.push(conversationFrame(presentConversation(member)));
     if (userId === change.countedId) {
       frames.push(`{"type":"unread","total":${totals.get(userId) ?? 0}}`);
     }
@@ -97,11 +97,19 @@ export function createDelivery({ db, log }, peers) {
       changes.flatMap(({ countedId }) => countedId ?? [])
     );
 
+    // In a burst a row is already in its final state, so it is sent once.
+    const lastChanges = new Map(
+      changes
+        .filter(({ isRepeat }) => !isRepeat)
+        .flatMap((change) => change.rows.members.map((row) => [row, change]))
+    );
+
     for (const change of changes) {
       for (const member of change.rows.members) {
         const audience = audienceOf(change, member.userId);
         if (audience.length === 0) continue;
-        for (const frame of framesFor(change, member, totals)) {
+        const isLast = (lastChanges.get(member) ?? change) === change;
+        for (const frame of framesFor(change, member, totals, isLast)) {
           for (const peer of audience) peer.send(frame);
         }
       }
