@@ -87,6 +87,13 @@ test('a student chooses a professor for a course', async ({ server, open }) => {
   await expectAccessible(page);
 
   await button(page, 'Compare').click();
+  await button(page, 'Remove Adel Marzan').click();
+  await button(page, 'Add a professor').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Adel Marzan/ })
+    .click();
+  await expect(score(page, 'Overall, Adel Marzan, 3.0')).toBeVisible();
   await expect(
     score(page, 'Overall, Zainab Qorrani, 4.7, highest')
   ).toBeVisible();

@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { comparisonRows } from '@/domain/comparison';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { scaleEnds } from '@/lib/reviews/scaleEnds';
 
 export function ComparisonTable({ type, entries }) {
   const { t } = useTranslation();
@@ -20,10 +21,7 @@ export function ComparisonTable({ type, entries }) {
             </Text>
             {row.isNeutral && (
               <Text variant="caption" color="muted">
-                {t('ratings.ends', {
-                  low: t(`criteria.${row.name}.low`),
-                  high: t(`criteria.${row.name}.high`),
-                })}
+                {scaleEnds(t, row.name)}
               </Text>
             )}
           </Row>

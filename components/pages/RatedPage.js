@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewList } from '@/components/reviews/ReviewList';
@@ -25,45 +26,63 @@ export function RatedPage({ type, id, courseId, Overview }) {
   const sort = REVIEW_SORTS.find((name) => name === params.sort);
   const query = useTargetPage(type, id, { courseId, sort });
   const [isScrolled, onScroll] = useScrolledPast();
+  // The scores fill the first screen, so they are painted before the list and the bars are built.
+  const isPainted = useDeferredValue(Boolean(query.data), false);
 
   return (
     <>
-      <PageHeader type={type} entry={query.data} isScrolled={isScrolled} />
+      <PageHeader
+        type={type}
+        entry={isPainted && query.data}
+        isScrolled={isScrolled}
+      />
       <QueryState query={query} skeleton={<PageSkeleton />}>
-        {(page) => (
-          <>
-            <ReviewList
-              type={type}
-              query={query}
-              revealId={params.reveal}
-              onRevealed={forgetReveal}
-              onScroll={onScroll}
-              header={
-                <Column gap="lg" style={styles.header}>
-                  <Overview page={page} isOutdated={query.isPlaceholderData} />
-                  {page.items.length > 0 && (
-                    <ReviewsTitle sort={sort} canSort={page.items.length > 1} />
-                  )}
-                </Column>
-              }
-              empty={{
-                icon: 'rate-review',
-                title: t(
-                  page.courseId ? 'pages.noCourseReviews' : 'pages.noReviews'
-                ),
-                message: page.locked ? undefined : t('pages.beFirst'),
-                action: page.locked
-                  ? undefined
-                  : {
-                      label: t('pages.writeFirst'),
-                      needsNetwork: true,
-                      href: formHref(type, page.id, { courseId }),
-                    },
-              }}
-            />
-            <RateBar type={type} page={page} />
-          </>
-        )}
+        {(page) =>
+          !isPainted ? (
+            <Column gap="lg" style={styles.header}>
+              <Overview page={page} />
+            </Column>
+          ) : (
+            <>
+              <ReviewList
+                type={type}
+                query={query}
+                revealId={params.reveal}
+                onRevealed={forgetReveal}
+                onScroll={onScroll}
+                header={
+                  <Column gap="lg" style={styles.header}>
+                    <Overview
+                      page={page}
+                      isOutdated={query.isPlaceholderData}
+                    />
+                    {page.items.length > 0 && (
+                      <ReviewsTitle
+                        sort={sort}
+                        canSort={page.items.length > 1}
+                      />
+                    )}
+                  </Column>
+                }
+                empty={{
+                  icon: 'rate-review',
+                  title: t(
+                    page.courseId ? 'pages.noCourseReviews' : 'pages.noReviews'
+                  ),
+                  message: page.locked ? undefined : t('pages.beFirst'),
+                  action: page.locked
+                    ? undefined
+                    : {
+                        label: t('pages.writeFirst'),
+                        needsNetwork: true,
+                        href: formHref(type, page.id, { courseId }),
+                      },
+                }}
+              />
+              <RateBar type={type} page={page} />
+            </>
+          )
+        }
       </QueryState>
     </>
   );

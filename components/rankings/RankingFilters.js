@@ -11,7 +11,6 @@ const setFilter = (name) => (value) =>
 
 export function ProfessorFilters({ universityId, department }) {
   const { t } = useTranslation();
-  const departments = useDepartments(universityId).data?.items ?? [];
 
   return (
     <ChipRow>
@@ -27,21 +26,31 @@ export function ProfessorFilters({ universityId, department }) {
           })
         }
       />
-      {departments.length > 0 && (
-        <Select
-          chip
-          label={t('rankings.department')}
-          placeholder={t('rankings.allDepartments')}
-          clearLabel={t('rankings.allDepartments')}
-          options={departments.map(({ name }) => ({
-            value: name,
-            label: name,
-          }))}
-          value={department}
-          onChange={setFilter('department')}
-        />
-      )}
+      {universityId ? (
+        <DepartmentFilter universityId={universityId} department={department} />
+      ) : null}
     </ChipRow>
+  );
+}
+
+function DepartmentFilter({ universityId, department }) {
+  const { t } = useTranslation();
+  const departments = useDepartments(universityId).data?.items ?? [];
+  if (departments.length === 0) return null;
+
+  return (
+    <Select
+      chip
+      label={t('rankings.department')}
+      placeholder={t('rankings.allDepartments')}
+      clearLabel={t('rankings.allDepartments')}
+      options={departments.map(({ name }) => ({
+        value: name,
+        label: name,
+      }))}
+      value={department}
+      onChange={setFilter('department')}
+    />
   );
 }
 

@@ -56,6 +56,6 @@ export function NeutralScale({ name, value }) {
 }
 
 const styles = StyleSheet.create({
-  label: { width: '38%' },
+  label: { width: '44%' },
   fill: { flex: 1 },
 });

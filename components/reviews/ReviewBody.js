@@ -33,7 +33,7 @@ export function ReviewBody({ review }) {
 // The first three criteria have a line of their own, so none is left hanging alone.
 function CriterionStars({ kind, ratings }) {
   const { t } = useTranslation();
-  const separatorBefore = (index) => (index === 3 ? '\n' : '  ·  ');
+  const separatorBefore = (index) => (index === 3 ? '\n' : ' · ');
 
   return (
     <Text variant="detail" color="muted">

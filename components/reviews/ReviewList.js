@@ -1,15 +1,10 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { PagedList, SkeletonRows } from '@/components/ui';
+import { useEffect, useRef, useState } from 'react';
+import { PagedList } from '@/components/ui';
 import { useToggleHelpful } from '@/hooks/reviews/useReviewWrites';
 import { formHref } from '@/lib/reviews/links';
 import { OwnReviewCard } from './OwnReviewCard';
 import { ReportSheet } from './ReportSheet';
 import { ReviewRow } from './ReviewRow';
-
-const WITHOUT_ROWS = {
-  items: [],
-  ListEmptyComponent: <SkeletonRows count={1} />,
-};
 
 const rowTypeOf = (review) => (review.mine ? 'own' : 'other');
 
@@ -19,12 +14,10 @@ export function ReviewList({ type, query, revealId, onRevealed, ...list }) {
   const [reported, setReported] = useState(null);
   const listRef = useRef(null);
   const { id, locked, items } = query.data;
-  // The scores fill the first screen, so they are painted before the reviews are drawn.
-  const isWaiting = useDeferredValue(false, items.length > 0);
-  const revealIndex =
-    revealId && !isWaiting
-      ? items.findIndex((review) => review.id === revealId)
-      : -1;
+
+  const revealIndex = revealId
+    ? items.findIndex((review) => review.id === revealId)
+    : -1;
 
   useEffect(() => {
     if (revealIndex < 0) return;
@@ -65,7 +58,6 @@ export function ReviewList({ type, query, revealId, onRevealed, ...list }) {
         renderItem={renderReview}
         getItemType={rowTypeOf}
         {...list}
-        {...(isWaiting && WITHOUT_ROWS)}
       />
       <ReportSheet review={reported} onClose={() => setReported(null)} />
     </>

@@ -11,6 +11,7 @@ import {
 import { EntryHeading } from '@/components/pages/EntryHeading';
 import { CRITERIA, NEUTRAL_CRITERIA, STARS } from '@/domain/ratings';
 import { useReviewForm } from '@/hooks/reviews/useReviewForm';
+import { scaleEnds } from '@/lib/reviews/scaleEnds';
 import { CourseField } from './CourseField';
 import { DisclosureFields } from './DisclosureFields';
 import { ReviewPreview } from './ReviewPreview';
@@ -96,6 +97,7 @@ export function ReviewForm({
 function CriterionField({ form, name }) {
   const { t } = useTranslation();
   const neutral = NEUTRAL_CRITERIA.includes(name);
+  const label = t(`criteria.${name}.label`);
   const scale = neutral ? name : 'quality';
 
   return (
@@ -103,15 +105,7 @@ function CriterionField({ form, name }) {
       form={form}
       name={`ratings.${name}`}
       as={StarInput}
-      label={t(`criteria.${name}.label`)}
-      hint={
-        neutral
-          ? t('ratings.ends', {
-              low: t(`criteria.${name}.low`),
-              high: t(`criteria.${name}.high`),
-            })
-          : undefined
-      }
+      label={neutral ? `${label} (${scaleEnds(t, name)})` : label}
       words={STARS.map((stars) => t(`reviewForm.words.${scale}.${stars}`))}
       neutral={neutral}
     />
