@@ -64,6 +64,24 @@ test('signing up with a university and two courses opens Home, and Profile lists
   ).toBeVisible();
 });
 
+test('the list of universities scrolls in its sheet, and Escape closes it', async ({
+  open,
+}) => {
+  const page = await open('/sign-up');
+  await button(page, 'University').click();
+  const first = page.getByRole('radio').first();
+  await first.hover();
+  await expect(first).toBeInViewport();
+  const last = page.getByRole('radio', { name: /^Zayed University/ }).first();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('an email in use is named beside its field, and the form keeps what was typed', async ({
   server,
   open,

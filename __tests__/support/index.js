@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderRouter, waitFor } from 'expo-router/testing-library';
-import { Alert } from 'react-native';
+import { Alert, I18nManager } from 'react-native';
 import { beginSession } from '@/stores/session';
 import { setLanguage } from '@/stores/settings';
 import { fakeServer } from './fakeServer';
@@ -35,6 +35,7 @@ export async function openApp(
   const me = user && { ...student, ...user };
   const requests = fakeServer({ 'GET /meta': META, 'GET /me': me, ...answers });
   setLanguage(language);
+  I18nManager.forceRTL(language === 'ar');
   if (me) await beginSession({ token: 'token', user: me });
 
   const app = renderRouter('./app', { initialUrl: url });

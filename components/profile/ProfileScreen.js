@@ -3,8 +3,10 @@ import { SubscriptionSummary } from '@/components/billing/SubscriptionSummary';
 import { SuggestedReviews } from '@/components/reviews/SuggestedReviews';
 import {
   Button,
+  IconButton,
   IconTile,
   Notice,
+  ScreenHeader,
   ScrollScreen,
   TileGroup,
 } from '@/components/ui';
@@ -31,6 +33,12 @@ export function ProfileScreen() {
 
   return (
     <ScrollScreen onRefresh={reloadAll}>
+      <ScreenHeader
+        title={t('tabs.profile')}
+        actions={
+          <IconButton icon="edit" label={t('profile.edit')} href="/me/edit" />
+        }
+      />
       <ProfileSummary />
       {me.suspended && (
         <Notice

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Column, IconButton, Row, Text } from '@/components/ui';
+import { Avatar, Badge, Column, Row, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
 
 export function ProfileSummary() {
   const { t } = useTranslation();
   const localName = useLocalName();
   const { displayName, avatarUrl, university, major, year, verified } = useMe();
-  const studies = [major, year && t('profile.inYear', { year })]
-    .filter(Boolean)
-    .join(' · ');
+  const detailLine = useDetailLine();
+  const studies = detailLine(major, year && t('profile.inYear', { year }));
 
   return (
     <Row gap="lg">
@@ -30,7 +30,6 @@ export function ProfileSummary() {
           </Row>
         )}
       </Column>
-      <IconButton icon="edit" label={t('profile.edit')} href="/me/edit" />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
@@ -7,9 +7,14 @@ import { Column } from './Layout';
 import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
 
+const NARROWEST_FOR_THREE = 320;
+
 export function IconTile({ icon, label, count, ...props }) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsThree = width / fontScale >= NARROWEST_FOR_THREE;
+
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, !fitsThree && styles.half]}>
       <Card flush style={styles.tile} {...props}>
         <Avatar icon={icon} size={40} square />
         <Text variant="label" center>
@@ -21,7 +26,7 @@ export function IconTile({ icon, label, count, ...props }) {
   );
 }
 
-/** A titled grid of `IconTile`s, three to a row. */
+/** A titled grid of `IconTile`s, three to a row, or two with large text. */
 export function TileGroup({ title, children }) {
   return (
     <Column>
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACE.md / 2,
   },
   cell: { width: '33.33%', padding: SPACE.md / 2 },
+  half: { width: '50%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
