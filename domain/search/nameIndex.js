@@ -66,16 +66,17 @@ export class NameIndex {
 
   /**
    * The best `limit` matches as `{ id, score, closeness }`. `accept(id, group)` filters
-   * them, and the group `prefer` leads among matches that are about as close.
+   * them, and the group `prefer` leads among matches that are about as close. `rival`
+   * is the best closeness that another index has found for the same query.
    */
-  search(query, { accept, prefer, limit = 20 } = {}) {
+  search(query, { accept, prefer, limit = 20, rival = 0 } = {}) {
     const all = this.#split(query);
     const words = this.#isPerson ? withoutTitles(all) : all;
     if (words.length === 0) return [];
 
     const preferred = prefer ? this.#groups.get(prefer) : null;
     const search = new Search(this.#vocabulary, { accept, preferred, limit });
-    return search.run(words.slice(0, MAX_TERMS));
+    return search.run(words.slice(0, MAX_TERMS), rival);
   }
 
   #split(text) {

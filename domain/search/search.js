@@ -11,7 +11,7 @@ const CONVINCING = 0.97;
 const PLAUSIBLE = 0.85;
 
 // One word meets its closest names first, so beyond these only the preferred group can win.
-const ONE_WORD_CANDIDATES = 1200;
+const ONE_WORD_CANDIDATES = 500;
 const LOOSE_CANDIDATES = 300;
 
 // Marks the entries that a pass has met, which is cheaper than keeping a set of them.
@@ -32,7 +32,8 @@ export class Search {
     this.#ranking = new Ranking({ limit, preferred });
   }
 
-  run(typed) {
+  /** `rival` is the closeness already reached elsewhere, which makes guessing pointless. */
+  run(typed, rival) {
     const plain = plainReadings(typed);
     const [{ words }] = plain;
     const isBelow = (closeness) => this.#ranking.bestCloseness < closeness;
@@ -41,6 +42,8 @@ export class Search {
     if (isBelow(CONVINCING)) {
       regroupedReadings(words, this.#vocabulary).forEach(this.#matchClosely);
     }
+    if (rival >= PLAUSIBLE) return this.#ranking.results();
+
     if (isBelow(PLAUSIBLE)) plain.forEach(this.#matchLoosely);
     if (isBelow(FAIRLY_CLOSE))
       shortenedReadings(words).forEach(this.#matchClosely);

@@ -117,7 +117,8 @@ export class Vocabulary {
         if (begun === 0 || word.isArabic !== typed.isArabic) measure(word);
       });
     }
-    if (known || typed.text.length < 4) return;
+    // Looking for slips is the dearest step, and what starts a word has none so far.
+    if (begun > 0 || typed.text.length < 4) return;
 
     const slipped = (word) => {
       found(word, typoCloseness(typed, 1));

@@ -69,15 +69,15 @@ export class CatalogIndex {
       (!universityId || group === universityId) &&
       (!emirate || this.#emirates.get(group) === emirate);
     const types = type ? [type] : Object.keys(this.#indexes);
-    const hits = types.flatMap((each) =>
-      this.#indexes[each]
-        .search(q, { accept, prefer, limit })
-        .map((hit) => ({
-          ...hit,
-          type: each,
-          score: hit.score + leadOf(each, hit),
-        }))
-    );
+    const hits = [];
+    for (const each of types) {
+      const whole = hits.filter(({ isPartial }) => !isPartial);
+      const rival = Math.max(0, ...whole.map(({ closeness }) => closeness));
+      const options = { accept, prefer, limit, rival };
+      for (const hit of this.#indexes[each].search(q, options)) {
+        hits.push({ ...hit, type: each, score: hit.score + leadOf(each, hit) });
+      }
+    }
     return withoutStragglers(hits).slice(0, limit);
   }
 

@@ -7,7 +7,7 @@ import {
 } from '../queries/results.js';
 
 /** Whoever has scrolled this far is better served by typing another letter. */
-export const MAX_RESULTS = 1000;
+export const MAX_RESULTS = 500;
 
 const RESULTS_OF = {
   professor: professorResults,
