@@ -19,7 +19,6 @@ export function PersonRow({ person, reason, showUniversity, ...row }) {
       subtitle={isAtHome && studies ? studies : university}
       leading={<Avatar name={person.displayName} url={person.avatarUrl} />}
       href={`/people/${person.id}`}
-      lines={1}
       {...row}
     >
       {!isAtHome && studies && !reason ? (
