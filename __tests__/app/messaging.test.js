@@ -11,6 +11,11 @@ import {
   waitFor,
 } from '../support';
 
+// Phones bundle its source. In the CommonJS build, Babel misses some of its worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
+
 const message = (seq, senderId, text, more) => ({
   id: `m${seq}`,
   conversationId: 'c1',
