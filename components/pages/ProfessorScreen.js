@@ -21,7 +21,7 @@ export function ProfessorScreen() {
 }
 
 /** `isOutdated` says that `page` is still the one from before the filter changed. */
-function ProfessorOverview({ page, isOutdated }) {
+function ProfessorOverview({ page, isOutdated, scoresOnly }) {
   const { t } = useTranslation();
   const { courseId: wanted = null } = useLocalSearchParams();
   const courseId = isOutdated ? wanted : page.courseId;
@@ -54,7 +54,7 @@ function ProfessorOverview({ page, isOutdated }) {
           <RatingSummary type="professor" rating={page} />
         </Column>
       </Column>
-      <CoursesTaught courses={page.courses} />
+      {!scoresOnly && <CoursesTaught courses={page.courses} />}
     </>
   );
 }

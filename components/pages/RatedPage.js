@@ -40,7 +40,7 @@ export function RatedPage({ type, id, courseId, Overview }) {
         {(page) =>
           !isPainted ? (
             <Column gap="lg" style={styles.header}>
-              <Overview page={page} />
+              <Overview page={page} scoresOnly />
             </Column>
           ) : (
             <>

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { PagedList } from '@/components/ui';
-import { useToggleHelpful } from '@/hooks/reviews/useReviewWrites';
 import { formHref } from '@/lib/reviews/links';
 import { OwnReviewCard } from './OwnReviewCard';
 import { ReportSheet } from './ReportSheet';
@@ -10,7 +9,6 @@ const rowTypeOf = (review) => (review.mine ? 'own' : 'other');
 
 /** A page's reviews. It scrolls to the one named by `revealId`, once that has loaded. */
 export function ReviewList({ type, query, revealId, onRevealed, ...list }) {
-  const toggleHelpful = useToggleHelpful();
   const [reported, setReported] = useState(null);
   const listRef = useRef(null);
   const { id, locked, items } = query.data;
@@ -31,13 +29,7 @@ export function ReviewList({ type, query, revealId, onRevealed, ...list }) {
 
   function renderReview(review) {
     if (!review.mine)
-      return (
-        <ReviewRow
-          review={review}
-          onToggleHelpful={toggleHelpful.mutate}
-          onReport={setReported}
-        />
-      );
+      return <ReviewRow review={review} onReport={setReported} />;
     const isEditable =
       type !== 'tutor' && !locked && review.outcome !== 'superseded';
     return (

@@ -2,16 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Chip, Column, IconButton, Row } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
+import { useToggleHelpful } from '@/hooks/reviews/useReviewWrites';
 import { useOnline } from '@/hooks/useOnline';
 import { createStyles } from '@/hooks/useTheme';
 import { ReviewBody } from './ReviewBody';
 import { ReviewByline } from './ReviewByline';
 
-/** Someone else's review. Rows are recycled, so the list holds all state. */
-export function ReviewRow({ review, onToggleHelpful, onReport }) {
+/** Someone else's review. Rows are recycled, so the list holds the report sheet. */
+export function ReviewRow({ review, onReport }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useOnline();
+  const toggleHelpful = useToggleHelpful();
   const { helpfulCount, votedHelpful, reportedByMe } = review;
 
   return (
@@ -29,7 +31,7 @@ export function ReviewRow({ review, onToggleHelpful, onReport }) {
           }
           selected={votedHelpful}
           disabled={!isOnline}
-          onPress={() => onToggleHelpful(review)}
+          onPress={() => toggleHelpful.mutate(review)}
         />
         {reportedByMe ? (
           <Badge
