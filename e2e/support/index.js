@@ -1,24 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { STORAGE_KEYS } from '../../constants/storageKeys.js';
 import { startServer } from '../../server/test/support/server.js';
+import { addDevice } from './device.js';
 
 export { expect };
 
 // Chromium logs every refused or failed request, and tests cause those on purpose.
 const NETWORK_NOISE =
   /Failed to load resource|WebSocket (connection|is closed)|blocked by Playwright/;
-
-async function deviceStorage({ user, theme = 'system', language = 'en' }) {
-  const saved = (state) => JSON.stringify({ state, version: 0 });
-  const items = { [STORAGE_KEYS.settings]: saved({ theme, language }) };
-  if (user) {
-    const me = await user.ok.get('/me');
-    items[STORAGE_KEYS.token] = user.token;
-    items[STORAGE_KEYS.session] = saved({ user: me, ownerId: me.id });
-  }
-  return Object.entries(items).map(([name, value]) => ({ name, value }));
-}
 
 export const test = base.extend({
   serverOptions: [{}, { scope: 'worker', option: true }],
@@ -40,16 +29,8 @@ export const test = base.extend({
     const contexts = [];
     const complaints = [];
 
-    await provide(async (url, { user, theme, language, ...options } = {}) => {
-      const localStorage = await deviceStorage({ user, theme, language });
-      const context = await browser.newContext({
-        baseURL: server.url,
-        storageState: {
-          cookies: [],
-          origins: [{ origin: server.url, localStorage }],
-        },
-        ...options,
-      });
+    await provide(async (url, options) => {
+      const context = await addDevice(browser, server, options);
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => complaints.push(error.stack));

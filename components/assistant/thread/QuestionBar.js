@@ -16,7 +16,7 @@ import { useMeta } from '@/hooks/accounts/useMeta';
 import { useLanguage } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { errorMessage, fieldMessage } from '@/lib/i18n/errors';
-import { composerInput } from '@/lib/messaging/composerInput';
+import { claimSendKey, growingInput } from '@/lib/messaging/composerInput';
 import { setQuestionDraft, useQuestionDrafts } from '@/stores/questionDrafts';
 import { AllowanceText } from '../AllowanceText';
 
@@ -32,7 +32,7 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
   const canSend = Boolean(data) && isOnline && !isAsking;
   const send = () => canSend && onAsk(data.text);
   const shown = isAsking ? '' : draft;
-  const { inputStyle, ...keyboard } = composerInput(shown, send);
+  const { inputStyle, rows } = growingInput(shown);
 
   return (
     <Footer>
@@ -64,7 +64,8 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
               onChange={(text) => setQuestionDraft(draftId, text)}
               style={styles.box}
               inputStyle={[styles.input, inputStyle]}
-              {...keyboard}
+              rows={rows}
+              onKeyPress={(event) => claimSendKey(event) && send()}
             />
           </Column>
           <IconButton
