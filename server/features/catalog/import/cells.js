@@ -82,6 +82,20 @@ function joinCode({ code, subject, number }) {
   return /^\d+$/.test(prefix) ? prefix + rest : `${prefix} ${rest}`;
 }
 
+const readCode = remember((written) => {
+  if (written.length > MAX_LENGTH.title)
+    return { reason: 'too_long', value: written };
+  const [, codeAlone = written, title = ''] =
+    CODE_AND_TITLE.exec(written) ?? [];
+  const code = cleanCode(codeAlone);
+  // A title such as "Physics 1" in the place of a code must not become one.
+  const isCode =
+    isCourseCode(code) && /\d\d/.test(code) && !/\p{L}{9}/u.test(code);
+  return isCode
+    ? { code, key: courseKey(code), title }
+    : { reason: 'bad_code', value: written };
+});
+
 /** Gives `{ code, key, title }`, `{ reason, value }` for a skip, or null for no course. */
 export function readCourse(row) {
   const written = joinCode({
@@ -90,20 +104,15 @@ export function readCourse(row) {
     number: tidy(row.number),
   });
   const ownTitle = tidy(row.title);
-  const [, codeAlone = written, titleBeside = ''] =
-    CODE_AND_TITLE.exec(written) ?? [];
   const title = isRank(ownTitle) ? '' : ownTitle;
   if (written === '') return title ? { reason: 'no_code', value: title } : null;
+  if (title.length > MAX_LENGTH.title)
+    return { reason: 'too_long', value: title };
 
-  const code = cleanCode(codeAlone);
-  // A title such as "Physics 1" in the place of a code must not become one.
-  if (!isCourseCode(code) || !/\d\d/.test(code) || /\p{L}{9}/u.test(code)) {
-    return { reason: 'bad_code', value: written };
-  }
-  if (title.length > MAX_LENGTH.title || written.length > MAX_LENGTH.title) {
-    return { reason: 'too_long', value: title || written };
-  }
-  return { code, key: courseKey(code), title: title || titleBeside };
+  const course = readCode(written);
+  return course.reason || !title
+    ? course
+    : { code: course.code, key: course.key, title };
 }
 
 export const readDepartment = remember((written) => {

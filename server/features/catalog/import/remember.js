@@ -4,10 +4,10 @@ const CAPACITY = 20_000;
 export function remember(compute) {
   const known = new Map();
   return (value) => {
-    if (!known.has(value)) {
-      if (known.size === CAPACITY) known.clear();
-      known.set(value, compute(value));
-    }
-    return known.get(value);
+    const remembered = known.get(value);
+    if (remembered !== undefined) return remembered;
+    const result = compute(value);
+    if (known.size < CAPACITY) known.set(value, result);
+    return result;
   };
 }

@@ -63,7 +63,10 @@ export function openTable(firstHeader, sink) {
     }
     const cellsOf = (field) =>
       (header.fields[field] ?? []).map((index) => cells[index] ?? '');
-    const value = (field) => unquote(cells[header.fields[field]?.[0]] ?? '');
+    const value = (field) =>
+      header.fields[field] === undefined
+        ? ''
+        : unquote(cells[header.fields[field][0]] ?? '');
     if (header.kind === 'roster') {
       sink.addRow(place, toRosterRow(value, cellsOf));
     } else {
