@@ -7,6 +7,7 @@ import { toWesternDigits } from './text.js';
 
 export const ENTRY_TYPES = ['professor', 'course', 'university'];
 export const PROFESSOR_STATUSES = ['active', 'locked', 'withdrawn'];
+export const LISTED_STATUSES = ['active', 'locked'];
 export const QUEUE_KINDS = ['addition', 'correction'];
 export const DAILY_ADDITIONS = 20;
 export const DAILY_CORRECTIONS = 20;

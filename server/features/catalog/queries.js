@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { insertIfNew } from '#server/db/insertIfNew.js';
+import { precompile } from '#server/db/precompile.js';
 
 /**
  * The revision to stamp on the rows that a transaction changes. Taking it makes
@@ -13,23 +15,17 @@ export async function nextRevision(db) {
   return revision;
 }
 
-export async function currentRevision(db) {
-  const { revision } = await db
-    .selectFrom('catalogState')
-    .select('revision')
-    .executeTakeFirst();
-  return revision;
-}
+const selectRevision = precompile((db) =>
+  db.selectFrom('catalogState').select('revision')
+);
+
+export const currentRevision = async (db) =>
+  (await selectRevision(db))[0].revision;
 
 /** Links a professor to a reviewed course, unless the catalogue already does. */
 export async function addReviewLink(db, { professorId, courseId }) {
-  const added = await db
-    .insertInto('professorCourses')
-    .values({ professorId, courseId, origin: 'review' })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('origin')
-    .executeTakeFirst();
-  if (added) await nextRevision(db);
+  const link = { professorId, courseId, origin: 'review' };
+  if (await insertIfNew(db, 'professorCourses', link)) await nextRevision(db);
 }
 
 /** Ends a link that only reviews made. Any other link stays. */
@@ -43,19 +39,6 @@ export async function endReviewLink(db, { professorId, courseId }) {
     .executeTakeFirst();
   if (ended) await nextRevision(db);
 }
-
-/** For `.$call()`: the page that follows `cursor` in the order of `columns`. */
-export const pageBy =
-  (columns, { cursor, limit }) =>
-  (query) => {
-    const keys = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
-    const rest = cursor
-      ? query.where(keys, '>', sql`(${sql.join(cursor)})`)
-      : query;
-    return columns
-      .reduce((ordered, column) => ordered.orderBy(column), rest)
-      .limit(limit + 1);
-  };
 
 /** Maps each of `ids` that was merged to the entry that it became. */
 export async function findMerges(db, table, ids) {

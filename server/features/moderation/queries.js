@@ -1,35 +1,18 @@
 import { sql } from 'kysely';
+import { insertIfNew } from '#server/db/insertIfNew.js';
+import { pageBy } from '#server/db/pageBy.js';
 import {
   selectShown,
   withTarget,
 } from '#server/features/reviews/queries/lists.js';
 
-const compare = (columns, operator, values) =>
-  sql`(${sql.join(columns.map((column) => sql.ref(column)))}) ${sql.raw(operator)} (${sql.join(values)})`;
-
-/** Orders by `columns` and keeps the page that follows `position`. */
-const pageBy = (columns, direction, position, limit) => (query) =>
-  columns
-    .reduce((sorted, column) => sorted.orderBy(column, direction), query)
-    .$if(Boolean(position), (rest) =>
-      rest.where(compare(columns, direction === 'asc' ? '>' : '<', position))
-    )
-    .limit(limit + 1);
-
 /** `reported` sorts before `visible`, so hidden reviews lead; then the longest waiting. */
-export const listQueued = (db, position, limit) =>
+export const listQueued = (db, page) =>
   withTarget(selectShown(db))
     .leftJoin('reviewBars', 'reviewBars.reviewId', 'reviews.id')
     .select(['standing', 'edition', 'queuedAt', 'reviewBars.reviewId as barId'])
     .where('queuedAt', 'is not', null)
-    .$call(
-      pageBy(
-        ['reviews.status', 'queuedAt', 'reviews.id'],
-        'asc',
-        position,
-        limit
-      )
-    )
+    .$call(pageBy(['reviews.status', 'queuedAt', 'reviews.id'], page))
     .execute();
 
 export async function countQueued(db) {
@@ -58,14 +41,7 @@ export const takeRuling = (db, id) =>
   db.deleteFrom('reviewRulings').where('id', '=', id).returningAll().execute();
 
 /** False if a bar was already set through this review. */
-export async function insertBar(db, bar) {
-  const result = await db
-    .insertInto('reviewBars')
-    .values(bar)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows > 0;
-}
+export const insertBar = (db, bar) => insertIfNew(db, 'reviewBars', bar);
 
 export const deleteBar = (db, reviewId) =>
   db
@@ -81,15 +57,15 @@ export const disownBars = (db, authorId) =>
     .where('authorId', '=', authorId)
     .execute();
 
-export const listBars = (db, { cursor, limit }) =>
+export const listBars = (db, page) =>
   db
     .selectFrom('reviewBars')
     .select(['reviewId', 'excerpt', 'createdAt'])
-    .$call(pageBy(['createdAt', 'reviewId'], 'desc', cursor, limit))
+    .$call(pageBy(['createdAt', 'reviewId'], page, 'desc'))
     .execute();
 
 /** The newest first, with the present name of what each entry is about. */
-export const listAuditEntries = (db, { cursor, limit }) =>
+export const listAuditEntries = (db, page) =>
   db
     .selectFrom('auditLog')
     .leftJoin('users as moderators', 'moderators.id', 'moderatorId')
@@ -107,7 +83,7 @@ export const listAuditEntries = (db, { cursor, limit }) =>
         'targetName'
       ),
     ])
-    .$call(pageBy(['auditLog.createdAt', 'auditLog.id'], 'desc', cursor, limit))
+    .$call(pageBy(['auditLog.createdAt', 'auditLog.id'], page, 'desc'))
     .execute();
 
 export const findWithTarget = (db, id) =>

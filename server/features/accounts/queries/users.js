@@ -1,3 +1,5 @@
+import { insertIfNew } from '#server/db/insertIfNew.js';
+
 export const findUser = (db, id) =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 
@@ -9,14 +11,7 @@ export const findUserByEmail = (db, email) =>
     .executeTakeFirst();
 
 /** False if the email is taken. */
-export async function insertUser(db, user) {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('users')
-    .values(user)
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows > 0;
-}
+export const insertUser = (db, user) => insertIfNew(db, 'users', user);
 
 export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).execute();
@@ -35,14 +30,3 @@ export const markSeen = (db, ids, lastSeenAt) =>
 
 export const deleteUser = (db, id) =>
   db.deleteFrom('users').where('id', '=', id).execute();
-
-export async function findUniversity(db, id) {
-  const row = await db
-    .selectFrom('universities')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return (
-    row && { ...row, emailDomains: row.emailDomains.split('|').filter(Boolean) }
-  );
-}

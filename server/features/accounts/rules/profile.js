@@ -1,6 +1,8 @@
 import { currentTier } from '#domain/accounts.js';
 import { toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
+import { findUniversity } from '#server/features/catalog/universities/queries.js';
+import { requireUniversity } from '#server/features/catalog/universities/rules.js';
 import { fieldError, found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import {
@@ -8,12 +10,7 @@ import {
   listEnrolledCourses,
   replaceEnrolments,
 } from '../queries/enrolments.js';
-import {
-  findUniversity,
-  findUser,
-  lockUser,
-  updateUser,
-} from '../queries/users.js';
+import { findUser, lockUser, updateUser } from '../queries/users.js';
 
 export async function readProfile({ db, clock }, userId) {
   const user = found(await findUser(db, userId));
@@ -31,17 +28,6 @@ export async function readProfile({ db, clock }, userId) {
     termsAcceptedAt: toIso(user.termsAcceptedAt),
     createdAt: toIso(user.createdAt),
   };
-}
-
-export async function requireUniversity({ db }, universityId) {
-  if (!(await findUniversity(db, universityId))) {
-    throw fieldError(
-      400,
-      'universityId',
-      'unknown_university',
-      'Choose a university from the list.'
-    );
-  }
 }
 
 async function enrol({ db }, user, courseIds) {
@@ -84,7 +70,7 @@ export const saveProfile = (context, userId, { courseIds, ...changes }) =>
     const before = found(await lockUser(tx.db, userId));
     const after = { ...before, ...changes };
     const hasMoved = after.universityId !== before.universityId;
-    if (hasMoved) await requireUniversity(tx, after.universityId);
+    if (hasMoved) await requireUniversity(tx.db, after.universityId);
     if (courseIds || hasMoved) await enrol(tx, after, courseIds ?? []);
     await changeUser(tx, userId, changes);
     return readProfile(tx, userId);

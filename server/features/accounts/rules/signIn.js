@@ -1,12 +1,13 @@
 import { HOUR } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
+import { requireUniversity } from '#server/features/catalog/universities/rules.js';
 import { ApiError, fieldError } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import { newId } from '#server/support/ids.js';
 import { resetLimit, spend } from '#server/support/limits.js';
 import { findUserByEmail, insertUser, lockUser } from '../queries/users.js';
 import { hashPassword, isPasswordOf } from './passwords.js';
-import { readProfile, requireUniversity } from './profile.js';
+import { readProfile } from './profile.js';
 import { startSession } from './sessions.js';
 
 const SIGN_UPS_PER_ADDRESS = { name: 'sign-up', max: 3000, window: HOUR };
@@ -24,7 +25,7 @@ const enter = async (tx, userId) => ({
 });
 
 export async function signUp(context, { password, ...profile }, address) {
-  await requireUniversity(context, profile.universityId);
+  await requireUniversity(context.db, profile.universityId);
   await spend(context, SIGN_UPS_PER_ADDRESS, address);
   const now = context.clock.now();
   const user = {

@@ -1,4 +1,4 @@
-import { pageBy } from '../queries.js';
+import { pageBy } from '#server/db/pageBy.js';
 
 const selectCourses = (db) =>
   db

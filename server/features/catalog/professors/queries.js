@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
-import { departmentKey } from '#domain/catalog.js';
+import { departmentKey, LISTED_STATUSES } from '#domain/catalog.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
-import { pageBy } from '../queries.js';
-
-export const LISTED_STATUSES = ['active', 'locked'];
 
 const selectProfessors = (db) =>
   withRating(db.selectFrom('professors'), 'professors.id')

@@ -1,7 +1,7 @@
+import { LISTED_STATUSES } from '#domain/catalog.js';
 import { insertRows } from '#server/db/insertRows.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { newId } from '#server/support/ids.js';
-import { LISTED_STATUSES } from '../professors/queries.js';
-import { pageBy } from '../queries.js';
 
 export const enqueue = (db, item) =>
   db

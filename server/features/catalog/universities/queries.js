@@ -1,7 +1,7 @@
+import { LISTED_STATUSES } from '#domain/catalog.js';
 import { insertRows } from '#server/db/insertRows.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
-import { LISTED_STATUSES } from '../professors/queries.js';
-import { pageBy } from '../queries.js';
 import { splitList, universityColumns } from '../rows.js';
 
 const withLists = (row) => ({

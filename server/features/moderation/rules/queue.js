@@ -38,11 +38,10 @@ function presentCase(context, row, reports) {
 
 export async function readQueue(context, { cursor, limit }) {
   const { db } = context;
-  const rows = await listQueued(
-    db,
-    openCursor(context, 'queue', cursor),
-    limit
-  );
+  const rows = await listQueued(db, {
+    cursor: openCursor(context, 'queue', cursor),
+    limit,
+  });
   const reports =
     rows.length > 0
       ? await listOpenReports(

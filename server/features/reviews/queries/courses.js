@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { LISTED_STATUSES } from '#domain/catalog.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
-import { LISTED_STATUSES } from './targets.js';
 
 const PROFESSOR = [
   'professors.id',
@@ -43,18 +44,16 @@ const selectEnrolled = (db, userId) =>
     .selectFrom('enrolments')
     .innerJoin('courses', 'courses.id', 'enrolments.courseId')
     .select(['code', 'codeKey', 'title'])
-    .where('userId', '=', userId)
-    .orderBy('codeKey');
+    .where('userId', '=', userId);
 
-export const listEnrolled = (db, userId, { cursor, limit }) =>
+export const listEnrolled = (db, userId, page) =>
   selectEnrolled(db, userId)
     .select(['courses.id', 'courses.universityId'])
-    .$if(Boolean(cursor), (query) => query.where('codeKey', '>', cursor[0]))
-    .limit(limit + 1)
+    .$call(pageBy(['codeKey'], page))
     .execute();
 
 /** Pairs of an enrolled course and a professor whom the user has not reviewed. */
-export const listUnrated = (db, userId, { cursor, limit }) =>
+export const listUnrated = (db, userId, page) =>
   selectEnrolled(db, userId)
     .innerJoin('professorCourses as links', 'links.courseId', 'courses.id')
     .innerJoin('professors', 'professors.id', 'links.professorId')
@@ -64,9 +63,5 @@ export const listUnrated = (db, userId, { cursor, limit }) =>
       sql`not exists (select 1 from reviews where "authorId" = ${userId}
         and "targetId" = professors.id and standing <> 'deleted')`
     )
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`("codeKey", professors.id) > (${sql.join(cursor)})`)
-    )
-    .orderBy('professors.id')
-    .limit(limit + 1)
+    .$call(pageBy(['codeKey', 'professors.id'], page))
     .execute();

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
+import { insertIfNew } from '#server/db/insertIfNew.js';
 import { precompile } from '#server/db/precompile.js';
 
 // Marks are what readers leave on reviews: helpful votes and reports.
-
-const ignoreRepeat = (conflict) => conflict.doNothing();
 
 /** The viewer's marks on one target, as `{ reviewId, mark }`. */
 export const listMarks = precompile((db, { viewerId, targetId }) =>
@@ -42,14 +41,7 @@ export async function moveMarks(db, { fromId, intoId }) {
 }
 
 /** False if the vote was there. */
-export async function insertVote(db, vote) {
-  const result = await db
-    .insertInto('reviewVotes')
-    .values(vote)
-    .onConflict(ignoreRepeat)
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows > 0;
-}
+export const insertVote = (db, vote) => insertIfNew(db, 'reviewVotes', vote);
 
 /** Deletes the votes that have these values, and gives how many. */
 export async function deleteVotes(db, values) {
@@ -82,14 +74,8 @@ export const discountVotesBy = (db, userId) =>
     .execute();
 
 /** False if this user has reported this text before. */
-export async function insertReport(db, report) {
-  const result = await db
-    .insertInto('reviewReports')
-    .values(report)
-    .onConflict(ignoreRepeat)
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows > 0;
-}
+export const insertReport = (db, report) =>
+  insertIfNew(db, 'reviewReports', report);
 
 /** When a review's open reports began, and how many users made those that can hide it. */
 export const summariseOpenReports = (db, { id, approvedEdition }) =>

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { LISTED_STATUSES } from './targets.js';
+import { departmentKey, LISTED_STATUSES } from '#domain/catalog.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { WHOLE } from './totals.js';
 
 // Literals, so that both planners see that the partial indexes apply.
@@ -12,7 +13,7 @@ const selectRanked = (db) =>
 
 export const listRankedProfessors = (
   db,
-  { universityId, department, after, limit }
+  { universityId, department, ...page }
 ) =>
   selectRanked(db)
     .innerJoin('professors', 'professors.id', 'targetId')
@@ -29,14 +30,9 @@ export const listRankedProfessors = (
         : row('kind', '=', 'professor')
     )
     .$if(Boolean(department), (query) =>
-      query.where('department', '=', department)
+      query.where('departmentKey', '=', departmentKey(department))
     )
-    .$if(Boolean(after), (query) =>
-      query.where(sql`(score, "targetId") < (${after.score}, ${after.id})`)
-    )
-    .orderBy('score', 'desc')
-    .orderBy('targetId', 'desc')
-    .limit(limit + 1)
+    .$call(pageBy(['score', 'targetId'], page, 'desc'))
     .execute();
 
 export const listRankedUniversities = (db, emirate) =>

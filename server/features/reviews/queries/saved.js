@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { insertRows } from '#server/db/insertRows.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
 import { withRating } from './totals.js';
 
@@ -37,7 +38,7 @@ export async function moveSaved(db, { fromId, intoId }) {
 }
 
 /** The last saved first. Without a `limit`, all of them. */
-export const listSaved = (db, userId, { type, cursor, limit } = {}) =>
+export const listSaved = (db, userId, { type, ...page } = {}) =>
   withRating(db.selectFrom('savedEntries'), 'entryId')
     .leftJoin('professors', 'professors.id', 'entryId')
     .leftJoin('courses', 'courses.id', 'entryId')
@@ -65,10 +66,5 @@ export const listSaved = (db, userId, { type, cursor, limit } = {}) =>
     .where('userId', '=', userId)
     .where(sql`coalesce(professors.status, '')`, '<>', 'withdrawn')
     .$if(Boolean(type), (query) => query.where('type', '=', type))
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`("createdAt", "entryId") < (${sql.join(cursor)})`)
-    )
-    .orderBy('createdAt', 'desc')
-    .orderBy('entryId', 'desc')
-    .$if(Boolean(limit), (query) => query.limit(limit + 1))
+    .$call(pageBy(['createdAt', 'entryId'], page, 'desc'))
     .execute();

@@ -20,7 +20,10 @@ function toRanking(kind, rows, after, limit) {
 
 export async function rankProfessors({ db }, { cursor, ...filter }) {
   const after = positionIn(cursor);
-  const rows = await listRankedProfessors(db, { ...filter, after });
+  const rows = await listRankedProfessors(db, {
+    ...filter,
+    cursor: after && [after.score, after.id],
+  });
   return toRanking('professor', rows, after, filter.limit);
 }
 

@@ -1,12 +1,4 @@
 import { sql } from 'kysely';
-import { precompile } from '#server/db/precompile.js';
-
-const selectRevision = precompile((db) =>
-  db.selectFrom('catalogState').select('revision')
-);
-
-export const currentRevision = async (db) =>
-  (await selectRevision(db))[0].revision;
 
 /** Rows stamped after revision `since`, up to `until`, that follow the row `last`. */
 const changed = (query, { since, until, last, limit }) =>

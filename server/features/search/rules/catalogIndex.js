@@ -1,9 +1,9 @@
+import { LISTED_STATUSES } from '#domain/catalog.js';
 import { foldCompact } from '#domain/search/fold.js';
 import { NameIndex } from '#domain/search/nameIndex.js';
 import { withoutStragglers } from '#domain/search/ranking.js';
 import { splitWords, withoutFillers } from '#domain/search/words.js';
 
-const LISTED_STATUSES = ['active', 'locked'];
 // In a mixed list, Khalifa University comes before the many professors named Khalifa.
 // One that merely has Mohamed in its long name does not.
 const leadOf = (type, { coverage }) =>

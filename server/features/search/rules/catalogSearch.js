@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
+import { currentRevision } from '#server/features/catalog/queries.js';
 import {
   changedCourses,
   changedProfessors,
   changedUniversities,
-  currentRevision,
 } from '../queries/changes.js';
 import { CatalogIndex } from './catalogIndex.js';
 
