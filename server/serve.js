@@ -30,8 +30,6 @@ const stopSignal = () =>
 
 /** Serves until a signal, then lets the requests under way finish. */
 export async function serve(context) {
-  // A log on a full disk must not end the process.
-  process.stderr.on('error', () => {});
   const app = await buildApp(context);
   try {
     const stopped = stopSignal();

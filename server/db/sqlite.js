@@ -15,6 +15,14 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  // With a bare `limit ?`, SQLite compiles the statement again at every run.
+  visitLimit(node) {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
+}
+
 function connect(file) {
   const handle = new Database(file);
   handle.pragma('journal_mode = WAL');
@@ -37,7 +45,7 @@ export function openSqlite(file) {
         createAdapter: () => new AtomicMigrationsAdapter(),
         createDriver: () => new SqliteDriver(writer, reader),
         createIntrospector: (db) => new SqliteIntrospector(db),
-        createQueryCompiler: () => new SqliteQueryCompiler(),
+        createQueryCompiler: () => new PlanOnceCompiler(),
       },
     }),
     bulk: sqliteBulk,
