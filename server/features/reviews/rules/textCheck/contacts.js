@@ -6,7 +6,8 @@ const PHONE = new RegExp(
   `(?<![\\d+]|\\d[./])(?:${[
     `(?:\\+ ?|00)[1-9]${digits('8,14')}`,
     `971${digits('8,10')}`,
-    `0${GAP}5${digits(8)}`,
+    `0${GAP}5${GAP}[02-8]${digits(7)}`,
+    `05\\d[\\s/_-]{1,3}\\d{3}[\\s/_-]{0,3}\\d{4}`,
     `0[234679]\\)?[ -]?\\d{3}[ -]?\\d{4}`,
     `5[024568][ -]?\\d{3}[ -]?\\d{4}`,
     `0[1-9]\\d{8,9}`,
@@ -25,6 +26,7 @@ const ENDING = '(?:com|net|org|edu|ae)';
 const EMAIL = new RegExp(
   [
     `${NAME}@(?:${LABEL}\\.){1,5}[a-z]{2,24}`,
+    `${NAME} ?@ ?(?:gmail|hotmail|outlook|yahoo|icloud)\\b(?!${DOT}\\w)`,
     // Spelt out, it must end as addresses do: "class @ 8.am" is no address.
     `${NAME}(?: ?@ ?| ?[([]at[)\\]] ?)(?:${LABEL}${DOT}){1,5}${ENDING}\\b`,
     `${NAME} at (?:${LABEL} dot ){1,5}${ENDING}\\b`,
