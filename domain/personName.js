@@ -23,9 +23,15 @@ const COMMA = /[,،]/;
 const LEADING_WORD = /^([\p{L}\p{M}]+)(?:\s*[./]+[\s-]*|\s+)/u;
 const MARKER = /\(\s*(?:p|s|primary|main)\s*\)|\*/gi;
 const TRAILING_NOTES = /(?:\s*[([][^()[\]]*[)\]])+\s*$|\(\s*\)/;
-const EMAIL = /[<([]?[^\s<([,]+@[^\s>)\],]+[>)\]]?/g;
+const EMAIL = /[<([]?[^\s<([,]{1,254}@[^\s>)\],]+[>)\]]?/g;
 const NAME_WORD = /^[\p{L}\p{M}'’.()‐‑-]+$/u;
 const NOISE = /[\p{Cf}\u0640"“”]/gu;
+
+// After "أستاذ" these are a rank, and without it مساعد is a given name.
+const ARABIC_RANK = /(?<=[أا]ستاذة?) (?:ال)?(?:مساعد|مشارك)ة?(?= |$)/g;
+
+export const withoutEmails = (value) =>
+  value.includes('@') ? value.replace(EMAIL, ' ') : value;
 
 const wordsOf = (part) => part.split(' ').filter(Boolean);
 
@@ -44,8 +50,16 @@ function withoutTitles(part) {
   return isTitle ? withoutTitles(rest) : part;
 }
 
+/** Drops the rank of "Lina Haddar - Assistant Professor". */
+function withoutRank(part) {
+  const [name, rank] = part.split(/ [-–] (?!.* [-–] )/);
+  return rank && isAcademicTitle(rank) ? name : part;
+}
+
 function tidy(part) {
-  const kept = wordsOf(withoutTitles(part.replace(TRAILING_NOTES, '').trim()));
+  const kept = wordsOf(
+    withoutTitles(withoutRank(part.replace(TRAILING_NOTES, '').trim()))
+  );
   while (kept.length > 2 && DEGREES.has(foldCompact(kept.at(-1)))) kept.pop();
   return kept.join(' ').replace(/ [-–]$/, '');
 }
@@ -109,10 +123,11 @@ function splitAtCommas(value) {
 }
 
 const scrub = (value) =>
-  (value.includes('@') ? value.replace(EMAIL, ' ') : value)
+  withoutEmails(value)
     .normalize('NFKC')
     .replace(NOISE, '')
     .replace(MARKER, ' ')
+    .replace(ARABIC_RANK, '')
     .replace(/\s+/g, ' ')
     .trim();
 
@@ -156,7 +171,7 @@ export function readCommas(value) {
 }
 
 const PLACEHOLDER =
-  /^(?:n a|na|nan|nil|null|none|tb[acd]|t b [acd]|new|other|various|total|شاغر)$|\b(?:tb[acd]|staff|faculty|adjunct|instructors?|unknown|unassigned|not assigned|vacant|to be \w+ed|new hire|part time|department|college)\d*\b|غير محدد|غير معروف|يحدد|لاحقا|هيي?ه (?:ال)?تدريس|لا يوجد/;
+  /^(?:n a|na|nan|nil|null|none|tb[acd]|t b [acd]|new|other|various|multiple|pending|online|(?:grand |sub ?)?total|team taught|guest \w+|شاغر)$|\b(?:tb[acd]|staff|faculty|adjunct|instructors?|unknown|unassigned|not (?:assigned|available)|vacant|to be \w+ed|new hire|part time|department|college|school|university|engineering|sciences?|business|studies|humanities)\d*\b|غير محدد|غير معروف|يحدد|لاحقا|هيي?ه (?:ال)?تدريس|لا يوجد/;
 
 /** Whether a cleaned name stands for nobody: "TBA", "Staff", "Adjunct1", "-". */
 export function isPlaceholder(name) {

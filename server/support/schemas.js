@@ -3,5 +3,7 @@ import { id } from '#domain/fields.js';
 
 export const idParams = z.object({ id });
 
+export const optionalText = z.string().nullable();
+
 /** The response of a route that has nothing to say. Its handler returns nothing. */
 export const noContent = { 204: z.null() };

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 
 /** A user as they see themselves. Nobody else receives this shape. */
 export const ownUser = z.object({

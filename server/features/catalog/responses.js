@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { briefRating } from '#domain/ratings.js';
 import { briefRatingFields } from '#server/features/reviews/responses.js';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 
 export const universitySummary = z.object({
   id: z.string(),

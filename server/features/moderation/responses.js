@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { REVIEW_STATUSES } from '#domain/reviews.js';
 import { review, reviewTarget } from '#server/features/reviews/responses.js';
 import { pageOf } from '#server/support/paging.js';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 
 export const reviewQueue = pageOf(
   z.object({

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { CRITERIA } from '#domain/ratings.js';
 import { REVIEW_STATUSES, SAVED_TYPES } from '#domain/reviews.js';
 import { pageOf } from '#server/support/paging.js';
+import { optionalText } from '#server/support/schemas.js';
 
-const optionalText = z.string().nullable();
 const average = z.number().nullable();
 
 const byCriterion = (names, value) =>

@@ -70,6 +70,7 @@ const SAME_TABLE = {
     `\uFEFF${toCsv(TABLE, '\t').replaceAll('\n', '\r\n')}`,
     'utf16le'
   ),
+  'big-endian UTF-16': Buffer.from(`\uFEFF${toCsv(TABLE)}`, 'utf16le').swap16(),
   'bars and old Mac line ends': toCsv(TABLE, '|').replaceAll('\n', '\r'),
   'spaces after commas': toCsv(TABLE, ', '),
   'spaces before values in UTF-16': Buffer.from(
@@ -118,6 +119,51 @@ test('names may be in several columns, and "Title" may be a rank', async () => {
     ['Lina Haddar||art101', 'Omar Veltri||art101', 'ART 101|']
   );
   assert.deepEqual(await read('Instructor\nHaddar, Lina'), ['Lina Haddar||']);
+});
+
+test('a column that only resembles a name or a course adds nothing', async () => {
+  for (const file of [
+    'Name,Surname\nLina,Haddar',
+    'Name,Surname\nLina Haddar,Haddar',
+    'Instructor (English),Instructor (Arabic)\nLina Haddar,لينا حدار',
+    'Instructor,اسم المدرس\nLina Haddar,لينا حدار',
+    'Instructor,Instructor (Rank)\nLina Haddar,Dean',
+    'Instructor,Instructor Name\n1042,Lina Haddar',
+    'No.,Instructor,Subject\n10,Lina Haddar,Law',
+  ]) {
+    assert.deepEqual(await read(file), ['Lina Haddar||'], file);
+  }
+});
+
+test('a row may list several courses', async () => {
+  const lina = 'Lina Haddar||art410,art510';
+  for (const [file, first = '', second = first] of [
+    ['course,instructor\n"ART 410, ART 510"'],
+    ['course 1,course 2,instructor\nART 410,ART 510'],
+    [
+      'code 1,title 1,code 2,title 2,instructor\nART 410,Clay,ART 510,Ink',
+      'Clay',
+      'Ink',
+    ],
+    ['code,title,instructor\nART 410/510,Clay', 'Clay'],
+    ['code,title,instructor\nART 410; ART 510,Clay; Ink', 'Clay', 'Ink'],
+    ['courses,instructor\nART 410 Clay; ART 510 - Ink', 'Clay', 'Ink'],
+  ]) {
+    assert.deepEqual(
+      await read(`${file},Lina Haddar`),
+      [lina, `ART 410|${first}`, `ART 510|${second}`],
+      file
+    );
+  }
+});
+
+test('an address is dropped from any cell', async () => {
+  assert.deepEqual(
+    await read(
+      'instructor,department,code,title\nLina Haddar,l@example.test,ART 101,Clay &amp; Ink (l@example.test)'
+    ),
+    ['Lina Haddar||art101', 'ART 101|Clay & Ink']
+  );
 });
 
 test('a comma between two long parts follows the custom of its file', async () => {

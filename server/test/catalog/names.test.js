@@ -3,10 +3,8 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { professorKey } from '#domain/catalog.js';
 import { cleanName } from '#domain/personName.js';
-import {
-  readCourse,
-  readNameCell,
-} from '#server/features/catalog/import/cells.js';
+import { readNameCell } from '#server/features/catalog/import/cells.js';
+import { readCourse } from '#server/features/catalog/import/courseCells.js';
 
 const peopleIn = (cell) =>
   readNameCell(cell).map(({ name, reason }) => name ?? reason);
@@ -42,6 +40,7 @@ test('titles, degrees, notes and addresses are no part of a name', () => {
     'Lina Haddar, M.Sc.',
     'Lina Haddar, Ph.D',
     'Lina Haddar - PhD',
+    'Lina Haddar - Assistant Professor',
     '"Lina Haddar"',
   ]) {
     assert.equal(cleanName(written), 'Lina Haddar', written);
@@ -53,6 +52,7 @@ test('titles, degrees, notes and addresses are no part of a name', () => {
     'أ.د.',
     'أ.د/',
     'الدكتورة',
+    'الأستاذ المساعد',
     'الأستاذ الدكتور',
     'م.',
   ]) {
@@ -106,6 +106,11 @@ test('a cell may hold several people, or nobody', () => {
     'A/Prof. Lina Haddar': ['Lina Haddar'],
     'Al Kharbouti, Mohammed Abdulrahman': ['Mohammed Abdulrahman Al Kharbouti'],
     'Lina Haddar, Omar Veltri': ['several_names'],
+    'Lina Haddar&Omar Veltri': ['Lina Haddar', 'Omar Veltri'],
+    'د. لينا حدار و د. عمر فلتري': ['لينا حدار', 'عمر فلتري'],
+    'Mira O&#39;Kestrel': ["Mira O'Kestrel"],
+    'Dr. Lina Haddar Dr. Omar Veltri': ['several_names'],
+    'Lina Haddar - Omar Veltri': ['several_names'],
     'Page 2 of 7': ['not_a_name'],
   });
   for (const cell of [
@@ -116,6 +121,10 @@ test('a cell may hold several people, or nobody', () => {
     '-',
     'ABCD135 - Adjunct1',
     'To Be Announced',
+    'Guest Lecturer',
+    'Grand Total',
+    'Business Administration',
+    'أستاذ مشارك',
     'غير محدد',
     'عضو هيئة تدريس',
   ]) {
@@ -126,6 +135,10 @@ test('a cell may hold several people, or nobody', () => {
 test('a code may be whole, in two columns, or beside its title', () => {
   for (const [row, code, title = ''] of [
     [{ code: 'cs-uh 1001' }, 'CS-UH 1001'],
+    [{ code: 'MTH 110-01' }, 'MTH 110'],
+    [{ code: 'MTH–110 (2)' }, 'MTH-110'],
+    [{ code: '0103-103' }, '0103-103'],
+    [{ code: '001234', subject: 'MTH', number: '110' }, 'MTH 110'],
     [{ code: 'CS F342' }, 'CS F342'],
     [{ subject: 'CS', number: 'F342' }, 'CS F342'],
     [{ subject: 'CS-UH', number: '1001' }, 'CS-UH 1001'],

@@ -3,7 +3,8 @@ import { EMIRATES } from '#domain/emirates.js';
 import { foldCompact } from '#domain/search/fold.js';
 import { truncate } from '#domain/text.js';
 import { validate } from '#domain/validation.js';
-import { readCourse, readName, readNameCell, tidy } from './cells.js';
+import { readName, readNameCell, tidy } from './cells.js';
+import { readCourses } from './courseCells.js';
 import { ImportRefusal, LIMITS } from './problems.js';
 import { remember } from './remember.js';
 import { createRoster } from './roster.js';
@@ -66,32 +67,39 @@ export function createCollector({ knownUniversities, university }) {
     return null;
   }
 
-  function addPerson(person, { place, row, course, roster }) {
+  function addPerson(person, { place, row, courseKeys, roster }) {
     if (person.reason) skip(place, person.reason, person.value);
-    else roster.addMention(place, person, row, course?.key);
+    else roster.addMention(place, person, row, courseKeys);
   }
 
   function addRow(place, row) {
     countRow();
-    const course = readCourse(row);
+    const courses = readCourses(row);
     const people = [
       ...(row.nameCells ?? []).flatMap(readNameCell),
       ...row.names.filter(Boolean).map(readName),
     ];
-    if (!course && people.length === 0) {
+    if (courses.length === 0 && people.length === 0) {
       skip(place, 'nothing_to_import');
       return;
     }
     const universityId = findRowUniversity(place, tidy(row.university));
     if (!universityId) return;
 
-    if (course?.reason) skip(place, course.reason, course.value);
     const roster = rosterOf(universityId);
-    if (course?.key) roster.addCourse(place, course);
+    const courseKeys = [];
+    for (const course of courses) {
+      if (course.reason) skip(place, course.reason, course.value);
+      else {
+        roster.addCourse(place, course);
+        courseKeys.push(course.key);
+      }
+    }
+    const found = { place, row, courseKeys, roster };
     for (const person of people) {
       if (person.isSurnameFirst) surnamesFirst += 1;
-      if (person.asOne) unclear.push({ place, person, row, course, roster });
-      else addPerson(person, { place, row, course, roster });
+      if (person.asOne) unclear.push({ person, ...found });
+      else addPerson(person, found);
     }
   }
 

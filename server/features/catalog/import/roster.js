@@ -22,10 +22,13 @@ export function createRoster(universityId) {
   }
 
   /** A mention is the rows, each `[place, course]`, of one name under one department. */
-  function addMention(place, { name, key }, row, courseKey) {
+  function addMention(place, { name, key }, row, courseKeys) {
     const { department, departmentKey } = readDepartment(row.department);
     const subject = readDepartment(row.subjectName).department;
-    const rows = [[place, courseKey]];
+    const rows =
+      courseKeys.length > 0
+        ? courseKeys.map((courseKey) => [place, courseKey])
+        : [[place]];
     const mention = { department, departmentKey, subject, rows };
 
     const group = names.get(key);

@@ -30,7 +30,12 @@ function findFields(cells) {
 /** Gives the vague headers the meaning that the other columns leave to them. */
 function settleRoster(found) {
   const fields = { ...found };
-  if (fields.subject) fields.number ??= fields.bareNumber;
+  if (fields.subject && !fields.code) {
+    const serial = fields.serial?.[0] > 0 ? fields.serial : undefined;
+    fields.number ??= fields.bareNumber ?? serial;
+  }
+  // Beside "Surname", "Name" is the given name.
+  if (fields.lastName) fields.firstName ??= fields.name;
   if (fields.course) {
     const hasCode = fields.code || fields.number;
     fields[hasCode ? 'title' : 'code'] ??= fields.course;

@@ -37,6 +37,10 @@ function eachRecord(bytes, { separator, ...options }, visit) {
   }
 }
 
+// Read as one cell, "Instructor,المدرس" would pass for one bilingual header.
+const isBetter = (one, other) =>
+  (one.score - other.score || one.cells.length - other.cells.length) > 0;
+
 /** The separator is the one under which most headers are understood. */
 function findLayout(bytes) {
   let best = null;
@@ -51,7 +55,8 @@ function findLayout(bytes) {
       if (error.reason !== 'bad_quotes') throw error;
     }
     const header = findHeader(rows);
-    if (header?.score > (best?.header.score ?? 0)) best = { separator, header };
+    if (header && (!best || isBetter(header, best.header)))
+      best = { separator, header };
     const opening = rows.flat().join('').trim();
     if (opening === '') continue;
     const isJson = /^(?:\[\s*)*\{/.test(opening);

@@ -32,6 +32,9 @@ export async function readFile(file, sink) {
     const { readWorkbook } = await import('./workbook.js');
     return readWorkbook(bytes, sink);
   }
+  // The parser knows only the byte order that Windows writes.
+  if (startsWith(bytes, 'feff') && bytes.length % 2 === 0)
+    return readDelimited(Buffer.from(bytes).swap16(), sink);
   const isJson = /^\s*(?:\[\s*)*\{/.test(bytes.toString('utf8', 0, 1024));
   return isJson ? readJson(bytes, sink) : readDelimited(bytes, sink);
 }

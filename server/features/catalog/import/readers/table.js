@@ -10,18 +10,36 @@ const unquote = (cell) =>
 const unguard = (value) =>
   value.replace(/^="(.*)"$|^'(\d.*)$|^(\d+)\.0$/, '$1$2$3');
 
+function joinName(value) {
+  const given = `${value('firstName')} ${value('middleName')}`.trim();
+  // A "Name" beside a "Surname" may already be whole.
+  const isWhole = value('firstName').endsWith(` ${value('lastName')}`);
+  return isWhole ? given : `${given} ${value('lastName')}`.trim();
+}
+
+/** Makes one list of "Course 1", "Course 2" and so on, and one of their titles. */
+function joinCourses(value, cellsOf) {
+  const codes = cellsOf('code').map((cell) => unguard(unquote(cell)));
+  const titles = cellsOf('title').map(unquote);
+  const arePaired = codes.length > 1 && titles.length === codes.length;
+  return {
+    code: codes.filter(Boolean).join(';'),
+    title: arePaired
+      ? titles.filter((_, at) => codes[at]).join(';')
+      : value('title'),
+  };
+}
+
 function toRosterRow(value, cellsOf) {
-  const givenNames = `${value('firstName')} ${value('middleName')}`.trim();
   return {
     university: value('university'),
     nameCells: [...cellsOf('professor'), ...cellsOf('coProfessor')],
-    names: [`${givenNames} ${value('lastName')}`.trim()],
+    names: [joinName(value)],
     department: value('department'),
     subjectName: value('subjectName'),
-    code: unguard(value('code')),
     subject: unguard(value('subject')),
     number: unguard(value('number')),
-    title: value('title'),
+    ...joinCourses(value, cellsOf),
   };
 }
 

@@ -106,7 +106,11 @@ export const professorStep = (run) => ({
       examples.push(group.name);
     }
     for (const { rows, reason, value } of skipped) {
-      for (const [place] of rows)
+      // A row of several courses is there once for each.
+      const places = new Map(
+        rows.map(([place]) => [run.sourceOf(place), place])
+      );
+      for (const place of places.values())
         run.report.skipped.push({ ...place, reason, value });
     }
     const courseIds = run.courseIds.get(universityId);
