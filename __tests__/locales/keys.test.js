@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { ar, en } from '@/locales';
+import ar from '@/locales/ar.json';
+import en from '@/locales/en.json';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 

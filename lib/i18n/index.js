@@ -1,7 +1,8 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { ar, en } from '@/locales';
+import ar from '@/locales/ar.json';
+import en from '@/locales/en.json';
 import { directionOf, isolateIn } from './direction';
 
 export const i18n = createInstance();
