@@ -37,7 +37,6 @@ export const SF_SYMBOLS = {
   share: 'square.and.arrow.up',
   star: 'star.fill',
   'star-border': 'star',
-  'star-half': 'star.leadinghalf.filled',
   verified: 'checkmark.seal.fill',
   visibility: 'eye',
   'visibility-off': 'eye.slash',

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { without } from '@/lib/messaging/records';
 import { initialState } from '@/lib/messaging/reducer';
 import { createAccountStore } from './accountStore';
+import { createDraftStore } from './draftStore';
 
 /** The running chat client, or null while signed out. */
 export const useChatClient = create(() => ({ client: null }));
@@ -15,19 +15,4 @@ export const useOutbox = createAccountStore('outbox', () => ({ items: [] }), {
   hasUnsentWork: ({ items }) => items.length > 0,
 });
 
-export const useChatDrafts = createAccountStore(
-  'chatDrafts',
-  () => ({ drafts: {} }),
-  {
-    keepOnExpiry: true,
-    hasUnsentWork: ({ drafts }) =>
-      Object.values(drafts).some((text) => text.trim()),
-  }
-);
-
-export const setChatDraft = (conversationId, text) =>
-  useChatDrafts.setState(({ drafts }) => ({
-    drafts: text
-      ? { ...drafts, [conversationId]: text }
-      : without(drafts, conversationId),
-  }));
+export const [useChatDrafts, setChatDraft] = createDraftStore('chatDrafts');

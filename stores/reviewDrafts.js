@@ -1,13 +1,6 @@
-import { createAccountStore } from './accountStore';
+import { createDraftStore } from './draftStore';
 
-const useReviewDrafts = createAccountStore(
-  'reviewDrafts',
-  () => ({ drafts: {} }),
-  {
-    keepOnExpiry: true,
-    hasUnsentWork: ({ drafts }) => Object.keys(drafts).length > 0,
-  }
-);
+const [useReviewDrafts, setDraft] = createDraftStore('reviewDrafts');
 
 /** A target has one draft of a new review, and one for each review being edited. */
 export const draftKey = (targetId, reviewId = 'new') =>
@@ -21,12 +14,7 @@ export const useHasDraft = (key) =>
 export function keepDraft(key, values, course) {
   // The form goes on changing its own object.
   const copy = { ...values, ratings: { ...values.ratings } };
-  useReviewDrafts.setState(({ drafts }) => ({
-    drafts: { ...drafts, [key]: { values: copy, course } },
-  }));
+  setDraft(key, { values: copy, course });
 }
 
-export const dropDraft = (key) =>
-  useReviewDrafts.setState(({ drafts: { [key]: _dropped, ...drafts } }) => ({
-    drafts,
-  }));
+export const dropDraft = (key) => setDraft(key, null);

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import {
   act,
@@ -95,12 +96,39 @@ test('a long press on a row can delete the conversation', async () => {
 });
 
 test('denied notifications are explained', async () => {
-  Notifications.requestPermissionsAsync.mockResolvedValueOnce({
-    granted: false,
-  });
+  const denied = { granted: false };
+  Notifications.getPermissionsAsync.mockResolvedValueOnce(denied);
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce(denied);
   await openApp('/messages', { answers: chatOf([message(1, 'badr', 'Hi')]) });
   expect(await screen.findByText(/no alerts/)).toBeOnTheScreen();
   expect(screen.getByText('Open settings')).toBeOnTheScreen();
+});
+
+test('a permission that is granted is not requested again', async () => {
+  Notifications.requestPermissionsAsync.mockClear();
+  const app = await openApp('/messages', {
+    answers: chatOf([message(1, 'badr', 'Hi')]),
+  });
+  await waitFor(() =>
+    expect(app.requests.map(({ route }) => route)).toContain(
+      'PUT /me/push-token'
+    )
+  );
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('an alert that launched the app opens its chat', async () => {
+  const content = { data: { link: '/conversations/c1' } };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content } },
+  });
+  const app = await openApp('/', {
+    answers: chatOf([message(1, 'badr', 'Hi')]),
+  });
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  expect(app.pathname()).toBe('/conversations/c1');
+  act(() => router.back());
+  expect(app.pathname()).toBe('/explore');
 });
 
 test('a push is a banner that opens its chat, or a system alert in the background', async () => {

@@ -5,6 +5,7 @@ import { beginSession } from '@/stores/session';
 import { setLanguage } from '@/stores/settings';
 import { fakeServer } from './fakeServer';
 import { student } from './people';
+import { watchForStrayText } from './strayText';
 
 export {
   act,
@@ -39,6 +40,7 @@ export async function openApp(
   if (me) await beginSession({ token: 'token', user: me });
 
   const app = renderRouter('./app', { initialUrl: url });
+  watchForStrayText(app);
   await act(() => jest.advanceTimersByTimeAsync(50));
   return { requests, pathname: app.getPathname, unmount: app.unmount };
 }

@@ -61,6 +61,9 @@ jest.mock('expo-notifications', () => {
     setNotificationHandler: jest.fn(),
     scheduleNotificationAsync: jest.fn(async () => 'id'),
     dismissAllNotificationsAsync: jest.fn(async () => {}),
+    dismissNotificationAsync: jest.fn(async () => {}),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
     addNotificationReceivedListener: jest.fn(subscribe),
     addNotificationResponseReceivedListener: jest.fn(subscribe),
   };

@@ -5,6 +5,7 @@ import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { queryClient } from '@/lib/query/client';
 import { tokenVault } from '@/lib/storage/tokenVault';
 import { eraseSavedStores } from '@/stores/savedStore';
+import { expectNoStrayText } from './strayText';
 
 beforeEach(async () => {
   jest.spyOn(Alert, 'alert').mockReset();
@@ -14,3 +15,5 @@ beforeEach(async () => {
   await tokenVault.erase();
   await AsyncStorage.clear();
 });
+
+afterEach(expectNoStrayText);

@@ -16,7 +16,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { entryName } from '@/lib/catalog/links';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 export function CorrectionScreen() {
   const { type, id } = useLocalSearchParams();

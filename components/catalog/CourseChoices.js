@@ -10,7 +10,7 @@ import {
   SheetList,
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { useCourseOptions } from '@/hooks/pickers/usePickerOptions';
+import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useLocalName } from '@/hooks/useLocale';
 import { NewCourseForm } from './NewCourseForm';

@@ -11,7 +11,7 @@ import {
 import {
   rememberCourse,
   useCoursesById,
-} from '@/hooks/pickers/usePickerOptions';
+} from '@/hooks/catalog/usePickerOptions';
 import { CourseChoices } from './CourseChoices';
 
 const nameOf = ({ code, title }) => [code, title].filter(Boolean).join(' · ');

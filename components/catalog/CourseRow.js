@@ -1,7 +1,7 @@
 import { Avatar, ListRow } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 /** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */
 export function CourseRow({ course, hideUniversity, ...row }) {

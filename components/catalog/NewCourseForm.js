@@ -7,7 +7,7 @@ import {
   SubmitButton,
 } from '@/components/ui';
 import { newCourseSchema } from '@/domain/catalog';
-import { useAddCourse } from '@/hooks/pickers/usePickerOptions';
+import { useAddCourse } from '@/hooks/catalog/usePickerOptions';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 /** Starts from what the student `typed`: a code if it has a digit, else a title. */

@@ -3,7 +3,7 @@ import { Avatar, ListRow, ScoreChip, Text } from '@/components/ui';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 /** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */
 export function ProfessorRow({ professor, hideUniversity, ...row }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectTrigger } from '@/components/ui';
-import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
 import { UniversitySheet } from './UniversitySheet';
 

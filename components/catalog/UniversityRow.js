@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, ScoreChip } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 import { UniversityLogo } from './UniversityLogo';
 
 /** Other props go to `ListRow`. */

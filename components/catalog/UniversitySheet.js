@@ -7,9 +7,9 @@ import {
   Sheet,
   SheetList,
 } from '@/components/ui';
-import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
-import { filterUniversities } from '@/lib/pickers/filterUniversities';
+import { filterUniversities } from '@/lib/catalog/filterUniversities';
 
 export function UniversitySheet({ open, onClose, onPick, ...choices }) {
   const { t } = useTranslation();

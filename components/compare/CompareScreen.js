@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { comparedIds, MAX_COMPARED, MIN_COMPARED } from '@/domain/comparison';
 import { useCompared } from '@/hooks/reviews/useTargetPage';
-import { compareHref } from '@/lib/reviews/links';
+import { compareHref } from '@/lib/navigation/links';
 import { ComparedHeads } from './ComparedHeads';
 import { ComparisonTable } from './ComparisonTable';
 import { CourseScope } from './CourseScope';

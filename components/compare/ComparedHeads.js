@@ -4,7 +4,7 @@ import { EntryAvatar } from '@/components/pages/EntryAvatar';
 import { IconButton, Row, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 /** The head of each column: it opens the page, and can leave the comparison. */
 export function ComparedHeads({ type, entries, onRemove }) {

@@ -6,7 +6,7 @@ import { NewCourseForm } from '@/components/catalog/NewCourseForm';
 import { Avatar, Button, ListRow, Sheet } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useBrowsedUniversity } from '@/hooks/search/useBrowsing';
-import { pageHref, withParams } from '@/lib/reviews/links';
+import { pageHref, withParams } from '@/lib/navigation/links';
 
 /** The way to add what is missing, starting from `typed`: a button, or a list's last row. */
 export function AddEntry({ type, typed = '', asRow }) {

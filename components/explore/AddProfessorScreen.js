@@ -19,7 +19,7 @@ import {
 } from '@/hooks/search/useAddProfessor';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/feedback/toast';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 import { LikelyMatches } from './LikelyMatches';
 
 /** Starts from the link's `name`, `universityId` and `courseId`, and ends on the page. */

@@ -7,7 +7,7 @@ import {
   useMyCourses,
   useProfessorsAt,
 } from '@/hooks/search/useBrowsing';
-import { withParams } from '@/lib/reviews/links';
+import { withParams } from '@/lib/navigation/links';
 import { AddEntry } from './AddEntry';
 import { Filters } from './Filters';
 import { MyCourseCards } from './MyCourseCards';

@@ -10,7 +10,7 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
-import { pageHref, withParams } from '@/lib/reviews/links';
+import { pageHref, withParams } from '@/lib/navigation/links';
 
 const PROFESSORS_SHOWN = 3;
 

@@ -3,7 +3,7 @@ import { CourseRow } from '@/components/catalog/CourseRow';
 import { ProfessorRow } from '@/components/catalog/ProfessorRow';
 import { UniversityRow } from '@/components/catalog/UniversityRow';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 import { rememberSearch } from '@/stores/recentSearches';
 
 /** A match of any type. Opening it makes it a recent search. */

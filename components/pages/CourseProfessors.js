@@ -17,7 +17,7 @@ import { GUTTER, SPACE } from '@/constants/layout';
 import { NEUTRAL_CRITERIA } from '@/domain/ratings';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useFormat } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 const AT_FIRST = 5;
 const MORE_AT_ONCE = 20;

@@ -16,7 +16,7 @@ import { SPACE } from '@/constants/layout';
 import { MAX_COMPARED } from '@/domain/comparison';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useCoursePage } from '@/hooks/reviews/useTargetPage';
-import { compareHref, withParams } from '@/lib/reviews/links';
+import { compareHref, withParams } from '@/lib/navigation/links';
 import { CourseProfessors } from './CourseProfessors';
 import { EntryHeading } from './EntryHeading';
 import { PageHeader } from './PageHeader';

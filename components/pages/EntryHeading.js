@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, Text, Touchable } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 import { EntryAvatar } from './EntryAvatar';
 
 /** Who or what a page is about. `compact` is for a form, and links nowhere. */

@@ -6,7 +6,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useSetSaved } from '@/hooks/reviews/useReviewWrites';
 import { useLocalName } from '@/hooks/useLocale';
 import { showToast } from '@/lib/feedback/toast';
-import { pageHref, withParams } from '@/lib/reviews/links';
+import { pageHref, withParams } from '@/lib/navigation/links';
 import { ShareButton } from './ShareButton';
 
 /** The header of an entry's page. The name moves into it once the page has scrolled. */

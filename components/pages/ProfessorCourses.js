@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 export function CourseFilter({ courses, courseId }) {
   const { t } = useTranslation();

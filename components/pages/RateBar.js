@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Footer, Row } from '@/components/ui';
-import { compareHref, formHref } from '@/lib/reviews/links';
+import { compareHref, formHref } from '@/lib/navigation/links';
 import { draftKey, useHasDraft } from '@/stores/reviewDrafts';
 
 export function RateBar({ type, page: { id, courseId, locked } }) {

@@ -9,7 +9,7 @@ import { REVIEW_SORTS } from '@/domain/reviews';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useOnline } from '@/hooks/useOnline';
-import { formHref } from '@/lib/reviews/links';
+import { formHref } from '@/lib/navigation/links';
 import { PageHeader } from './PageHeader';
 import { PageSkeleton } from './PageSkeleton';
 import { RateBar } from './RateBar';

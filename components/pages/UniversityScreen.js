@@ -11,7 +11,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
-import { entryPath, withParams } from '@/lib/reviews/links';
+import { entryPath, withParams } from '@/lib/navigation/links';
 import { EntryHeading } from './EntryHeading';
 import { RatedPage } from './RatedPage';
 

@@ -63,6 +63,13 @@ const useStyles = createStyles((colors) => ({
     padding: SPACE.xl,
     backgroundColor: colors.background,
   },
-  lens: { aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS.lg },
+  lens: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.lg,
+  },
   picture: { flex: 1 },
 }));

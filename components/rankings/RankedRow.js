@@ -3,7 +3,7 @@ import { Rank } from '@/components/ratings/Rank';
 import { ListRow, ScoreChip, Text } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 /** `isNarrowed` leaves out the university that every row shares. */
 export function RankedRow({ type, entry, isNarrowed }) {

@@ -9,7 +9,7 @@ import { HOME } from '@/constants/navigation';
 import { EMIRATES } from '@/domain/emirates';
 import { CRITERIA } from '@/domain/ratings';
 import { useRankings } from '@/hooks/reviews/useReviewLists';
-import { withParams } from '@/lib/reviews/links';
+import { withParams } from '@/lib/navigation/links';
 import { RankedRow } from './RankedRow';
 import { ProfessorFilters, UniversityFilters } from './RankingFilters';
 

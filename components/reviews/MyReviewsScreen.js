@@ -5,7 +5,7 @@ import { GUTTER, SPACE } from '@/constants/layout';
 import { HOME } from '@/constants/navigation';
 import { useMyReviews } from '@/hooks/reviews/useReviewLists';
 import { useLocalName } from '@/hooks/useLocale';
-import { formHref, pageHref } from '@/lib/reviews/links';
+import { formHref, pageHref } from '@/lib/navigation/links';
 import { OwnReviewCard } from './OwnReviewCard';
 
 export function MyReviewsScreen() {

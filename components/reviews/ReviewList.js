@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { PagedList } from '@/components/ui';
-import { formHref } from '@/lib/reviews/links';
+import { formHref } from '@/lib/navigation/links';
 import { OwnReviewCard } from './OwnReviewCard';
 import { ReportSheet } from './ReportSheet';
 import { ReviewRow } from './ReviewRow';

@@ -9,7 +9,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useReviewSuggestions } from '@/hooks/reviews/useReviewLists';
-import { formHref } from '@/lib/reviews/links';
+import { formHref } from '@/lib/navigation/links';
 
 /** The professors of my courses whom I have not rated. Nothing, if there are none. */
 export function SuggestedReviews() {

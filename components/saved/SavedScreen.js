@@ -7,7 +7,7 @@ import { MAX_COMPARED, MIN_COMPARED } from '@/domain/comparison';
 import { useSaved } from '@/hooks/reviews/useReviewLists';
 import { useSetSaved } from '@/hooks/reviews/useReviewWrites';
 import { showToast } from '@/lib/feedback/toast';
-import { compareHref } from '@/lib/reviews/links';
+import { compareHref } from '@/lib/navigation/links';
 
 export function SavedScreen() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { MaterialIcons } from '@react-native-vector-icons/material-icons';
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import { useTranslation } from 'react-i18next';
 import { TABS } from '@/constants/navigation';
+import { useDirection } from '@/hooks/useLocale';
 import { useColors } from '@/hooks/useTheme';
 
 const { Trigger } = NativeTabs;
@@ -10,6 +11,8 @@ const { Trigger } = NativeTabs;
 export function MainTabs({ badges }) {
   const { t } = useTranslation();
   const colors = useColors();
+  // Untold, the bar on iOS follows the device's language and not the app's.
+  const direction = useDirection();
 
   return (
     <NativeTabs
@@ -17,6 +20,9 @@ export function MainTabs({ badges }) {
       indicatorColor={colors.brandSoft}
       backgroundColor={colors.surface}
       labelVisibilityMode="labeled"
+      // iOS cannot see the lists inside the tabs, and would leave the bar clear over them.
+      disableTransparentOnScrollEdge
+      unstable_nativeProps={{ direction }}
     >
       {TABS.map(({ name, icon, symbol }) => (
         <Trigger key={name} name={name}>

@@ -4,7 +4,7 @@ import { useColors } from '@/hooks/useTheme';
 import { Glyph } from './Glyph';
 
 const DIRECTIONAL =
-  /^(chevron-|arrow-(back|forward)|send|reply|undo|log(in|out)|star-half|open-in-new)/;
+  /^(chevron-|arrow-(back|forward)|send|reply|undo|log(in|out)|open-in-new)/;
 
 /** A decorative icon by its Material name. Those that point are mirrored in Arabic. */
 export function Icon({ name, size = 22, color = 'text', style }) {

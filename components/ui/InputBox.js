@@ -1,11 +1,9 @@
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
 import { useDirection } from '@/hooks/useLocale';
 import { createStyles, useColors } from '@/hooks/useTheme';
-import { InSheetContext } from './SheetContext';
-import { SheetTextInput } from './SheetTextInput';
 
 /** The filled box around every text input. Typed text takes its own direction. */
 export function InputBox({
@@ -24,7 +22,6 @@ export function InputBox({
   const colors = useColors();
   const interfaceDirection = useDirection();
   const [isFocused, setFocused] = useState(false);
-  const Input = use(InSheetContext) ? SheetTextInput : TextInput;
   const text = String(value ?? '');
   const direction = text ? (textDirection(text) ?? 'ltr') : interfaceDirection;
   const side = props.multiline ? direction : interfaceDirection;
@@ -39,7 +36,7 @@ export function InputBox({
       ]}
     >
       {leading}
-      <Input
+      <TextInput
         value={text}
         onChangeText={onChange}
         onFocus={(event) => {

@@ -3,6 +3,7 @@ import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
@@ -10,7 +11,6 @@ import { trackSheet } from '@/stores/overlays';
 import { Directed } from './Directed';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { InSheetContext } from './SheetContext';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -75,25 +75,28 @@ function SheetBody({ title, tall, flush, onClose, children }) {
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <View style={styles.column}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          animationConfigs={SLIDE}
-          enableDynamicSizing={!tall}
-          snapPoints={tall ? TALL : undefined}
-          topInset={insets.top + SPACE.xl}
-          keyboardBehavior={tall ? 'extend' : 'interactive'}
-          keyboardBlurBehavior="restore"
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
-        >
-          <InSheetContext value>
+      {/* The sheet's own keyboard handling hears nothing in an Android modal. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.aboveKeyboard}
+      >
+        <View style={styles.column}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            animationConfigs={SLIDE}
+            enableDynamicSizing={!tall}
+            snapPoints={tall ? TALL : undefined}
+            topInset={insets.top + SPACE.xl}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onClose={onClose}
+          >
             {tall ? (
               <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
                 {heading}
@@ -112,9 +115,9 @@ function SheetBody({ title, tall, flush, onClose, children }) {
                 </View>
               </BottomSheetScrollView>
             )}
-          </InSheetContext>
-        </BottomSheet>
-      </View>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
       <ToastHost sheetId={id} />
     </GestureHandlerRootView>
   );
@@ -132,6 +135,7 @@ function Handle() {
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   column: {
     flex: 1,
     width: '100%',

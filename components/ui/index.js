@@ -36,7 +36,6 @@ export { Sheet } from './Sheet';
 export { SheetList } from './SheetList';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { StarInput } from './StarInput';
-export { Stars } from './Stars';
 export { SubmitButton } from './SubmitButton';
 export { SwitchRow } from './SwitchRow';
 export { Text, UserText } from './Text';

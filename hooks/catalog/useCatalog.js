@@ -4,9 +4,9 @@ import { useWrite } from '@/hooks/useWrite';
 import {
   fetchDepartments,
   fetchProfessors,
+  fetchSummary,
   sendCorrection,
 } from '@/lib/catalog/service';
-import { fetchEntry } from '@/lib/reviews/service';
 
 export const useProfessors = (filter) =>
   usePagedQuery({
@@ -28,11 +28,5 @@ export const useSuggestCorrection = () =>
 export const useEntry = (type, id) =>
   useQuery({
     queryKey: ['catalog', 'entry', type, id],
-    async queryFn() {
-      const { name, nameAr, code, title, department } = await fetchEntry(
-        type,
-        id
-      );
-      return { name, nameAr, code, title, department };
-    },
+    queryFn: () => fetchSummary(type, id),
   });

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '@/lib/api';
 import { pushGateway } from '@/lib/messaging/pushGateway';
+import { savePushToken } from '@/lib/messaging/service';
 import { systemAlerts } from '@/lib/messaging/systemAlerts';
 import { useSession } from '@/stores/session';
 
@@ -11,9 +11,7 @@ async function register({ client }) {
   const isDenied = client.getQueryData(QUERY_KEY) === null;
   if (isDenied && !(await systemAlerts.isAllowed())) return null;
   const token = await pushGateway.register();
-  if (token !== client.getQueryData(QUERY_KEY)) {
-    await api.put('/me/push-token', { token });
-  }
+  if (token !== client.getQueryData(QUERY_KEY)) await savePushToken(token);
   return token;
 }
 

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMe } from '@/hooks/accounts/useMe';
-import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { fetchMyCourses, fetchProfessors } from '@/lib/search/service';
+import { fetchProfessors } from '@/lib/catalog/service';
+import { fetchMyCourses } from '@/lib/search/service';
 import { useExplore } from '@/stores/explore';
 
 /** The university that Explore browses and adds to: the chosen one, or else my own. */
@@ -26,7 +27,7 @@ export function useBrowsedUniversity() {
 export const useProfessorsAt = (universityId) =>
   usePagedQuery({
     queryKey: ['catalog', 'browse', universityId],
-    fetchPage: (cursor) => fetchProfessors({ universityId, cursor }),
+    fetchPage: (cursor) => fetchProfessors({ universityId }, cursor),
   });
 
 /** My courses with their professors, best first. Enrolling changes the key. */

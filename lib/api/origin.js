@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 
-// In development the computer that serves the bundle also serves the API.
-const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0];
+// In Expo Go the computer that serves the bundle also serves the API.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const port = process.env.EXPO_PUBLIC_API_PORT || 3000;
 
 export const SERVER_ORIGIN = (
-  process.env.EXPO_PUBLIC_API_URL ||
-  `http://${developmentHost ?? 'localhost'}:3000`
+  process.env.EXPO_PUBLIC_API_URL || `http://${host}:${port}`
 ).replace(/(\/api)?\/?$/, '');

@@ -1,5 +1,5 @@
 import { api } from '@/lib/api';
-import { entryPath, withParams } from '@/lib/reviews/links';
+import { entryPath, withParams } from '@/lib/navigation/links';
 
 const COLLECTIONS = {
   professor: '/admin/professors',

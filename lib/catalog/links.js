@@ -1,4 +1,4 @@
-import { withParams } from '@/lib/reviews/links';
+import { withParams } from '@/lib/navigation/links';
 
 /** Where a moderator edits an entry or, without an id, adds one. */
 export const editHref = (type, id) =>

@@ -19,6 +19,8 @@ export const systemAlerts = {
       name: i18n.t('tabs.messages'),
       importance: Notifications.AndroidImportance.HIGH,
     });
+    // On Android even a needless request pauses the app, whose return would ask again.
+    if (await systemAlerts.isAllowed()) return true;
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 
@@ -37,9 +39,15 @@ export const systemAlerts = {
   },
 
   onPress(handle) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(
-      ({ notification }) => handle(toAlert(notification))
-    );
+    function respond(response) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      handle(toAlert(response.notification));
+    }
+    // A press that launched the app came before any listener.
+    respond(Notifications.getLastNotificationResponse());
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(respond);
     return () => subscription.remove();
   },
 

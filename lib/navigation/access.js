@@ -1,7 +1,7 @@
 import { HOME } from '@/constants/navigation';
 
-export const SIGN_IN = '/sign-in';
-export const ONBOARDING = '/onboarding';
+const SIGN_IN = '/sign-in';
+const ONBOARDING = '/onboarding';
 
 /**
  * Where to send `user` instead of the route named `route`, or null if they may

@@ -17,9 +17,11 @@ export function watchConnectivity() {
     if (isInternetReachable !== null)
       onlineManager.setOnline(isInternetReachable);
   });
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active')
-  );
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS reports no change of network that happened in the background.
+    if (state === 'active') NetInfo.refresh();
+  });
 
   return () => {
     stopProbing();

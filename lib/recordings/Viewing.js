@@ -73,7 +73,12 @@ export class Viewing {
 
   setSpeed(player, speed) {
     this.#speed = speed;
-    if (player.playbackRate !== speed) player.playbackRate = speed;
+    if (player.playbackRate !== speed) {
+      const wasPlaying = player.playing;
+      player.playbackRate = speed;
+      // On iOS a new rate also starts the video.
+      if (!wasPlaying) player.pause();
+    }
     this.#on.speed(speed);
   }
 

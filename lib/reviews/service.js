@@ -1,5 +1,5 @@
 import { api } from '@/lib/api';
-import { entryPath } from './links';
+import { entryPath } from '@/lib/navigation/links';
 
 export const fetchEntry = (type, id, filters) =>
   api.get(entryPath(type, id), filters);

@@ -5,5 +5,4 @@ export const fetchSimilarProfessors = (params) =>
   api.get('/professors/similar', params);
 export const addProfessor = (professor) => api.post('/professors', professor);
 
-export const fetchProfessors = (params) => api.get('/professors', params);
 export const fetchMyCourses = () => api.get('/me/courses');

@@ -11,6 +11,7 @@ function attachPlayer(viewing, expiresAt = LATER) {
     playbackRate: 1,
     playing: false,
     play: () => (player.playing = true),
+    pause: () => (player.playing = false),
     addListener(name, listener) {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };

@@ -15,7 +15,7 @@ import { useCoverage } from '@/hooks/catalog/useCatalogAdmin';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
 import { importHref } from '@/lib/catalog/links';
-import { entryPath } from '@/lib/reviews/links';
+import { entryPath } from '@/lib/navigation/links';
 import { UniversityLogo } from '../UniversityLogo';
 
 function useCounts() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 
 /** Where a professor or course belongs and came from. `children` are more rows. */
 export function RecordFacts({ type, record, children }) {

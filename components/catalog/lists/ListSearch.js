@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Column, SearchField, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { useAllUniversities } from '@/hooks/pickers/usePickerOptions';
+import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
 
 /** A search field above a list, under the name of its university if it has one. */

@@ -5,7 +5,7 @@ import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useProfessors } from '@/hooks/catalog/useCatalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
-import { withParams } from '@/lib/reviews/links';
+import { withParams } from '@/lib/navigation/links';
 import { ProfessorRow } from '../ProfessorRow';
 import { DepartmentChips } from './DepartmentChips';
 import { ListSearch } from './ListSearch';

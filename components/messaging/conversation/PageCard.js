@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ScoreChip } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useLinkedPage } from '@/hooks/messaging/useLinkedPage';
+import { useEntry } from '@/hooks/catalog/useCatalog';
 import { useLocalName } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -10,8 +10,8 @@ export function PageCard({ page, ...gestures }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const localName = useLocalName();
-  const { data } = useLinkedPage(page);
   const isCourse = page.kind === 'courses';
+  const { data } = useEntry(isCourse ? 'course' : 'professor', page.id);
   const name = data && (isCourse ? `${data.code} · ${data.title}` : data.name);
   const university = data?.university;
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
@@ -45,9 +45,9 @@ export function SwipeToDelete({ id, onDelete, children }) {
   );
   const side = direction === 'rtl' ? 'Left' : 'Right';
 
-  // The library measures in left and right, so only the row inside is mirrored.
+  // The library lays its actions out for the direction that the app launched in.
   return (
-    <View {...viewFlow('ltr')}>
+    <View {...viewFlow(I18nManager.isRTL ? 'rtl' : 'ltr')}>
       <Swipeable
         ref={swipeable}
         {...{ [`render${side}Actions`]: renderAction }}

@@ -7,7 +7,7 @@ import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { likelyCourses } from '@/lib/reviews/formValues';
-import { pageHref } from '@/lib/reviews/links';
+import { pageHref } from '@/lib/navigation/links';
 import { draftKey, readDraft } from '@/stores/reviewDrafts';
 import { ReviewForm } from './ReviewForm';
 

@@ -5,9 +5,9 @@ import { useWrite } from '@/hooks/useWrite';
 import {
   addCourse,
   fetchAllUniversities,
-  fetchCourseName,
   fetchCourseOptions,
-} from '@/lib/pickers/service';
+  fetchSummary,
+} from '@/lib/catalog/service';
 import { queryClient } from '@/lib/query/client';
 
 const courseNameKey = (id) => ['courseName', id];
@@ -33,7 +33,7 @@ export const useCoursesById = (ids, known) =>
   useQueries({
     queries: ids.map((id) => ({
       queryKey: courseNameKey(id),
-      queryFn: () => fetchCourseName(id),
+      queryFn: () => fetchSummary('course', id),
       initialData: known.find((course) => course.id === id),
       staleTime: HOUR,
     })),

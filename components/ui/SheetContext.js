@@ -1,3 +1,0 @@
-import { createContext } from 'react';
-
-export const InSheetContext = createContext(false);

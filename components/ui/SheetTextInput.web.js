@@ -1,2 +1,0 @@
-// The sheet's own input calls a phone-only API when it loses focus.
-export { TextInput as SheetTextInput } from 'react-native';

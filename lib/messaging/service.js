@@ -1,0 +1,3 @@
+import { api } from '@/lib/api';
+
+export const savePushToken = (token) => api.put('/me/push-token', { token });
