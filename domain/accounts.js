@@ -5,7 +5,7 @@ import { toWesternDigits } from './text.js';
 export const LANGUAGES = ['en', 'ar'];
 export const MESSAGE_POLICIES = ['everyone', 'connections'];
 export const STUDY_YEARS = [1, 2, 3, 4, 5, 6, 7];
-export const MAX_COURSES = 50;
+const MAX_COURSES = 50;
 export const MAX_BIO_LENGTH = 200;
 export const CODE_LENGTH = 8;
 export const AVATAR = { maxPixels: 512, maxBytes: 300_000 };

@@ -3,7 +3,7 @@ import { clearable, id, line, text } from './fields.js';
 import { CRITERIA } from './ratings.js';
 
 export const REVIEW_LENGTH = { min: 30, max: 1000 };
-export const MAX_GRADE_LENGTH = 16;
+const MAX_GRADE_LENGTH = 16;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_COURSES_PER_PROFESSOR = 5;
 export const DAILY_REVIEWS = 20;

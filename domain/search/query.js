@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { EMIRATES } from '../emirates.js';
 import { id, text } from '../fields.js';
 
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 export const RESULT_TYPES = ['professor', 'university', 'course'];
 
 export const searchSchema = z.object({

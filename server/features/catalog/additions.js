@@ -1,5 +1,6 @@
 import { startOfGulfDay } from '#domain/time.js';
 import { audit } from '#server/features/moderation/audit.js';
+import { requirePublishable } from '#server/features/reviews/rules/textCheck.js';
 import { spend } from '#server/support/limits.js';
 import { changeCatalog } from './change.js';
 import { ADDITIONS } from './limits.js';
@@ -19,12 +20,15 @@ export const addUnlessThere = async (context, find, add) =>
 /**
  * Accounts for a new professor or course, and gives the columns of its origin.
  * `by` is `{ student }` or `{ moderator }`. Nothing records which student.
+ * A student's `texts` show at once, so they are checked as a review is.
  */
-export async function recordAddition(tx, by, { type, id, name }) {
+export async function recordAddition(tx, by, { type, id, name, texts }) {
   if (by.moderator) {
     await audit(tx, by.moderator, `${type}.added`, { type, id, name });
     return { addedByStudent: 0 };
   }
+  for (const [field, text] of Object.entries(texts))
+    requirePublishable(text ?? '', field);
   await spend(tx, ADDITIONS, by.student.id);
   await enqueue(tx.db, {
     kind: 'addition',

@@ -40,6 +40,17 @@ test('a mailed code resets the password once, and ends every session', async () 
   );
 });
 
+test('a reset ends the pause that forgetting the password brought on', async () => {
+  const { email } = await server.signUp();
+  const signIn = () => guest.post('/auth/signin', { email, password });
+  await Promise.all(Array.from({ length: 10 }, signIn));
+  assertRefused(await signIn(), 429, 'too_many_attempts');
+
+  const { code } = await askForReset(email);
+  await guest.ok.post('/auth/reset-password', { email, code, password });
+  assert.equal((await signIn()).status, 200);
+});
+
 test('a reset does not tell whether an address has an account', async () => {
   const email = 'nobody@example.test';
   assert.equal((await guest.post('/auth/reset-code', { email })).status, 204);

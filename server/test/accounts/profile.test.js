@@ -4,6 +4,7 @@ import { addCourse } from '../support/catalog.js';
 import { runCli } from '../support/cli.js';
 import { assertRefused, createClient, PASSWORD } from '../support/client.js';
 import { useServer } from '../support/useServer.js';
+import { addTutor } from '../tutoring/support.js';
 
 const server = await useServer();
 
@@ -145,4 +146,11 @@ test('upr admin makes and unmakes a moderator while the server runs', async () =
   );
   assert.equal(code, 1);
   assert.match(stderr, /^upr: No account has the email nobody@example.test/);
+});
+
+test('a tutor who stops moderating is still a tutor', async () => {
+  const tutor = await addTutor(server);
+  await runCli(['admin', tutor.email], server.env);
+  await runCli(['admin', tutor.email, '--revoke'], server.env);
+  assert.equal((await tutor.ok.get('/me')).role, 'tutor');
 });

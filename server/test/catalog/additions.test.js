@@ -50,6 +50,27 @@ test('ten students who add one professor and one course at once make one of each
   }
 });
 
+test('an addition is checked before publishing, as a review is', async () => {
+  const universityId = 'aue';
+  for (const [path, body, field] of [
+    ['/professors', { name: 'Omar The Moron' }, 'name'],
+    [
+      '/professors',
+      { name: 'Omar Veltri', department: '050 123 4567' },
+      'department',
+    ],
+    ['/courses', { code: 'ART 101', title: 'Ask omar@example.com' }, 'title'],
+  ]) {
+    const answer = await student.post(path, { universityId, ...body });
+    assertRefused(answer, 422, 'text_refused', field);
+  }
+  assert.deepEqual(await namesAt(universityId), []);
+  assert.deepEqual(
+    (await student.ok.get('/courses?universityId=aue')).items,
+    []
+  );
+});
+
 test('namesakes in two departments are both listed', async () => {
   const add = (department, namesake) =>
     student.ok.post('/professors', {

@@ -275,6 +275,12 @@ test('a file that cannot be read is refused with the cause', async () => {
   }
 });
 
+test('an endless row is refused before it is held whole', async () => {
+  const endless = (piece) => piece.repeat(2 * LIMITS.rowBytes);
+  await assertRefuses(read(`professor,code\n${endless(',')}`), 'too_large');
+  await assertRefuses(read(`professor\n"${endless('\n')}"`), 'bad_quotes');
+});
+
 test('archives that unpack to too much are refused, even if they declare less', async () => {
   const megabyte = gzipSync(Buffer.alloc(1024 * 1024));
   await assertRefuses(

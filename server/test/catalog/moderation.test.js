@@ -255,3 +255,16 @@ test('coverage lists every university, emptiest first', async () => {
     courses: 6,
   });
 });
+
+test('a merge does not lift a lock', async () => {
+  await importAt('buid', 'Mira Kestrel,Law,LAW 101', 'Mira Z. Kestrel,Law,');
+  const [from, into] = await list('professors', 'buid');
+  await admin.ok.put(`/admin/professors/${from.id}/status`, {
+    status: 'locked',
+  });
+  await admin.ok.post(`/admin/professors/${from.id}/merge`, {
+    intoId: into.id,
+  });
+  const [course] = await list('courses', 'buid');
+  assertRefused(await review(into, course), 409, 'professor_locked');
+});

@@ -54,6 +54,6 @@ export function authRoutes(app, context) {
       body: resetPasswordSchema,
       response: noContent,
     },
-    handler: ({ body }) => resetPassword(context, body),
+    handler: ({ body, ip }) => resetPassword(context, body, ip),
   });
 }

@@ -7,6 +7,7 @@ import { mailCode, reserveMail } from './codeMail.js';
 import { issueCode, redeemCode } from './codes.js';
 import { confirmPassword, hashPassword } from './passwords.js';
 import { endSessionsOf } from './sessions.js';
+import { resumeSignIn } from './signIn.js';
 
 const purpose = 'reset';
 const RESETS_PER_ADDRESS = { name: 'reset', max: 500, window: HOUR };
@@ -43,8 +44,13 @@ export async function requestReset(context, email, address) {
 export const issueOperatorReset = (context, userId) =>
   issueCode(context, { userId, purpose, lifetime: DAY });
 
-export async function resetPassword(context, { email, code, password }) {
+export async function resetPassword(
+  context,
+  { email, code, password },
+  address
+) {
   const userId = (await findUserByEmail(context.db, email))?.id ?? '';
   await redeemCode(context, { userId, purpose, code });
   await setPassword(context, userId, password);
+  await resumeSignIn(context, email, address);
 }

@@ -35,9 +35,12 @@ export async function isPasswordOf(context, user, password, guesser) {
   const isRight = await inTurn(() =>
     verify(user.passwordHash, password.normalize())
   );
-  if (isRight) await resetLimit(context, GUESSES, guesser);
+  if (isRight) await forgiveGuesses(context, guesser);
   return isRight;
 }
+
+export const forgiveGuesses = (context, guesser) =>
+  resetLimit(context, GUESSES, guesser);
 
 /** For a signed-in user, so a wrong password is 403: a 401 would sign them out. */
 export async function confirmPassword(context, userId, password, field) {

@@ -6,7 +6,7 @@ import { runHook } from '#server/support/hooks.js';
 import { newId } from '#server/support/ids.js';
 import { resetLimit, spend } from '#server/support/limits.js';
 import { findUserByEmail, insertUser, lockUser } from '../queries/users.js';
-import { hashPassword, isPasswordOf } from './passwords.js';
+import { forgiveGuesses, hashPassword, isPasswordOf } from './passwords.js';
 import { readProfile } from './profile.js';
 import { startSession } from './sessions.js';
 
@@ -18,6 +18,14 @@ const GUESSES_FROM_ANYWHERE = {
   window: HOUR,
   code: 'too_many_attempts',
 };
+
+const guesserOf = (email, address) => `${email} ${address}`;
+
+/** Whoever has just proved the account theirs need not wait to sign in. */
+export async function resumeSignIn(context, email, address) {
+  await forgiveGuesses(context, guesserOf(email, address));
+  await resetLimit(context, GUESSES_FROM_ANYWHERE, email);
+}
 
 const enter = async (tx, userId) => ({
   token: await startSession(tx, userId),
@@ -58,7 +66,7 @@ export async function signIn(context, { email, password }, address) {
     context,
     user,
     password,
-    `${email} ${address}`
+    guesserOf(email, address)
   );
   await spend(context, GUESSES_FROM_ANYWHERE, email);
   if (!isRight) throw refusal();

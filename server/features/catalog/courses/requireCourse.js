@@ -14,3 +14,17 @@ export async function requireCourse(db, id) {
   }
   return course;
 }
+
+/** The university's course of that id, or the one that it was merged into. */
+export async function requireCourseAt(db, universityId, id) {
+  const course = await findCurrentCourse(db, id);
+  if (course?.universityId !== universityId) {
+    throw fieldError(
+      400,
+      'courseId',
+      'course_elsewhere',
+      'Choose a course of the same university.'
+    );
+  }
+  return course;
+}

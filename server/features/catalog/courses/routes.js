@@ -1,9 +1,8 @@
 import { newCourseSchema } from '#domain/catalog.js';
 import { clearable, id } from '#domain/fields.js';
-import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
+import { pageOf, pageQuery, textKey } from '#server/support/paging.js';
 import { addedOrExisting, courseSummary, sendAddition } from '../responses.js';
-import { listCourses } from './queries.js';
-import { addCourse } from './rules.js';
+import { addCourse, browseCourses } from './rules.js';
 
 export function courseRoutes(app, context) {
   app.get('/courses', {
@@ -14,11 +13,7 @@ export function courseRoutes(app, context) {
       }),
       response: { 200: pageOf(courseSummary) },
     },
-    handler: async ({ query }) =>
-      toPage(await listCourses(context.db, query), query.limit, (row) => [
-        row.universityId,
-        row.codeKey,
-      ]),
+    handler: ({ query }) => browseCourses(context, query),
   });
 
   app.post('/courses', {

@@ -1,29 +1,21 @@
 import { courseKey } from '#domain/catalog.js';
-import { fieldError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
+import { toPage } from '#server/support/paging.js';
 import { addUnlessThere, recordAddition } from '../additions.js';
 import { courseColumns } from '../rows.js';
 import { requireUniversity } from '../universities/rules.js';
 import {
   findCourse,
   findCoursesByKey,
-  findCurrentCourse,
   insertCourse,
+  listCourses,
 } from './queries.js';
 
-/** The university's course of that id, or the one that it was merged into. */
-export async function requireCourseAt(db, universityId, id) {
-  const course = await findCurrentCourse(db, id);
-  if (course?.universityId !== universityId) {
-    throw fieldError(
-      400,
-      'courseId',
-      'course_elsewhere',
-      'Choose a course of the same university.'
-    );
-  }
-  return course;
-}
+export const browseCourses = async ({ db }, query) =>
+  toPage(await listCourses(db, query), query.limit, (row) => [
+    row.universityId,
+    row.codeKey,
+  ]);
 
 async function offerExisting(db, { universityId, code }) {
   const [double] = await findCoursesByKey(db, universityId, [courseKey(code)]);
@@ -31,13 +23,18 @@ async function offerExisting(db, { universityId, code }) {
 }
 
 async function insertNew(tx, by, input, revision) {
-  const { universityId, code } = input;
+  const { universityId, code, title } = input;
   const id = newId();
   await insertCourse(tx.db, {
     id,
     universityId,
     ...courseColumns(input),
-    ...(await recordAddition(tx, by, { type: 'course', id, name: code })),
+    ...(await recordAddition(tx, by, {
+      type: 'course',
+      id,
+      name: code,
+      texts: { code, title },
+    })),
     revision,
   });
   return { id, existing: false };

@@ -5,6 +5,7 @@ export const LIMITS = {
   workbookBytes: 64 * MEGABYTE,
   readerHeapMegabytes: 256,
   rows: 500_000,
+  rowBytes: MEGABYTE,
   jsonValues: 4_000_000,
   departmentsPerName: 100,
 };

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { clearable, id, line } from '#domain/fields.js';
 import { audit } from '#server/features/moderation/audit.js';
 import { ApiError } from '#server/support/errors.js';
+import { optionalText } from '#server/support/schemas.js';
 import { readUpload } from '#server/support/uploads.js';
 import { importFile } from './importFile.js';
 import { describeSkip, ImportRefusal, LIMITS } from './problems.js';
@@ -15,9 +16,7 @@ const importReport = z.object({
   dryRun: z.boolean(),
   format: z.string(),
   rows: z.int(),
-  columns: z.array(
-    z.object({ header: z.string(), field: z.string().nullable() })
-  ),
+  columns: z.array(z.object({ header: z.string(), field: optionalText })),
   universities: counts,
   professors: counts,
   courses: counts,

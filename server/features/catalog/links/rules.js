@@ -1,4 +1,4 @@
-import { requireCourseAt } from '../courses/rules.js';
+import { requireCourseAt } from '../courses/requireCourse.js';
 import { moderateProfessor } from '../professors/moderation.js';
 import { removeLink, restoreLink } from './queries.js';
 

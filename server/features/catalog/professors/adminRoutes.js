@@ -5,23 +5,22 @@ import {
   professorStatusSchema,
 } from '#domain/catalog.js';
 import { id } from '#domain/fields.js';
-import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
+import { pageOf, pageQuery, textKey } from '#server/support/paging.js';
 import { idParams } from '#server/support/schemas.js';
 import { linkCourse, unlinkCourse } from '../links/rules.js';
 import {
   addedOrExisting,
-  presentProfessor,
   professorRecord,
   professorSummary,
   sendAddition,
 } from '../responses.js';
 import {
+  browseRestricted,
   describeProfessor,
   editProfessor,
   mergeProfessors,
   setProfessorStatus,
 } from './moderation.js';
-import { listRestrictedProfessors } from './queries.js';
 import { addProfessor } from './rules.js';
 
 const config = { access: 'admin' };
@@ -50,13 +49,7 @@ export function professorAdminRoutes(app, context) {
       querystring: pageQuery(textKey, textKey, textKey),
       response: { 200: pageOf(professorSummary) },
     },
-    handler: async ({ query }) =>
-      toPage(
-        await listRestrictedProfessors(context.db, query),
-        query.limit,
-        (row) => [row.status, row.nameKey, row.id],
-        presentProfessor
-      ),
+    handler: ({ query }) => browseRestricted(context, query),
   });
 
   app.get('/admin/professors/:id', {

@@ -1,6 +1,7 @@
 import { audit } from '#server/features/moderation/audit.js';
 import { found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
+import { toPage } from '#server/support/paging.js';
 import { changeCatalog } from '../change.js';
 import { listCoursesOf, moveLinks } from '../links/queries.js';
 import { requireMergeable } from '../merging.js';
@@ -9,7 +10,11 @@ import { dropAddition, moveQueueItems } from '../queue/queries.js';
 import { presentProfessor } from '../responses.js';
 import { professorColumns } from '../rows.js';
 import { addAliases, deleteAliases, listAliases } from './aliasQueries.js';
-import { findProfessor, updateProfessor } from './queries.js';
+import {
+  findProfessor,
+  listRestrictedProfessors,
+  updateProfessor,
+} from './queries.js';
 import { withdrawnError } from './rules.js';
 
 const STATUS_ACTIONS = {
@@ -37,6 +42,14 @@ export async function describeProfessor(db, id) {
     courses: await listCoursesOf(db, professor.id),
   };
 }
+
+export const browseRestricted = async ({ db }, query) =>
+  toPage(
+    await listRestrictedProfessors(db, query),
+    query.limit,
+    (row) => [row.status, row.nameKey, row.id],
+    presentProfessor
+  );
 
 /** Runs `work(tx, professor, revision)`, logs the details that it gives, and describes the result. */
 export const moderateProfessor = (context, moderator, id, action, work) =>
@@ -114,6 +127,9 @@ export const mergeProfessors = (context, moderator, id, intoId) =>
       });
       await updateProfessor(db, intoId, {
         ...inheritedDepartment(from, into),
+        // A lock was asked for by the person, whichever page is theirs.
+        ...(from.status === 'locked' &&
+          into.status === 'active' && { status: 'locked' }),
         revision,
       });
       // Before the links: a review that is being written holds its lock and may want one.

@@ -1,23 +1,16 @@
 import { MAX_LENGTH, newProfessorSchema } from '#domain/catalog.js';
 import { clearable, id, line } from '#domain/fields.js';
-import { found } from '#server/support/errors.js';
-import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
+import { pageOf, pageQuery, textKey } from '#server/support/paging.js';
 import { idParams } from '#server/support/schemas.js';
-import { countOnce } from '../counts.js';
 import {
   addedOrExisting,
   departmentSummary,
-  presentProfessor,
   professorSummary,
   sendAddition,
 } from '../responses.js';
-import { findUniversity } from '../universities/queries.js';
-import { listDepartments, listProfessors } from './queries.js';
-import { addProfessor } from './rules.js';
+import { addProfessor, browseDepartments, browseProfessors } from './rules.js';
 
 export function professorRoutes(app, context) {
-  const { db } = context;
-
   app.get('/professors', {
     schema: {
       summary: 'Professors by university and name',
@@ -27,13 +20,7 @@ export function professorRoutes(app, context) {
       }),
       response: { 200: pageOf(professorSummary) },
     },
-    handler: async ({ query }) =>
-      toPage(
-        await listProfessors(db, query),
-        query.limit,
-        (row) => [row.universityId, row.nameKey, row.id],
-        presentProfessor
-      ),
+    handler: ({ query }) => browseProfessors(context, query),
   });
 
   app.post('/professors', {
@@ -53,14 +40,7 @@ export function professorRoutes(app, context) {
       querystring: pageQuery(textKey),
       response: { 200: pageOf(departmentSummary) },
     },
-    async handler({ params, query }) {
-      found(await findUniversity(db, params.id));
-      const rows = await countOnce(
-        context,
-        ['departments', params.id, query],
-        () => listDepartments(db, params.id, query)
-      );
-      return toPage(rows, query.limit, (row) => [row.departmentKey]);
-    },
+    handler: ({ params, query }) =>
+      browseDepartments(context, params.id, query),
   });
 }

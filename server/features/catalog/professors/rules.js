@@ -1,13 +1,40 @@
 import { fieldError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
+import { toPage } from '#server/support/paging.js';
 import { addUnlessThere, recordAddition } from '../additions.js';
-import { requireCourseAt } from '../courses/rules.js';
+import { countOnce } from '../counts.js';
+import { requireCourseAt } from '../courses/requireCourse.js';
 import { addCatalogLinks } from '../links/queries.js';
 import { presentProfessor } from '../responses.js';
 import { professorColumns } from '../rows.js';
+import { describeUniversity } from '../universities/moderation.js';
 import { requireUniversity } from '../universities/rules.js';
 import { findNamesakes } from './namesakeQueries.js';
-import { findProfessor, insertProfessor } from './queries.js';
+import {
+  findProfessor,
+  insertProfessor,
+  listDepartments,
+  listProfessors,
+} from './queries.js';
+
+export const browseProfessors = async ({ db }, query) =>
+  toPage(
+    await listProfessors(db, query),
+    query.limit,
+    (row) => [row.universityId, row.nameKey, row.id],
+    presentProfessor
+  );
+
+export async function browseDepartments(context, universityId, query) {
+  const { db } = context;
+  await describeUniversity(db, universityId);
+  const rows = await countOnce(
+    context,
+    ['departments', universityId, query],
+    () => listDepartments(db, universityId, query)
+  );
+  return toPage(rows, query.limit, (row) => [row.departmentKey]);
+}
 
 /** The professor that an addition would double. A namesake needs another department. */
 async function findDouble(db, { universityId, namesake, ...person }) {
@@ -39,13 +66,18 @@ async function offerExisting(db, input) {
 }
 
 async function insertNew(tx, by, input, revision) {
-  const { universityId, courseId, name } = input;
+  const { universityId, courseId, name, department } = input;
   const id = newId();
   await insertProfessor(tx.db, {
     id,
     universityId,
     ...professorColumns(input),
-    ...(await recordAddition(tx, by, { type: 'professor', id, name })),
+    ...(await recordAddition(tx, by, {
+      type: 'professor',
+      id,
+      name,
+      texts: { name, department },
+    })),
     revision,
   });
   if (courseId) {

@@ -7,7 +7,7 @@ import {
   pageQuery,
   textKey,
 } from '#server/support/paging.js';
-import { idParams, noContent } from '#server/support/schemas.js';
+import { idParams, noContent, optionalText } from '#server/support/schemas.js';
 import { professorSummary } from '../responses.js';
 import { keepApart, listDuplicates } from './duplicates.js';
 import { closeQueueItem, listQueueItems, suggestCorrection } from './rules.js';
@@ -17,7 +17,7 @@ const config = { access: 'admin' };
 const queueItem = z.object({
   id: z.string(),
   kind: z.enum(QUEUE_KINDS),
-  text: z.string().nullable(),
+  text: optionalText,
   day: z.string(),
   entry: professorSummary
     .pick({ department: true, universityName: true, universityNameAr: true })

@@ -9,14 +9,14 @@ import { findCurrentCourse, updateCourse } from '../courses/queries.js';
 import { CORRECTIONS } from '../limits.js';
 import { requireProfessor } from '../professors/moderation.js';
 import { updateProfessor } from '../professors/queries.js';
-import { findUniversity } from '../universities/queries.js';
+import { describeUniversity } from '../universities/moderation.js';
 import { findLookAlikes } from './duplicates.js';
 import { enqueue, listQueue, takeQueueItem } from './queries.js';
 
 const REQUIRE = {
   professor: requireProfessor,
   course: async (db, id) => found(await findCurrentCourse(db, id)),
-  university: async (db, id) => found(await findUniversity(db, id)),
+  university: describeUniversity,
 };
 const UPDATE = { professor: updateProfessor, course: updateCourse };
 

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { newUniversitySchema, universityEditSchema } from '#domain/catalog.js';
-import { found } from '#server/support/errors.js';
 import {
   numberKey,
   pageOf,
@@ -10,8 +9,11 @@ import {
 import { idParams } from '#server/support/schemas.js';
 import { universityRecord } from '../responses.js';
 import { listCoverage } from './coverage.js';
-import { addUniversity, editUniversity } from './moderation.js';
-import { findUniversity } from './queries.js';
+import {
+  addUniversity,
+  describeUniversity,
+  editUniversity,
+} from './moderation.js';
 
 const config = { access: 'admin' };
 
@@ -59,8 +61,7 @@ export function universityAdminRoutes(app, context) {
       params: idParams,
       response: { 200: universityRecord },
     },
-    handler: async ({ params }) =>
-      found(await findUniversity(context.db, params.id)),
+    handler: ({ params }) => describeUniversity(context.db, params.id),
   });
 
   app.patch('/admin/universities/:id', {

@@ -7,6 +7,9 @@ import {
   updateUniversity,
 } from './queries.js';
 
+export const describeUniversity = async (db, id) =>
+  found(await findUniversity(db, id));
+
 export const addUniversity = (context, moderator, university) =>
   changeCatalog(context, async (tx, revision) => {
     const { id, name } = university;
@@ -30,7 +33,7 @@ export const addUniversity = (context, moderator, university) =>
 /** A rename keeps the old name as an alias. */
 export const editUniversity = (context, moderator, id, changes) =>
   changeCatalog(context, async (tx, revision) => {
-    const before = found(await findUniversity(tx.db, id));
+    const before = await describeUniversity(tx.db, id);
     const after = { ...before, ...changes };
     const formerNames = ['name', 'nameAr']
       .filter((field) => before[field] && before[field] !== after[field])

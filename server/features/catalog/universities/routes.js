@@ -1,25 +1,20 @@
 import * as z from 'zod';
 import { EMIRATES } from '#domain/emirates.js';
-import { pageOf, pageQuery, textKey, toPage } from '#server/support/paging.js';
-import { presentUniversity, universitySummary } from '../responses.js';
-import { listUniversities } from './queries.js';
+import { clearable } from '#domain/fields.js';
+import { pageOf, pageQuery, textKey } from '#server/support/paging.js';
+import { universitySummary } from '../responses.js';
+import { browseUniversities } from './rules.js';
 
-export function universityRoutes(app, { db }) {
+export function universityRoutes(app, context) {
   app.get('/universities', {
     config: { access: 'public' },
     schema: {
       summary: 'Universities by name',
       querystring: pageQuery(textKey, textKey).extend({
-        emirate: z.enum(EMIRATES).optional(),
+        emirate: clearable(z.enum(EMIRATES)),
       }),
       response: { 200: pageOf(universitySummary) },
     },
-    handler: async ({ query }) =>
-      toPage(
-        await listUniversities(db, query),
-        query.limit,
-        (row) => [row.sortKey, row.id],
-        presentUniversity
-      ),
+    handler: ({ query }) => browseUniversities(context, query),
   });
 }

@@ -1,10 +1,21 @@
 import { fieldError } from '#server/support/errors.js';
+import { toPage } from '#server/support/paging.js';
 import { changeCatalog } from '../change.js';
+import { presentUniversity } from '../responses.js';
 import {
   findUniversity,
   insertUniversities,
   listAllUniversities,
+  listUniversities,
 } from './queries.js';
+
+export const browseUniversities = async ({ db }, query) =>
+  toPage(
+    await listUniversities(db, query),
+    query.limit,
+    (row) => [row.sortKey, row.id],
+    presentUniversity
+  );
 
 export async function requireUniversity(db, id) {
   if (await findUniversity(db, id)) return;

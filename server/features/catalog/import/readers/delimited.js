@@ -18,6 +18,7 @@ function eachRecord(bytes, { separator, ...options }, visit) {
       // The parser's own trimming garbles UTF-16, yet a space may come before a quote.
       delimiter: [`${separator} `, separator],
       record_delimiter: ['\r\n', '\n', '\r'],
+      max_record_size: LIMITS.rowBytes,
       relax_column_count: true,
       relax_quotes: true,
       on_record(cells) {
@@ -66,8 +67,19 @@ function findLayout(bytes) {
   return best;
 }
 
+// The parser's own limit counts no separators, so a line of nothing else would pass it.
+function checkLineLengths(bytes) {
+  const { rowBytes } = LIMITS;
+  for (let end = rowBytes; end <= bytes.length; end += rowBytes) {
+    const stretch = bytes.subarray(end - rowBytes, end);
+    if (!stretch.includes('\n') && !stretch.includes('\r'))
+      throw new ImportRefusal('too_large');
+  }
+}
+
 /** CSV, TSV and their relatives. */
 export function readDelimited(bytes, sink) {
+  checkLineLengths(bytes);
   const { separator, header } = findLayout(bytes);
   const table = openTable(header, sink);
   let index = 0;
