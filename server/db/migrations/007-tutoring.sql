@@ -1,13 +1,15 @@
--- `status` is pending, verified or rejected.
+-- `status` is pending, verified or rejected. `universityId` is a copy of the user's.
 create table tutors (
   "userId" keytext not null primary key references users (id) on delete cascade,
+  "universityId" keytext not null,
   bio text not null,
   "hourlyRateAed" integer not null,
   status keytext not null,
   "appliedAt" bigint not null
 );
 
-create index "tutorsByRate" on tutors (status, "hourlyRateAed", "userId");
+create index "tutorsByRate" on tutors (status, "hourlyRateAed", "userId", "universityId");
+create index "tutorsByUniversity" on tutors ("universityId", status, "hourlyRateAed", "userId");
 create index "tutorsByApplication" on tutors (status, "appliedAt", "userId");
 
 create table "tutorSubjects" (

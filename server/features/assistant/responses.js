@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { toIso } from '#domain/time.js';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 
 export const allowance = z.object({
   limit: z.int().nullable(),

@@ -1,10 +1,8 @@
+import { insertIfNew } from '#server/db/insertIfNew.js';
+
 /** Stores a receipt unless it is known, and gives back the row that holds. */
 export async function keepReceipt(db, receipt) {
-  await db
-    .insertInto('receipts')
-    .values(receipt)
-    .onConflict((conflict) => conflict.columns(['store', 'id']).doNothing())
-    .execute();
+  await insertIfNew(db, 'receipts', receipt);
   return db
     .selectFrom('receipts')
     .selectAll()

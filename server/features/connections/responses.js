@@ -1,6 +1,5 @@
 import * as z from 'zod';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 const state = z.enum(['none', 'requested', 'incoming', 'connected']);
 const course = z.object({
   id: z.string(),

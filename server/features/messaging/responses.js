@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { pageOf } from '#server/support/paging.js';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 
 const preview = z.object({
   id: z.string(),

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 
 const selectRecordings = (db, userId) =>
   db
@@ -44,37 +44,18 @@ export const findVideo = (db, id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
-const ORDER = sql`(recordings."createdAt", recordings.id)`;
+const BY_TIME = ['recordings.createdAt', 'recordings.id'];
 
-const ofCourse = precompile((db, { userId, courseId, time, id, limit }) =>
-  selectRecordings(db, userId)
-    .where('recordings.courseId', '=', courseId)
-    .where(ORDER, '>', sql`(${time}, ${id})`)
-    .orderBy('recordings.createdAt')
-    .orderBy('recordings.id')
-    .limit(limit)
+export const listOfCourse = precompilePage(
+  BY_TIME,
+  'asc',
+  (db, { userId, courseId }) =>
+    selectRecordings(db, userId).where('recordings.courseId', '=', courseId)
 );
 
-export const listOfCourse = (
-  db,
-  userId,
-  courseId,
-  { cursor: [time, id] = [0, ''], limit }
-) => ofCourse(db, { userId, courseId, time, id, limit: limit + 1 });
-
-const newest = precompile((db, { userId, time, id, limit }) =>
+export const listNewest = precompilePage(BY_TIME, 'desc', (db, { userId }) =>
   selectRecordings(db, userId)
-    .where(ORDER, '<', sql`(${time}, ${id})`)
-    .orderBy('recordings.createdAt', 'desc')
-    .orderBy('recordings.id', 'desc')
-    .limit(limit)
 );
-
-export const listNewest = (
-  db,
-  userId,
-  { cursor: [time, id] = [Number.MAX_SAFE_INTEGER, ''], limit }
-) => newest(db, { userId, time, id, limit: limit + 1 });
 
 export const insertRecording = (db, row) =>
   db.insertInto('recordings').values(row).execute();
@@ -96,12 +77,12 @@ export const isVideoInUse = async (db, videoPath) =>
       .executeTakeFirst()
   );
 
-export const moveRecordings = async (db, column, { fromId, intoId }) =>
-  void (await db
+export const moveRecordings = (db, column, { fromId, intoId }) =>
+  db
     .updateTable('recordings')
     .set({ [column]: intoId })
     .where(column, '=', fromId)
-    .execute());
+    .execute();
 
 export const upsertProgress = precompile(
   (db, { userId, recordingId, positionSec, updatedAt }) =>

@@ -1,5 +1,5 @@
 import { MINUTE } from '#domain/time.js';
-import { moveSubjects } from './queries/tutors.js';
+import { copyUniversity, moveSubjects } from './queries/tutors.js';
 import { bookingRoutes } from './routes/bookings.js';
 import { ownTutoringRoutes } from './routes/ownTutoring.js';
 import { tutorRoutes } from './routes/tutors.js';
@@ -13,6 +13,7 @@ export default {
     'account.deleting': eraseTutoring,
     'account.exporting': exportTutoring,
     'course.merging': ({ db }, merge) => moveSubjects(db, merge),
+    'profile.saved': ({ db }, user) => copyUniversity(db, user),
     'user.blocking': (tx, { userId, blockedId }) =>
       callOff(tx, userId, ({ otherId }) => otherId === blockedId),
     'user.suspending': (tx, { userId }) => callOff(tx, userId),

@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { BOOKING_STATES, TUTOR_STATUSES } from '#domain/tutoring.js';
 import { person } from '#server/features/connections/responses.js';
 import { reviewList } from '#server/features/reviews/responses.js';
-
-const optionalText = z.string().nullable();
+import { optionalText } from '#server/support/schemas.js';
 
 export const slot = z.object({
   id: z.string(),

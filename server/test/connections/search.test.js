@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { insertRows } from '#server/db/insertRows.js';
 import { findUser } from '#server/features/accounts/queries/users.js';
-import { nameKeysOf } from '#server/features/connections/search/indexing.js';
+import {
+  NAME_INDEXED,
+  nameKeysOf,
+} from '#server/features/connections/search/indexing.js';
 import { newId } from '#server/support/ids.js';
 import { befriend } from '../messaging/support.js';
 import { assertRefused, PASSWORD } from '../support/client.js';
@@ -17,14 +20,16 @@ const me = await server.signUp({ displayName: 'Test Viewer' });
 
 /** Adds many users without hashing a password for each. */
 async function addCrowd(names, universityId) {
-  const { db } = server.context;
+  const { db, bus } = server.context;
   const model = await findUser(db, me.id);
   const users = names.map((displayName) => {
     const id = newId();
     return { ...model, id, email: id, displayName, universityId };
   });
   await insertRows(db, 'users', users);
-  await insertRows(db, 'nameKeys', users.flatMap(nameKeysOf));
+  const keys = users.flatMap(nameKeysOf);
+  await insertRows(db, 'nameKeys', keys);
+  bus.publish(NAME_INDEXED, {}, keys);
 }
 
 const QUERIES = {
@@ -104,6 +109,47 @@ test('a university lists all its students once, after people of that name', asyn
   assert.equal(ids[0], namesake.id);
   assert.deepEqual([ids.length, new Set(ids).size], [301, 301]);
   assert.equal((await search(me, 'جامعة عجمان')).items[0].universityId, AJMAN);
+});
+
+test('a common name pages to everyone who has it, once each, exact ones first', async () => {
+  const many = (count, name) => Array(count).fill(name);
+  const universityId = 'university-of-sharjah';
+  await addCrowd(many(70, 'Noura Saif Hamad Belhoun'), universityId);
+  await addCrowd(many(45, 'Nourah Belhoun'), universityId);
+  await addCrowd(many(5, 'Noura Belhoun'), SHARJAH);
+
+  for (const [q, count] of [
+    ['belhoun', 120],
+    ['belh', 120],
+    ['noura belhoun', 120],
+    ['belhoun uos', 115],
+    ['belhoun university of sharjah', 120],
+  ]) {
+    for (const limit of [7, 200]) {
+      const ids = idsOf(await readAll(me, `/users?q=${q}`, limit));
+      assert.deepEqual([ids.length, new Set(ids).size], [count, count], q);
+    }
+  }
+  assert.deepEqual(
+    namesOf(await search(me, 'noura belhoun')).slice(0, 5),
+    many(5, 'Noura Belhoun')
+  );
+});
+
+test('many who are named like their university are listed once', async () => {
+  const universityId = 'university-of-fujairah';
+  await addCrowd(Array(60).fill('Hind Fujairah'), universityId);
+  await addCrowd(['Hind Obaidan'], universityId);
+  const ids = idsOf(await readAll(me, '/users?q=fujairah', 9));
+  assert.deepEqual([ids.length, new Set(ids).size], [61, 61]);
+});
+
+test('the name as typed beats a connection on my campus with a longer or reversed one', async () => {
+  for (const displayName of ['Rami Saif Dalloul', 'Dalloul Rami']) {
+    await befriend(me, await server.signUp({ displayName }));
+  }
+  await addCrowd(['Rami Dalloul'], SHARJAH);
+  assert.equal(namesOf(await search(me, 'rami dalloul'))[0], 'Rami Dalloul');
 });
 
 test('a new, renamed or deleted account shows at once', async () => {

@@ -131,6 +131,31 @@ test('the list filters by course and price, cheapest first, and follows a merge'
   ]);
 });
 
+test('tutors of my own university lead the list, also after one of them moves', async () => {
+  const universityId = 'ajman-university';
+  const viewer = await server.signUp({ universityId });
+  const dear = await addTutor(server, { universityId, hourlyRateAed: 900 });
+  const cheap = await addTutor(server, { universityId, hourlyRateAed: 800 });
+  const moving = await addTutor(server, { hourlyRateAed: 850 });
+  await moving.ok.patch('/me', { universityId });
+
+  const { items } = await readAll(viewer, '/tutors?maxRate=1000');
+  const rates = items.slice(3).map(({ hourlyRateAed }) => hourlyRateAed);
+  assert.deepEqual(idsOf({ items }).slice(0, 3), [
+    cheap.id,
+    moving.id,
+    dear.id,
+  ]);
+  assert.deepEqual(
+    rates,
+    rates.toSorted((a, b) => a - b)
+  );
+  assert.deepEqual(
+    idsOf({ items }).sort(),
+    idsOf(await student.ok.get('/tutors?limit=200')).sort()
+  );
+});
+
 test('slots lie in the future and never overlap, even when added at once', async () => {
   const tutor = await addTutor(server);
   const start = now + DAY;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 
 const selectPlans = (db, userId) =>
   db
@@ -18,20 +19,11 @@ export const findPlan = async (db, userId, id) =>
 
 export const listPlansOf = (db, userId) => selectPlans(db, userId).execute();
 
-const newestSaved = precompile((db, { userId, time, id, limit }) =>
-  selectPlans(db, userId)
-    .where('saved', '=', 1)
-    .where(sql`("createdAt", "studyPlans".id)`, '<', sql`(${time}, ${id})`)
-    .orderBy('createdAt', 'desc')
-    .orderBy('studyPlans.id', 'desc')
-    .limit(limit)
+export const listSavedPlans = precompilePage(
+  ['createdAt', 'studyPlans.id'],
+  'desc',
+  (db, { userId }) => selectPlans(db, userId).where('saved', '=', sql.lit(1))
 );
-
-export const listSavedPlans = (
-  db,
-  userId,
-  { cursor: [time, id] = [Number.MAX_SAFE_INTEGER, ''], limit }
-) => newestSaved(db, { userId, time, id, limit: limit + 1 });
 
 export const insertPlan = (db, row) =>
   db.insertInto('studyPlans').values(row).execute();

@@ -82,7 +82,7 @@ export async function savePlan(context, userId, id) {
 
 export const pagePlans = async ({ db }, userId, query) =>
   toPage(
-    await listSavedPlans(db, userId, query),
+    await listSavedPlans(db, { ...query, userId }),
     query.limit,
     ({ createdAt, id }) => [createdAt, id],
     dated

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { precompile } from '#server/db/precompile.js';
-
-const END = Number.MAX_SAFE_INTEGER;
+import { precompilePage } from '#server/db/precompilePage.js';
 
 const selectThreads = (db, userId) =>
   db
@@ -18,19 +17,11 @@ const byId = precompile((db, { userId, id }) =>
 export const findThread = async (db, userId, id) =>
   (await byId(db, { userId, id }))[0];
 
-const latest = precompile((db, { userId, time, id, limit }) =>
-  selectThreads(db, userId)
-    .where(sql`("updatedAt", "aiThreads".id)`, '<', sql`(${time}, ${id})`)
-    .orderBy('updatedAt', 'desc')
-    .orderBy('aiThreads.id', 'desc')
-    .limit(limit)
+export const listThreads = precompilePage(
+  ['updatedAt', 'aiThreads.id'],
+  'desc',
+  (db, { userId }) => selectThreads(db, userId)
 );
-
-export const listThreads = (
-  db,
-  userId,
-  { cursor: [time, id] = [END, ''], limit }
-) => latest(db, { userId, time, id, limit: limit + 1 });
 
 export const insertThread = (db, row) =>
   db.insertInto('aiThreads').values(row).execute();
@@ -81,7 +72,7 @@ const between = precompile((db, { threadId, after, before, limit }) =>
 export const listMessages = (
   db,
   threadId,
-  { after = 0, before = END, limit }
+  { after = 0, before = Number.MAX_SAFE_INTEGER, limit }
 ) => between(db, { threadId, after, before, limit });
 
 export const listMessagesOf = (db, userId) =>

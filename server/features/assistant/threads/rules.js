@@ -25,7 +25,7 @@ export const readThread = async ({ db }, userId, id) =>
 
 export const pageThreads = async ({ db }, userId, query) =>
   toPage(
-    await listThreads(db, userId, query),
+    await listThreads(db, { ...query, userId }),
     query.limit,
     ({ updatedAt, id }) => [updatedAt, id],
     presentThread

@@ -1,13 +1,9 @@
-import { sql } from 'kysely';
+import { insertIfNew } from '#server/db/insertIfNew.js';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 import { withPerson } from './people.js';
 
-export const insertBlock = (db, block) =>
-  db
-    .insertInto('blocks')
-    .values(block)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+export const insertBlock = (db, block) => insertIfNew(db, 'blocks', block);
 
 /** False if there was no such block. */
 export async function deleteBlock(db, userId, blockedId) {
@@ -25,14 +21,13 @@ const selectBlocked = (db, userId) =>
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .where('blocks.userId', '=', userId);
 
-export const listBlocked = precompile((db, { userId, since, id, limit }) =>
-  selectBlocked(db, userId)
-    .$call(withPerson)
-    .select('blocks.createdAt as since')
-    .where(sql`(blocks."createdAt", "blockedId") < (${since}, ${id})`)
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('blockedId', 'desc')
-    .limit(limit)
+export const listBlocked = precompilePage(
+  ['blocks.createdAt', 'blockedId'],
+  'desc',
+  (db, { userId }) =>
+    selectBlocked(db, userId)
+      .$call(withPerson)
+      .select('blocks.createdAt as since')
 );
 
 export const listAllBlocked = (db, userId) =>

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 import { THEM, visibleTo, withPerson } from './people.js';
 import { connected } from './relations.js';
 
@@ -40,16 +41,14 @@ const selectOwn = (db, userId) =>
     .where('connections.userId', '=', userId)
     .where('users.suspendedAt', 'is', null);
 
-export const listConnections = precompile(
-  (db, { userId, state, since, id, limit }) =>
+export const listConnections = precompilePage(
+  ['since', 'otherId'],
+  'desc',
+  (db, { userId, state }) =>
     selectOwn(db, userId)
       .$call(withPerson)
       .select(['state', 'since'])
       .where('state', '=', state)
-      .where(sql`(since, "otherId") < (${since}, ${id})`)
-      .orderBy('since', 'desc')
-      .orderBy('otherId', 'desc')
-      .limit(limit)
 );
 
 export const countConnections = precompile((db, { userId }) =>

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { inJson } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 import { blockedEitherWay, connectionState } from './relations.js';
 
 export const THEM = sql.ref('users.id');
+export const IS_FINDABLE = sql`users.findable = 1`;
 
 const PUBLIC_COLUMNS = [
   'users.id',
@@ -41,6 +43,7 @@ export function peopleByIds(columnsOf = () => []) {
       .where(visibleTo(values.viewerId))
   );
   return async (db, ids, values) => {
+    if (ids.length === 0) return [];
     const rows = await select(db, { ...values, ids: JSON.stringify(ids) });
     return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   };
@@ -79,14 +82,13 @@ export const listCoursesOf = precompile((db, { viewerId, id }) =>
     .orderBy('codeKey')
 );
 
-export const listClassmates = precompile(
-  (db, { viewerId, courseId, after, limit }) =>
+export const listClassmates = precompilePage(
+  ['enrolments.userId'],
+  'asc',
+  (db, { viewerId, courseId }) =>
     selectPeople(db, viewerId)
       .innerJoin('enrolments', 'enrolments.userId', 'users.id')
       .where('enrolments.courseId', '=', courseId)
-      .where('enrolments.userId', '>', after)
-      .where('users.findable', '=', 1)
+      .where(IS_FINDABLE)
       .where(visibleTo(viewerId))
-      .orderBy('enrolments.userId')
-      .limit(limit)
 );

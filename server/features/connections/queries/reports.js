@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
+import { insertIfNew } from '#server/db/insertIfNew.js';
+import { pageBy } from '#server/db/pageBy.js';
 import { withPerson } from './people.js';
 
 /** A second report of the same thing by the same user changes nothing. */
 export const insertReport = (db, report) =>
-  db
-    .insertInto('userReports')
-    .values(report)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  insertIfNew(db, 'userReports', report);
 
-export const listReports = (db, [createdAt, id], limit) =>
+export const listReports = (db, page) =>
   db
     .selectFrom('userReports as report')
     .innerJoin('users', 'users.id', 'report.userId')
@@ -25,10 +23,7 @@ export const listReports = (db, [createdAt, id], limit) =>
         'openReports'
       ),
     ])
-    .where(sql`(report."createdAt", report.id) > (${createdAt}, ${id})`)
-    .orderBy('report.createdAt')
-    .orderBy('report.id')
-    .limit(limit)
+    .$call(pageBy(['report.createdAt', 'report.id'], page))
     .execute();
 
 export const deleteReport = (db, id) =>
@@ -48,14 +43,11 @@ export const listReportsBy = (db, reporterId) =>
     .where('reporterId', '=', reporterId)
     .execute();
 
-export const listSuspended = (db, [since, id], limit) =>
+export const listSuspended = (db, page) =>
   db
     .selectFrom('users')
     .$call(withPerson)
     .select('suspendedAt')
     .where('suspendedAt', 'is not', null)
-    .where(sql`("suspendedAt", users.id) < (${since}, ${id})`)
-    .orderBy('suspendedAt', 'desc')
-    .orderBy('users.id', 'desc')
-    .limit(limit)
+    .$call(pageBy(['suspendedAt', 'users.id'], page, 'desc'))
     .execute();

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { precompile } from '#server/db/precompile.js';
-import { peopleByIds, THEM } from './people.js';
+import { IS_FINDABLE, peopleByIds, THEM } from './people.js';
 import { connectionState } from './relations.js';
 
 const isStranger = (viewerId, id) =>
@@ -15,32 +15,43 @@ export const listOwnCourseIds = precompile((db, { viewerId, limit }) =>
     .limit(limit)
 );
 
-export const strangersInCourse = precompile(
-  (db, { viewerId, courseId, after, limit }) =>
+/**
+ * Up to `limit` strangers of a group, from the viewer's own id on and then round
+ * from the start. Ids are random, so each viewer gets other people.
+ */
+const strangersIn = (idColumn, selectGroup) =>
+  precompile((db, values) => {
+    const { viewerId, limit } = values;
+    const side = (operator) =>
+      db
+        .selectFrom(
+          selectGroup(db, values)
+            .select('users.id')
+            .where(idColumn, operator, viewerId)
+            .where(isStranger(viewerId, THEM))
+            .orderBy(idColumn)
+            .limit(limit)
+            .as('side')
+        )
+        .select('id');
+    return side('>').unionAll(side('<')).limit(limit);
+  });
+
+export const strangersInCourse = strangersIn(
+  'enrolments.userId',
+  (db, { courseId }) =>
     db
       .selectFrom('enrolments')
       .innerJoin('users', 'users.id', 'enrolments.userId')
-      .select('users.id')
       .where('courseId', '=', courseId)
-      .where('enrolments.userId', '>', after)
-      .where('findable', '=', 1)
-      .where(isStranger(viewerId, THEM))
-      .orderBy('enrolments.userId')
-      .limit(limit)
+      .where(IS_FINDABLE)
 );
 
 const inCohort = ({ universityId, year, major }) =>
-  sql`(users.findable = 1 and users."universityId" = ${universityId} and users.year = ${year} and lower(users.major) = lower(${major}))`;
+  sql`(${IS_FINDABLE} and users."universityId" = ${universityId} and users.year = ${year} and lower(users.major) = lower(${major}))`;
 
-export const strangersInCohort = precompile((db, values) =>
-  db
-    .selectFrom('users')
-    .select('id')
-    .where(inCohort(values))
-    .where('id', '>', values.after)
-    .where(isStranger(values.viewerId, THEM))
-    .orderBy('id')
-    .limit(values.limit)
+export const strangersInCohort = strangersIn('users.id', (db, viewer) =>
+  db.selectFrom('users').where(inCohort(viewer))
 );
 
 /** One row for each path through the viewer's newest connections. */

@@ -12,7 +12,12 @@ import { readClassmates, readPerson } from '../rules/people.js';
 import { suggestPeople } from '../rules/suggestions.js';
 import { searchPeople } from '../search/searchPeople.js';
 
-const searchQuery = pageQuery(numberKey.min(0), textKey, textKey).extend({
+const searchQuery = pageQuery(
+  numberKey.min(0),
+  textKey,
+  textKey,
+  textKey
+).extend({
   q: z.prefault(text(0, 200), ''),
 });
 

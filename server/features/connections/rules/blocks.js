@@ -6,7 +6,7 @@ import { deleteBlock, insertBlock, listBlocked } from '../queries/blocks.js';
 import { deletePair } from '../queries/connections.js';
 import { findPerson } from '../queries/people.js';
 import { tellState } from './connections.js';
-import { lockPair, NEWEST, requireOther } from './pairs.js';
+import { lockPair, requireOther } from './pairs.js';
 
 function tellOnlyBlocker(tx, userId, blockedId) {
   tx.bus.publish('relation.changed', {
@@ -34,8 +34,7 @@ export const unblock = (context, userId, blockedId) =>
       tellOnlyBlocker(tx, userId, blockedId);
   });
 
-export async function readBlocked({ db }, userId, { cursor = NEWEST, limit }) {
-  const [since, id] = cursor;
-  const rows = await listBlocked(db, { userId, since, id, limit: limit + 1 });
-  return toPage(rows, limit, (row) => [row.since, row.id]);
+export async function readBlocked({ db }, userId, query) {
+  const rows = await listBlocked(db, { ...query, userId });
+  return toPage(rows, query.limit, (row) => [row.since, row.id]);
 }

@@ -14,7 +14,7 @@ import {
   pairRows,
   savePair,
 } from '../queries/connections.js';
-import { lockPair, NEWEST, requireOther, requireReachable } from './pairs.js';
+import { lockPair, requireOther, requireReachable } from './pairs.js';
 
 const REQUESTS = { name: 'connect', max: 100, window: DAY };
 // Each request raises a notification, so asking over and over would be a way to pester.
@@ -67,10 +67,8 @@ export const disconnect = (context, userId, otherId) =>
   });
 
 export async function readConnections({ db }, userId, query) {
-  const { state, cursor: [since, id] = NEWEST, limit } = query;
-  const values = { userId, state, since, id, limit: limit + 1 };
-  const rows = await listConnections(db, values);
-  return toPage(rows, limit, (row) => [row.since, row.id]);
+  const rows = await listConnections(db, { ...query, userId });
+  return toPage(rows, query.limit, (row) => [row.since, row.id]);
 }
 
 export async function readCounts({ db }, userId) {

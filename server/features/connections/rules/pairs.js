@@ -3,9 +3,6 @@ import { ApiError, found, notFound } from '#server/support/errors.js';
 import { findPerson } from '../queries/people.js';
 import { findRelation } from '../queries/relations.js';
 
-/** The cursor before the first row of a list that runs from new to old. */
-export const NEWEST = [Number.MAX_SAFE_INTEGER, ''];
-
 export function requireOther(userId, otherId) {
   if (userId === otherId) {
     throw new ApiError(400, 'own_account', 'That is your own account.');

@@ -22,7 +22,6 @@ export async function readPerson(context, viewerId, id) {
 }
 
 export async function readClassmates({ db }, viewerId, courseId, query) {
-  const { cursor: [after] = [''], limit } = query;
-  const values = { viewerId, courseId, after, limit: limit + 1 };
-  return toPage(await listClassmates(db, values), limit, ({ id }) => [id]);
+  const rows = await listClassmates(db, { ...query, viewerId, courseId });
+  return toPage(rows, query.limit, ({ id }) => [id]);
 }

@@ -50,10 +50,10 @@ const presentReport = (row) => ({
   createdAt: toIso(row.createdAt),
 });
 
-export async function readReports({ db }, { cursor = [0, ''], limit }) {
-  const rows = await listReports(db, cursor, limit + 1);
+export async function readReports({ db }, query) {
+  const rows = await listReports(db, query);
   const keysOf = (row) => [row.createdAt, row.reportId];
-  return toPage(rows, limit, keysOf, presentReport);
+  return toPage(rows, query.limit, keysOf, presentReport);
 }
 
 export const dismissReport = (context, moderator, reportId) =>

@@ -20,15 +20,6 @@ const PATHS = 150;
 const SHORTLIST = 24;
 const SUGGESTIONS = 20;
 
-/** Ids are random, so starting at the viewer's own gives each viewer other people. */
-async function someOf(db, group, values) {
-  const take = (after, limit) => group(db, { ...values, after, limit });
-  const later = await take(values.viewerId, PER_GROUP);
-  if (later.length === PER_GROUP) return later;
-  const earlier = await take('', PER_GROUP - later.length);
-  return [...later, ...earlier.filter(({ id }) => id < values.viewerId)];
-}
-
 async function shortlist(db, viewer) {
   const { viewerId } = viewer;
   const scores = new Map();
@@ -37,11 +28,12 @@ async function shortlist(db, viewer) {
 
   const courses = await listOwnCourseIds(db, { viewerId, limit: COURSES });
   for (const { courseId } of courses) {
-    const values = { viewerId, courseId };
-    add(await someOf(db, strangersInCourse, values), WEIGHTS.sharedCourses);
+    const values = { viewerId, courseId, limit: PER_GROUP };
+    add(await strangersInCourse(db, values), WEIGHTS.sharedCourses);
   }
   if (viewer.major && viewer.year) {
-    add(await someOf(db, strangersInCohort, viewer), WEIGHTS.sameMajorAndYear);
+    const values = { ...viewer, limit: PER_GROUP };
+    add(await strangersInCohort(db, values), WEIGHTS.sameMajorAndYear);
   }
   const values = { viewerId, through: NEAR_CONNECTIONS, limit: PATHS };
   add(await strangersTwoStepsAway(db, values), WEIGHTS.mutualCount);

@@ -8,7 +8,6 @@ import { runHook } from '#server/support/hooks.js';
 import { toPage } from '#server/support/paging.js';
 import { deleteReportsOf, listSuspended } from '../queries/reports.js';
 import { announceDeparture } from './connections.js';
-import { NEWEST } from './pairs.js';
 
 /** Suspends an account, which rules on every open report of it. */
 export const suspend = (context, moderator, userId) =>
@@ -38,10 +37,10 @@ export const restore = (context, moderator, userId) =>
     await audit(tx, moderator, 'user.restore', { type: 'user', id: userId });
   });
 
-export async function readSuspended({ db }, { cursor = NEWEST, limit }) {
+export async function readSuspended({ db }, query) {
   return toPage(
-    await listSuspended(db, cursor, limit + 1),
-    limit,
+    await listSuspended(db, query),
+    query.limit,
     (row) => [row.suspendedAt, row.id],
     (row) => ({ ...row, suspendedAt: toIso(row.suspendedAt) })
   );

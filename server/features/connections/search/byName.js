@@ -1,63 +1,100 @@
-import { findByWords } from '../queries/nameKeys.js';
+import { splitWords } from '#domain/search/words.js';
+import { findCandidates, findConnectedCandidates } from '../queries/lookUps.js';
 import { lookUpRounds } from './lookUps.js';
 
+const CANDIDATES = 30;
+const LEAST_FROM_AFAR = 15;
 // A little more than the viewer's own university is worth in a score.
 const CONNECTED_BONUS = 0.04;
+// More than a connection and the viewer's own university together.
+const AS_TYPED_BONUS = 0.1;
 // The closeness of a word's start. A round that reaches it is the last.
 const PLAUSIBLE = 0.85;
-const LEAST_FROM_AFAR = 15;
 
-/** Runs look-ups in order until `enough` people are found, so the work is bounded. */
-async function gather(db, lookUps, scope, search) {
-  const { viewerId, universityId, enough, hidden } = search;
-  const values = { viewerId, universityId, limit: enough + hidden.size };
+const at = (universityId, lookUps) =>
+  lookUps.map((lookUp) => ({ ...lookUp, universityId }));
+
+/** Runs look-ups in order until it has enough to rank. `isCut` if there may be more. */
+async function gather(
+  db,
+  lookUps,
+  { viewerId, hidden },
+  find = findCandidates
+) {
+  const limit = CANDIDATES + hidden.size;
   const people = new Map();
+  let isCut = false;
   for (const lookUp of lookUps) {
-    for (const row of await findByWords(db, lookUp, scope, values)) {
-      if (!hidden.has(row.id)) people.set(row.id, row);
-      if (people.size === enough) return [...people.values()];
-    }
+    const rows = await find(db, [lookUp], { viewerId, limit });
+    for (const row of rows) if (!hidden.has(row.id)) people.set(row.id, row);
+    isCut = rows.length === limit || people.size >= CANDIDATES;
+    if (isCut) break;
   }
-  return [...people.values()];
+  return { people: [...people.values()].slice(0, CANDIDATES), isCut };
 }
 
 /** Where a name is too common to take everyone, those near the viewer come first. */
 async function gatherNearFirst(db, lookUps, search) {
-  const anyone = await gather(db, lookUps, 'everywhere', search);
-  if (anyone.length < search.enough) return anyone;
-  const near = [
-    ...(await gather(db, lookUps, 'connections', search)),
-    ...(await gather(db, lookUps, 'university', search)),
-  ];
-  const room = Math.max(LEAST_FROM_AFAR, search.enough - near.length);
-  const people = [...near, ...anyone.slice(0, room)];
-  return [...new Map(people.map((one) => [one.id, one])).values()];
+  const anyone = await gather(db, lookUps, search);
+  if (!anyone.isCut) return anyone;
+  const friends = await gather(db, lookUps, search, findConnectedCandidates);
+  const campus = await gather(db, at(search.universityId, lookUps), search);
+  const near = [...friends.people, ...campus.people];
+  const room = Math.max(LEAST_FROM_AFAR, CANDIDATES - near.length);
+  const all = [...near, ...anyone.people.slice(0, room)];
+  const people = [...new Map(all.map((one) => [one.id, one])).values()];
+  return { people, isCut: true };
 }
 
-function rank(nameWords, words, people, universityId) {
-  const hits = nameWords.rank(words.join(' '), people, universityId);
-  const connections = people.filter(({ isConnected }) => isConnected);
+function rank(nameWords, words, { people, isCut }, lookUps, universityId) {
+  const typed = words.join(' ');
+  const hits = nameWords.rank(typed, people, universityId);
   for (const hit of hits) {
-    if (connections.some(({ id }) => id === hit.id))
-      hit.score += CONNECTED_BONUS;
+    const { name, isConnected } = people.find(({ id }) => id === hit.id);
+    if (isConnected) hit.score += CONNECTED_BONUS;
+    const isWhole = hit.closeness === 1 && hit.coverage === 1;
+    if (isWhole && splitWords(name).join(' ') === typed)
+      hit.score += AS_TYPED_BONUS;
   }
-  return hits;
+  // If most of those ranked fit the query, so do those that there was no room for.
+  const hasMore = isCut && hits.length * 2 >= people.length;
+  return { hits, more: hasMore ? lookUps : [] };
 }
 
-/** People who may be called `words`, as `{ id, score, closeness }`. */
+/**
+ * People who may be called `words`, as a list of `{ hits, more }`. A hit is
+ * `{ id, score, closeness }`, and the look-ups in `more` find their namesakes.
+ */
 export async function findByName({ db, nameWords }, words, search) {
-  const hits = [];
+  const findings = [];
   for (const lookUps of lookUpRounds(words, nameWords.vocabulary)) {
-    const people = await gatherNearFirst(db, lookUps, search);
-    hits.push(...rank(nameWords, words, people, search.universityId));
-    if (search.isStrict || hits.some((hit) => hit.closeness >= PLAUSIBLE))
+    const gathered = await gatherNearFirst(db, lookUps, search);
+    const finding = rank(
+      nameWords,
+      words,
+      gathered,
+      lookUps,
+      search.universityId
+    );
+    findings.push(finding);
+    if (
+      search.isStrict ||
+      finding.hits.some((hit) => hit.closeness >= PLAUSIBLE)
+    )
       break;
   }
-  return hits;
+  return findings;
 }
 
-/** The likely ones among the students of `search.universityId`. */
-export async function findByNameAt({ db, nameWords }, words, search) {
+/** One such finding, of the likely ones among a university's students. */
+export async function findByNameAt(
+  { db, nameWords },
+  words,
+  universityId,
+  search
+) {
   const [likely] = lookUpRounds(words, nameWords.vocabulary);
-  return rank(nameWords, words, await gather(db, likely, 'university', search));
+  const lookUps = at(universityId, likely);
+  const gathered = await gather(db, lookUps, search);
+  return rank(nameWords, words, gathered, lookUps, universityId);
 }

@@ -2,7 +2,6 @@ import { regroupedReadings } from '#domain/search/readings.js';
 import { joinCompounds } from '#domain/search/words.js';
 import { WHOLE_NAME } from '../queries/nameKeys.js';
 
-// A look-up is `{ word, other }`, where each side is a prefix or a list of words.
 const ANYTHING = '';
 const SAME_NAME = 0.9;
 const WORDS_PER_LOOK_UP = 20;
@@ -60,10 +59,20 @@ const forWords = (words, vocabulary) =>
     ? forOneWord(words[0], vocabulary)
     : forTwoWords(words[0], words.at(-1), vocabulary);
 
-const usable = (lookUps) =>
-  lookUps.filter(({ word, other }) =>
-    [word, other].every((side) => !Array.isArray(side) || side.length > 0)
-  );
+const canMatch = ({ word, other }) =>
+  [word, other].every((side) => !Array.isArray(side) || side.length > 0);
+
+const usable = (lookUps) => [
+  ...new Map(
+    lookUps.filter(canMatch).map((lookUp) => [JSON.stringify(lookUp), lookUp])
+  ).values(),
+];
+
+export const everyoneAt = (universityId) => ({
+  word: [WHOLE_NAME],
+  other: ANYTHING,
+  universityId,
+});
 
 /** Rounds of look-ups for the typed words, each looser than the one before. */
 export function* lookUpRounds(typed, vocabulary) {

@@ -25,7 +25,7 @@ export const listRecordings = async (context, moderator, query) =>
   toRecordingPage(
     context,
     moderator,
-    await listNewest(context.db, moderator.id, query),
+    await listNewest(context.db, { ...query, userId: moderator.id }),
     query.limit
   );
 

@@ -21,7 +21,11 @@ export const toRecordingPage = ({ clock }, user, rows, limit) =>
   );
 
 export async function listCourseRecordings(context, user, courseId, query) {
-  const rows = await listOfCourse(context.db, user.id, courseId, query);
+  const rows = await listOfCourse(context.db, {
+    ...query,
+    userId: user.id,
+    courseId,
+  });
   if (rows.length === 0) {
     const { mergedInto } = found(await findCourse(context.db, courseId));
     if (mergedInto)

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { insertIfNew } from '#server/db/insertIfNew.js';
 import { precompile } from '#server/db/precompile.js';
-
-const COLUMNS = { student: 'studentId', tutor: 'tutorId' };
+import { precompilePage } from '#server/db/precompilePage.js';
 
 const selectFor = (db, userId) =>
   db
@@ -27,29 +27,23 @@ const selectBooking = precompile((db, { userId, id }) =>
 export const findBooking = async (db, userId, id) =>
   (await selectBooking(db, { userId, id }))[0];
 
-const listsFor = (column) => {
-  const page = (db, { userId, start, id, limit }, beyond, direction) =>
-    selectFor(db, userId)
-      .where(column, '=', userId)
-      .where(sql`(start, bookings.id) ${sql.raw(beyond)} (${start}, ${id})`)
-      .orderBy('start', direction)
-      .orderBy('bookings.id', direction)
-      .limit(limit);
-  const isOpen = ({ now }) => sql`coalesce("dueAt", 0) > ${now}`;
+const isOpen = (now) => sql`coalesce("dueAt", 0) > ${now}`;
+
+function listsFor(column) {
+  const list = (direction, condition) =>
+    precompilePage(['start', 'bookings.id'], direction, (db, { userId, now }) =>
+      selectFor(db, userId).where(column, '=', userId).where(condition(now))
+    );
   return {
-    upcoming: precompile((db, values) =>
-      page(db, values, '>', 'asc').where(isOpen(values))
-    ),
-    past: precompile((db, values) =>
-      page(db, values, '<', 'desc').where(sql`not ${isOpen(values)}`)
-    ),
+    upcoming: list('asc', isOpen),
+    past: list('desc', (now) => sql`not ${isOpen(now)}`),
   };
-};
+}
 
 /** By the user's role, and then `upcoming` (still open) or `past`. */
 export const listBookings = {
-  student: listsFor(COLUMNS.student),
-  tutor: listsFor(COLUMNS.tutor),
+  student: listsFor('studentId'),
+  tutor: listsFor('tutorId'),
 };
 
 export const listAllBookings = (db, userId) =>
@@ -70,14 +64,8 @@ export const listDue = (db, now, limit) =>
     .execute();
 
 /** False if the slot has a live booking. */
-export async function insertBooking(db, booking) {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('bookings')
-    .values(booking)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows > 0;
-}
+export const insertBooking = (db, booking) =>
+  insertIfNew(db, 'bookings', booking);
 
 /** Applies `changes` only while the booking has the `expected` values. */
 export async function updateBooking(db, expected, changes) {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { inJson } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 import {
   THEM,
   withPerson,
@@ -37,34 +38,35 @@ export const findTutor = async (db, id) => (await selectOwn(db, { id }))[0];
 export const findBookableTutor = async (db, viewerId, id) =>
   (await selectBookable(db, { viewerId, id }))[0];
 
-const cheapestFirst = (query, { viewerId, maxRate, rate, id, limit }) =>
-  withOffer(query)
-    .where(bookableBy(viewerId))
-    .where('hourlyRateAed', '<=', maxRate)
-    .where(sql`("hourlyRateAed", tutors."userId") > (${rate}, ${id})`)
-    .orderBy('hourlyRateAed')
-    .orderBy('tutors.userId')
-    .limit(limit);
+const cheapestFirst = (build) =>
+  precompilePage(['hourlyRateAed', 'tutors.userId'], 'asc', (db, values) =>
+    withOffer(build(db, values))
+      .where(bookableBy(values.viewerId))
+      .where('hourlyRateAed', '<=', values.maxRate)
+  );
 
-export const listTutors = precompile((db, values) =>
-  cheapestFirst(db.selectFrom('tutors'), values)
-);
+const byUniversity = (operator) =>
+  cheapestFirst((db, { universityId }) =>
+    db.selectFrom('tutors').where('tutors.universityId', operator, universityId)
+  );
+
+export const listTutorsAt = byUniversity('=');
+export const listTutorsElsewhere = byUniversity('<>');
 
 // A cross join makes SQLite start from the course's few tutors.
-export const listTutorsOfCourse = precompile((db, values) =>
-  cheapestFirst(db.selectFrom('tutorSubjects').crossJoin('tutors'), values)
+export const listTutorsOfCourse = cheapestFirst((db, { courseId }) =>
+  db
+    .selectFrom('tutorSubjects')
+    .crossJoin('tutors')
     .whereRef('tutors.userId', '=', 'tutorSubjects.tutorId')
-    .where('tutorSubjects.courseId', '=', values.courseId)
+    .where('tutorSubjects.courseId', '=', courseId)
 );
 
-export const listApplications = (db, status, [appliedAt, id], limit) =>
-  selectInFull(db)
-    .where('status', '=', status)
-    .where(sql`("appliedAt", tutors."userId") > (${appliedAt}, ${id})`)
-    .orderBy('appliedAt')
-    .orderBy('tutors.userId')
-    .limit(limit)
-    .execute();
+export const listApplications = precompilePage(
+  ['appliedAt', 'tutors.userId'],
+  'asc',
+  (db, { status }) => selectInFull(db).where('status', '=', status)
+);
 
 export const saveTutor = (db, tutor) =>
   db
@@ -79,6 +81,18 @@ export const setTutorStatus = (db, userId, status) =>
     .set({ status })
     .where('userId', '=', userId)
     .execute();
+
+export const copyUniversity = precompile((db, { userId }) =>
+  db
+    .updateTable('tutors')
+    .set({
+      universityId: db
+        .selectFrom('users')
+        .select('universityId')
+        .where('id', '=', userId),
+    })
+    .where('userId', '=', userId)
+);
 
 export const deleteTutor = (db, userId) =>
   db.deleteFrom('tutors').where('userId', '=', userId).execute();

@@ -13,21 +13,21 @@ import { idParams } from '#server/support/schemas.js';
 import { listedTutor, tutorPage } from '../responses.js';
 import { readTutor, readTutorReviews, readTutors } from '../rules/tutors.js';
 
-const listQuery = pageQuery(numberKey.min(0).max(RATE_AED.max), textKey).extend(
-  {
-    courseId: id.optional(),
-    maxRate: z.coerce.number().int().min(0).max(RATE_AED.max).optional(),
-  }
-);
+const rate = z.coerce.number().int().min(0).max(RATE_AED.max);
+const listQuery = pageQuery(numberKey, rate, textKey).extend({
+  courseId: id.optional(),
+  maxRate: rate.optional(),
+});
 
 export function tutorRoutes(app, context) {
   app.get('/tutors', {
     schema: {
-      summary: 'Verified tutors by course and price, cheapest first',
+      summary:
+        'Verified tutors by course and price: my university’s, then the rest, cheapest first',
       querystring: listQuery,
       response: { 200: pageOf(listedTutor) },
     },
-    handler: ({ user, query }) => readTutors(context, user.id, query),
+    handler: ({ user, query }) => readTutors(context, user, query),
   });
 
   app.get('/tutors/:id', {

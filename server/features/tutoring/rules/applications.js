@@ -45,13 +45,19 @@ async function requireCourseIds(db, ids) {
 export async function saveOffer(context, userId, { subjects, ...offer }) {
   requirePublishable(offer.bio, 'bio');
   await transaction(context, async (tx) => {
-    await lockUser(tx.db, userId);
+    const { universityId } = found(await lockUser(tx.db, userId));
     const before = await findTutor(tx.db, userId);
     const { status, appliedAt } =
       before && before.status !== 'rejected'
         ? before
         : { status: 'pending', appliedAt: tx.clock.now() };
-    await saveTutor(tx.db, { ...offer, userId, status, appliedAt });
+    await saveTutor(tx.db, {
+      ...offer,
+      userId,
+      universityId,
+      status,
+      appliedAt,
+    });
     await replaceSubjects(
       tx.db,
       userId,
@@ -62,9 +68,8 @@ export async function saveOffer(context, userId, { subjects, ...offer }) {
 }
 
 export async function readApplications({ db }, query) {
-  const { status, cursor = [0, ''], limit } = query;
-  const rows = await listApplications(db, status, cursor, limit + 1);
-  const page = toPage(rows, limit, (row) => [row.appliedAt, row.id]);
+  const rows = await listApplications(db, query);
+  const page = toPage(rows, query.limit, (row) => [row.appliedAt, row.id]);
   return { ...page, items: await presentTutors(db, page.items) };
 }
 

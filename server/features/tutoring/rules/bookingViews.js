@@ -5,7 +5,6 @@ import {
   isInTimeToCancel,
   stateAt,
 } from '#domain/tutoring.js';
-import { NEWEST } from '#server/features/connections/rules/pairs.js';
 import { found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
 import { findBooking, listBookings } from '../queries/bookings.js';
@@ -23,12 +22,19 @@ export const isCancellable = ({ role, state }) =>
 
 /** A booking as it stands at `now`, for one of its two people. */
 export function presentBooking(row, userId, now) {
-  const { otherId, displayName, avatarUrl, rated, dueAt: _, ...booking } = row;
+  const { otherId, displayName, avatarUrl, rated } = row;
   const role = row.studentId === userId ? 'student' : 'tutor';
   const state = stateAt(row, now);
   const isStudent = role === 'student';
   return {
-    ...booking,
+    id: row.id,
+    slotId: row.slotId,
+    studentId: row.studentId,
+    tutorId: row.tutorId,
+    durationMin: row.durationMin,
+    hourlyRateAed: row.hourlyRateAed,
+    note: row.note,
+    conversationId: row.conversationId,
     role,
     state,
     other: otherId ? { id: otherId, displayName, avatarUrl } : null,
@@ -45,11 +51,11 @@ export const readBooking = async ({ db, clock }, userId, id) =>
   presentBooking(found(await findBooking(db, userId, id)), userId, clock.now());
 
 export async function readBookings({ db, clock }, userId, query) {
-  const { role, when, cursor, limit } = query;
+  const { role, when, limit } = query;
   const now = clock.now();
-  const [start, id] =
-    cursor ?? (when === 'past' ? NEWEST : [now - LONGEST_OPEN, '']);
-  const values = { userId, now, start, id, limit: limit + 1 };
+  // Skips the lessons that are too long ago to be still open.
+  const first = when === 'upcoming' && [now - LONGEST_OPEN, ''];
+  const values = { userId, now, cursor: query.cursor ?? first, limit };
   return toPage(
     await listBookings[role][when](db, values),
     limit,

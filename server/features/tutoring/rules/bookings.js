@@ -41,7 +41,13 @@ export const requestBooking = (context, studentId, { slotId, note = null }) =>
     await spend(tx, REQUESTS, studentId);
 
     const booking = {
-      ...{ id: newId(), slotId, studentId, tutorId, start, durationMin, note },
+      id: newId(),
+      slotId,
+      studentId,
+      tutorId,
+      start,
+      durationMin,
+      note,
       hourlyRateAed: tutor.hourlyRateAed,
       state: 'requested',
       createdAt: now,

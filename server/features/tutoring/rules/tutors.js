@@ -6,7 +6,8 @@ import { toPage } from '#server/support/paging.js';
 import {
   findBookableTutor,
   listSubjects,
-  listTutors,
+  listTutorsAt,
+  listTutorsElsewhere,
   listTutorsOfCourse,
 } from '../queries/tutors.js';
 import { readSlots } from './slots.js';
@@ -15,19 +16,13 @@ const FIRST_REVIEWS = { limit: 20, sort: 'newest' };
 
 /** Adds each tutor's subjects and rating to their row. */
 export async function presentTutors(db, rows) {
-  const byId = new Map();
+  const byId = new Map(rows.map((row) => [row.id, row]));
   for (const row of rows) {
     const { reviewCount, overall } = briefRating('tutor', row);
-    const verified = row.status === 'verified';
-    byId.set(
-      row.id,
-      Object.assign(row, {
-        subjects: [],
-        reviewCount,
-        ratingAvg: overall,
-        verified,
-      })
-    );
+    row.reviewCount = reviewCount;
+    row.ratingAvg = overall;
+    row.verified = row.status === 'verified';
+    row.subjects = [];
   }
   for (const subject of await listSubjects(db, [...byId.keys()])) {
     byId.get(subject.tutorId).subjects.push(subject);
@@ -35,13 +30,32 @@ export async function presentTutors(db, rows) {
   return rows;
 }
 
-export async function readTutors({ db }, viewerId, query) {
-  const { courseId, maxRate = RATE_AED.max, cursor = [0, ''], limit } = query;
-  const [rate, id] = cursor;
-  const list = courseId ? listTutorsOfCourse : listTutors;
-  const values = { viewerId, courseId, maxRate, rate, id, limit: limit + 1 };
-  const rows = await list(db, values);
-  const page = toPage(rows, limit, (row) => [row.hourlyRateAed, row.id]);
+/**
+ * A course's tutors, or else those of the viewer's university and then the rest.
+ * A cursor is `[part, rate, id]`, where `part` says which of those lists it is in.
+ */
+export async function readTutors({ db }, viewer, query) {
+  const { courseId, maxRate = RATE_AED.max, cursor, limit } = query;
+  const [start, ...last] = cursor ?? [0];
+  const lists = courseId
+    ? [listTutorsOfCourse]
+    : [listTutorsAt, listTutorsElsewhere];
+  const rows = [];
+  for (const [part, list] of lists.entries()) {
+    if (part < start || rows.length > limit) continue;
+    const tutors = await list(db, {
+      viewerId: viewer.id,
+      universityId: viewer.universityId,
+      courseId,
+      maxRate,
+      cursor: cursor && part === start && last,
+      limit: limit - rows.length,
+    });
+    for (const tutor of tutors)
+      tutor.next = [part, tutor.hourlyRateAed, tutor.id];
+    rows.push(...tutors);
+  }
+  const page = toPage(rows, limit, (row) => row.next);
   return { ...page, items: await presentTutors(db, page.items) };
 }
 
