@@ -20,22 +20,25 @@ export const lengthBetween = (min, max) => (payload) => {
   else if (!isStorable(value)) refuse(payload, 'bad_characters');
 };
 
+// Direction marks and zero-width spaces alone show nothing.
+const trim = (value) => (/^[\s\p{Cf}]*$/u.test(value) ? '' : value.trim());
+
 /** Trimmed text. Every string that a client sends is built on this or `id`. */
 export const text = (min, max) =>
-  z.string().trim().check(lengthBetween(min, max));
+  z.string().overwrite(trim).check(lengthBetween(min, max));
 
 /** Text on one line, such as a name: runs of white space become one space. */
 export const line = (min, max) =>
   z
     .string()
-    .overwrite((value) => value.replace(/\s+/g, ' ').trim())
+    .overwrite((value) => trim(value.replace(/\s+/g, ' ')))
     .check(lengthBetween(min, max));
 
 /** Lets a field be left out, or emptied with null or ''. */
 export const clearable = (schema) =>
   z
     .preprocess(
-      (value) => (typeof value === 'string' && !value.trim() ? null : value),
+      (value) => (typeof value === 'string' && !trim(value) ? null : value),
       schema.nullable()
     )
     .optional();

@@ -154,3 +154,9 @@ test('a tutor who stops moderating is still a tutor', async () => {
   await runCli(['admin', tutor.email, '--revoke'], server.env);
   assert.equal((await tutor.ok.get('/me')).role, 'tutor');
 });
+
+test('a name that shows nothing is no name', async () => {
+  const student = await server.signUp();
+  const answer = await student.patch('/me', { displayName: '\u200B \u200F' });
+  assertRefused(answer, 400, 'invalid_input', 'displayName');
+});

@@ -207,6 +207,27 @@ test('every sheet with a header is read, and numbers become codes', async () => 
   ]);
 });
 
+test('a cell merged over rows counts in each of them, on its own sheet', async () => {
+  const tableOf = (instructor, subject) => [
+    [],
+    [null, 'Instructor', 'Code'],
+    [null, instructor, `${subject} 101`],
+    [null, null, `${subject} 102`],
+    [null, null, `${subject} 103`],
+  ];
+  const workbook = await writeExcelFile([
+    { sheet: 'Art', data: tableOf('Omar Veltri', 'ART') },
+    {
+      sheet: 'Law',
+      data: tableOf({ value: 'Lina Haddar', rowSpan: 2 }, 'LAW'),
+    },
+  ]).toBuffer();
+  assert.deepEqual((await read(workbook)).slice(0, 2), [
+    'Lina Haddar||law101,law102',
+    'Omar Veltri||art101',
+  ]);
+});
+
 test('a skip gives the line on which its row starts', async () => {
   const file =
     'professor,code\r\n"Lina Haddar\r\nOmar Veltri",ART 101\r\n\r\nVeltri, Omar,ART 102\r\nMira Kestrel,Drawing';

@@ -137,6 +137,14 @@ test('bad input is refused with its field, and needs a session', async () => {
   assertRefused(await server.guest.get(searchPath('a')), 401, 'signed_out');
 });
 
+test('an empty filter is no filter', async () => {
+  const filters = { type: '', emirate: '', universityId: '' };
+  const { items } = await student.ok.get(
+    searchPath('ajman university', filters)
+  );
+  assert.equal(items[0].id, AJMAN);
+});
+
 test('a query with no words finds nothing', async () => {
   for (const q of ['', '  ', '%_*', '😀', '"\'']) {
     assert.deepEqual(await find(student, q), [], q);

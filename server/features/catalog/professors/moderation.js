@@ -1,4 +1,6 @@
+import { transaction } from '#server/db/transaction.js';
 import { audit } from '#server/features/moderation/audit.js';
+import { claim } from '#server/features/reviews/queries/totals.js';
 import { found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import { toPage } from '#server/support/paging.js';
@@ -51,9 +53,24 @@ export const browseRestricted = async ({ db }, query) =>
     presentProfessor
   );
 
+// Locks in the order that a review does, the page and then the catalogue, so the
+// two take turns and never deadlock.
+const changePages = (context, ids, work) =>
+  transaction(context, async (tx) => {
+    await claim(tx.db, ...ids);
+    return changeCatalog(tx, work);
+  });
+
 /** Runs `work(tx, professor, revision)`, logs the details that it gives, and describes the result. */
-export const moderateProfessor = (context, moderator, id, action, work) =>
-  changeCatalog(context, async (tx, revision) => {
+export const moderateProfessor = (
+  context,
+  moderator,
+  id,
+  action,
+  work,
+  otherIds = []
+) =>
+  changePages(context, [id, ...otherIds], async (tx, revision) => {
     const professor = await requireProfessor(tx.db, id);
     await audit(tx, moderator, action, {
       type: 'professor',
@@ -132,10 +149,10 @@ export const mergeProfessors = (context, moderator, id, intoId) =>
           into.status === 'active' && { status: 'locked' }),
         revision,
       });
-      // Before the links: a review that is being written holds its lock and may want one.
       await runHook(tx, 'professor.merging', merge);
       await moveLinks(db, 'professorId', merge);
       await moveQueueItems(db, merge);
       return { intoId, intoName: into.name };
-    }
+    },
+    [intoId]
   );

@@ -2,6 +2,7 @@ import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { ImportRefusal, LIMITS } from '../problems.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './columns.js';
+import { fillMergedCells } from './mergedCells.js';
 import { openTable } from './table.js';
 
 // A slice this small cannot unpack to more than a few megabytes.
@@ -29,7 +30,9 @@ function checkUnpackedSize(bytes) {
 async function readSheets(bytes) {
   try {
     checkUnpackedSize(bytes);
-    return await readExcelFile(bytes, { parseNumber: String });
+    const sheets = await readExcelFile(bytes, { parseNumber: String });
+    fillMergedCells(bytes, sheets);
+    return sheets;
   } catch (error) {
     if (error instanceof ImportRefusal) throw error;
     throw new ImportRefusal('bad_workbook');
