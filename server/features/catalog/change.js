@@ -1,4 +1,5 @@
 import { transaction } from '#server/db/transaction.js';
+import { claim } from '#server/features/reviews/queries/totals.js';
 import { nextRevision } from './queries.js';
 
 /**
@@ -7,3 +8,13 @@ import { nextRevision } from './queries.js';
  */
 export const changeCatalog = (context, work) =>
   transaction(context, async (tx) => work(tx, await nextRevision(tx.db)));
+
+/**
+ * The same for existing professors or courses. It locks them first, as a review
+ * does, so the two take turns.
+ */
+export const changeEntries = (context, ids, work) =>
+  transaction(context, async (tx) => {
+    await claim(tx.db, ...ids);
+    return changeCatalog(tx, work);
+  });

@@ -1,4 +1,5 @@
 import { newId } from '#server/support/ids.js';
+import { insertAuditEntry } from './queries.js';
 
 /** Records a moderator's action, in the transaction that carries it out. */
 export async function audit(
@@ -7,16 +8,13 @@ export async function audit(
   action,
   { type, id = null, ...details }
 ) {
-  await db
-    .insertInto('auditLog')
-    .values({
-      id: newId(),
-      moderatorId: moderator.id,
-      action,
-      targetType: type,
-      targetId: id,
-      details: JSON.stringify(details),
-      createdAt: clock.now(),
-    })
-    .execute();
+  await insertAuditEntry(db, {
+    id: newId(),
+    moderatorId: moderator.id,
+    action,
+    targetType: type,
+    targetId: id,
+    details: JSON.stringify(details),
+    createdAt: clock.now(),
+  });
 }

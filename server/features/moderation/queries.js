@@ -64,6 +64,9 @@ export const listBars = (db, page) =>
     .$call(pageBy(['createdAt', 'reviewId'], page, 'desc'))
     .execute();
 
+export const insertAuditEntry = (db, entry) =>
+  db.insertInto('auditLog').values(entry).execute();
+
 /** The newest first, with the present name of what each entry is about. */
 export const listAuditEntries = (db, page) =>
   db

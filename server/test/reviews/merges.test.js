@@ -92,3 +92,14 @@ test('reviews written during merges are not left behind', async () => {
   assert.deepEqual([page.reviewCount, page.reviews.items.length], [8, 8]);
   assert.deepEqual(page.courseIds, [into.course.id]);
 });
+
+test('students who enrol during a course’s merge are not left behind', async () => {
+  const [from, into] = [await addCourse(server), await addCourse(server)];
+  const joiners = await signUpMany(server, 8);
+  await Promise.all([
+    merge(admin, 'courses', from, into),
+    ...joiners.map((one) => one.ok.patch('/me', { courseIds: [from.id] })),
+  ]);
+  for (const one of joiners)
+    assert.deepEqual((await one.ok.get('/me')).courseIds, [into.id]);
+});

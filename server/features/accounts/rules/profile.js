@@ -3,6 +3,7 @@ import { toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { findUniversity } from '#server/features/catalog/universities/queries.js';
 import { requireUniversity } from '#server/features/catalog/universities/rules.js';
+import { claim } from '#server/features/reviews/queries/totals.js';
 import { fieldError, found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import {
@@ -31,6 +32,8 @@ export async function readProfile({ db, clock }, userId) {
 }
 
 async function enrol({ db }, user, courseIds) {
+  // Claimed, so that a merge cannot leave the enrolment behind.
+  await claim(db, ...courseIds);
   const courses =
     courseIds.length > 0
       ? await findCourses(db, user.universityId, courseIds)

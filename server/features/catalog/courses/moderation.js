@@ -2,7 +2,7 @@ import { audit } from '#server/features/moderation/audit.js';
 import { fieldError, found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import { newId } from '#server/support/ids.js';
-import { changeCatalog } from '../change.js';
+import { changeEntries } from '../change.js';
 import { moveLinks } from '../links/queries.js';
 import { requireMergeable } from '../merging.js';
 import { redirectEntry } from '../queries.js';
@@ -23,8 +23,8 @@ export async function describeCourse(db, id) {
   return { ...course, aliases: redirects.map(({ code }) => code) };
 }
 
-const moderateCourse = (context, moderator, id, action, work) =>
-  changeCatalog(context, async (tx, revision) => {
+const moderateCourse = (context, moderator, id, action, work, otherIds = []) =>
+  changeEntries(context, [id, ...otherIds], async (tx, revision) => {
     const course = found(await findCurrentCourse(tx.db, id));
     await audit(tx, moderator, action, {
       type: 'course',
@@ -90,5 +90,6 @@ export const mergeCourses = (context, moderator, id, intoId) =>
       await moveLinks(db, 'courseId', merge);
       await moveQueueItems(db, merge);
       return { intoId, intoName: into.code };
-    }
+    },
+    [intoId]
   );

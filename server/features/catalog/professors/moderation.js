@@ -1,10 +1,8 @@
-import { transaction } from '#server/db/transaction.js';
 import { audit } from '#server/features/moderation/audit.js';
-import { claim } from '#server/features/reviews/queries/totals.js';
 import { found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import { toPage } from '#server/support/paging.js';
-import { changeCatalog } from '../change.js';
+import { changeEntries } from '../change.js';
 import { listCoursesOf, moveLinks } from '../links/queries.js';
 import { requireMergeable } from '../merging.js';
 import { redirectEntry } from '../queries.js';
@@ -53,14 +51,6 @@ export const browseRestricted = async ({ db }, query) =>
     presentProfessor
   );
 
-// Locks in the order that a review does, the page and then the catalogue, so the
-// two take turns and never deadlock.
-const changePages = (context, ids, work) =>
-  transaction(context, async (tx) => {
-    await claim(tx.db, ...ids);
-    return changeCatalog(tx, work);
-  });
-
 /** Runs `work(tx, professor, revision)`, logs the details that it gives, and describes the result. */
 export const moderateProfessor = (
   context,
@@ -70,7 +60,7 @@ export const moderateProfessor = (
   work,
   otherIds = []
 ) =>
-  changePages(context, [id, ...otherIds], async (tx, revision) => {
+  changeEntries(context, [id, ...otherIds], async (tx, revision) => {
     const professor = await requireProfessor(tx.db, id);
     await audit(tx, moderator, action, {
       type: 'professor',
