@@ -24,7 +24,6 @@ export const SF_SYMBOLS = {
   lock: 'lock.fill',
   logout: 'rectangle.portrait.and.arrow.right',
   'menu-book': 'book.fill',
-  'more-horiz': 'ellipsis',
   'more-vert': 'ellipsis',
   notifications: 'bell.fill',
   person: 'person.fill',

@@ -101,7 +101,7 @@ test('my connections offer the next step when empty, and switch to requests', as
   expect(
     await screen.findByRole('button', { name: 'Find people' })
   ).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('radio', { name: 'Requests 1' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Requests (1)' }));
   expect(await screen.findByText('Zaid Qarmouti')).toBeOnTheScreen();
 });
 

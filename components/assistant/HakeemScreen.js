@@ -25,45 +25,58 @@ export function HakeemScreen() {
   const { t } = useTranslation();
   const threads = useThreads();
   const allowance = useAllowance();
+  const isSetUp = useMeta().assistant !== false;
 
   return (
     <PagedList
       query={threads}
       onRefresh={() => Promise.all([threads.refetch(), allowance.refetch()])}
-      header={<Welcome hasThreads={threads.data?.items.length > 0} />}
-      empty={{
-        icon: 'forum',
-        title: t('hakeem.none.title'),
-        message: t('hakeem.none.message'),
-      }}
+      header={
+        <Welcome
+          isSetUp={isSetUp}
+          hasThreads={threads.data?.items.length > 0}
+        />
+      }
+      empty={
+        isSetUp
+          ? {
+              icon: 'forum',
+              title: t('hakeem.none.title'),
+              message: t('hakeem.none.message'),
+            }
+          : undefined
+      }
       renderItem={(thread) => <ThreadRow thread={thread} />}
     />
   );
 }
 
-function Welcome({ hasThreads }) {
+function Welcome({ isSetUp, hasThreads }) {
   const { t } = useTranslation();
-  const { assistant } = useMeta();
 
   return (
     <Column padded gap="md" style={styles.welcome}>
-      {assistant === false && (
-        <Notice tone="warning" message={t('hakeem.notSetUp')} />
-      )}
+      {!isSetUp && <Notice tone="warning" message={t('hakeem.notSetUp')} />}
       <Card>
         <Row gap="md">
           <Avatar icon="auto-awesome" size={48} />
           <Column grow gap="none">
             <Text variant="heading">{t('hakeem.tagline')}</Text>
-            <AllowanceText />
+            {isSetUp && <AllowanceText />}
           </Column>
         </Row>
-        <Button label={t('hakeem.ask')} href="/threads/new" />
+        {isSetUp && <Button label={t('hakeem.ask')} href="/threads/new" />}
         <Button
-          variant="tonal"
+          variant={isSetUp ? 'tonal' : 'filled'}
           icon="event"
           label={t('plans.make')}
           href="/plans/new"
+        />
+        <Button
+          compact
+          variant="plain"
+          label={t('plans.title')}
+          href="/me/plans"
         />
       </Card>
       {hasThreads && <SectionTitle title={t('hakeem.threads')} />}

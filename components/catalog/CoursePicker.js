@@ -54,7 +54,7 @@ export function CoursePicker({
   }
 
   return (
-    <Column gap="none">
+    <Column gap={multiple && ids.length > 0 ? 'xs' : 'none'}>
       <SelectTrigger
         label={title}
         text={summary()}

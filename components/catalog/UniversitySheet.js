@@ -47,6 +47,10 @@ function UniversityChoices({
       !exclude.includes(university.id) &&
       (!emirate || university.emirate === emirate)
   );
+  const nameOf = ({ name, nameAr }) => localName(name, nameAr);
+  // The shorter a matching name, the more of it was typed.
+  const byLength = (a, b) => nameOf(a).length - nameOf(b).length;
+  if (typed.trim()) offered.sort(byLength);
 
   return (
     <>
@@ -76,7 +80,7 @@ function UniversityChoices({
         }}
         renderItem={(university) => (
           <OptionRow
-            title={localName(university.name, university.nameAr)}
+            title={nameOf(university)}
             subtitle={t(`emirates.${university.emirate}`)}
             selected={university.id === value}
             onPress={() => onPick(university)}

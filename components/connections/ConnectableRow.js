@@ -1,6 +1,9 @@
-import { Button, IconButton } from '@/components/ui';
+import { Button, IconButton, useIsCramped } from '@/components/ui';
 import { PersonRow } from './PersonRow';
 import { useConnectionActions } from './useConnectionActions';
+
+// The width at which a name still fits beside each state's buttons.
+const ROOM_NEEDED = { connected: 0, none: 280, requested: 300, incoming: 340 };
 
 const asIcon = (action) => ({
   label: action['aria-label'],
@@ -32,5 +35,12 @@ function NextStep({ person }) {
 
 /** A person with the next step beside them: connect, accept, withdraw or write. */
 export function ConnectableRow(props) {
-  return <PersonRow {...props} actions={<NextStep person={props.person} />} />;
+  const isCramped = useIsCramped(ROOM_NEEDED[props.person.state]);
+  return (
+    <PersonRow
+      {...props}
+      actionsBelow={isCramped}
+      actions={<NextStep person={props.person} />}
+    />
+  );
 }

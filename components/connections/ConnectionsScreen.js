@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { PagedList, ScreenHeader } from '@/components/ui';
+import { ListChoice, PagedList, ScreenHeader } from '@/components/ui';
 import {
   useConnectionCounts,
   useConnections,
 } from '@/hooks/connections/useConnections';
 import { ConnectableRow } from './ConnectableRow';
-import { ListChoice } from './ListChoice';
 
 const STATES = ['connected', 'incoming', 'requested'];
 
@@ -19,7 +18,10 @@ export function ConnectionsScreen() {
 
   const options = STATES.map((value) => ({
     value,
-    label: [t(`people.lists.${value}.title`), counts?.[value]]
+    label: [
+      t(`people.lists.${value}.title`),
+      counts?.[value] && `(${counts[value]})`,
+    ]
       .filter(Boolean)
       .join(' '),
   }));

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column, SearchField } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
+import { Column, SearchBar } from '@/components/ui';
 import { PeopleOverview } from './PeopleOverview';
 import { PeopleResults } from './PeopleResults';
 
@@ -12,18 +10,8 @@ export function PeopleScreen() {
 
   return (
     <Column grow gap="none">
-      <Column padded style={styles.search}>
-        <SearchField
-          label={t('people.search.label')}
-          value={q}
-          onChange={setQ}
-        />
-      </Column>
+      <SearchBar label={t('people.search.label')} value={q} onChange={setQ} />
       {q.trim() ? <PeopleResults q={q} /> : <PeopleOverview />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-});

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
-  Column,
   IconButton,
   ScreenHeader,
-  SearchField,
+  SearchBar,
   SectionTabs,
 } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
 import { setSearchText, useExplore } from '@/stores/explore';
 import { rememberSearch } from '@/stores/recentSearches';
 
@@ -52,15 +49,11 @@ function QueryField() {
   const text = useExplore((explore) => explore.text);
 
   return (
-    <Column padded style={styles.field}>
-      <SearchField
-        label={t('explore.search')}
-        value={text}
-        onChange={setSearchText}
-        onSubmitEditing={() => rememberSearch({ text: text.trim() })}
-      />
-    </Column>
+    <SearchBar
+      label={t('explore.search')}
+      value={text}
+      onChange={setSearchText}
+      onSubmitEditing={() => rememberSearch({ text: text.trim() })}
+    />
   );
 }
-
-const styles = StyleSheet.create({ field: { paddingTop: SPACE.sm } });

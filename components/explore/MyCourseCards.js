@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Column, Notice } from '@/components/ui';
-import { GUTTER, SPACE } from '@/constants/layout';
+import { StyleSheet } from 'react-native';
+import { Column, Notice, Shelf } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { useMe } from '@/hooks/accounts/useMe';
 import { MyCourseCard } from './MyCourseCard';
 import { Section } from './Section';
@@ -28,12 +28,7 @@ export function MyCourseCards({ courses }) {
       title={t('explore.myCourses')}
       action={{ label: t('common.edit'), href: '/me/edit' }}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.cards}
-      >
+      <Shelf>
         {(courses ?? me.courses).map((course) => (
           <MyCourseCard
             key={course.id}
@@ -41,17 +36,11 @@ export function MyCourseCards({ courses }) {
             universityId={me.universityId}
           />
         ))}
-      </ScrollView>
+      </Shelf>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   invitation: { paddingVertical: SPACE.sm },
-  cards: {
-    gap: SPACE.md,
-    paddingHorizontal: GUTTER,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
-  },
 });

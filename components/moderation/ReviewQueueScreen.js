@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Choice, ScreenHeader } from '@/components/ui';
-import { GUTTER, SPACE } from '@/constants/layout';
+import { ListChoice, ScreenHeader } from '@/components/ui';
 import { BarList } from './BarList';
 import { ReportedList } from './ReportedList';
 
@@ -13,8 +11,7 @@ export function ReviewQueueScreen() {
   return (
     <>
       <ScreenHeader title={t('moderation.title')} />
-      <Choice
-        hideLabel
+      <ListChoice
         label={t('moderation.title')}
         options={['queue', 'bars'].map((value) => ({
           value,
@@ -22,13 +19,8 @@ export function ReviewQueueScreen() {
         }))}
         value={view}
         onChange={setView}
-        style={styles.views}
       />
       {view === 'queue' ? <ReportedList /> : <BarList />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  views: { paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
-});

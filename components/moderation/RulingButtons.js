@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Row } from '@/components/ui';
+import { ButtonRow } from '@/components/ui';
 import { DECISIONS } from '@/domain/reviews';
 
 const LOOKS = {
@@ -11,26 +10,20 @@ const LOOKS = {
 /** Approve and Hide, for one review or, with a `count`, for those selected. */
 export function RulingButtons({ count, disabled, onRule }) {
   const { t } = useTranslation();
+  const buttons = DECISIONS.map((decision) => ({
+    ...LOOKS[decision],
+    label: t(`moderation.${count ? 'ruleSelected' : 'rule'}.${decision}`, {
+      selected: count,
+    }),
+    onPress: () => onRule(decision),
+  }));
 
   return (
-    <Row>
-      {DECISIONS.map((decision) => (
-        <Button
-          key={decision}
-          {...LOOKS[decision]}
-          needsNetwork
-          compact={!count}
-          label={t(
-            `moderation.${count ? 'ruleSelected' : 'rule'}.${decision}`,
-            { selected: count }
-          )}
-          disabled={disabled}
-          onPress={() => onRule(decision)}
-          style={styles.half}
-        />
-      ))}
-    </Row>
+    <ButtonRow
+      needsNetwork
+      compact={!count}
+      disabled={disabled}
+      buttons={buttons}
+    />
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -12,6 +12,7 @@ import {
   ScoreChip,
   Text,
   Touchable,
+  useIsCramped,
 } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { NEUTRAL_CRITERIA } from '@/domain/ratings';
@@ -86,7 +87,7 @@ function Candidate({ courseId, professor, rank }) {
         <ScoreChip value={overall} />
       </Row>
       {isRated && (
-        <Row gap="lg" style={styles.figures}>
+        <Row wrap gap="lg" style={styles.figures}>
           <Figure
             label={t('ratings.takeAgain')}
             text={t('ratings.percent', {
@@ -110,8 +111,9 @@ function Candidate({ courseId, professor, rank }) {
 }
 
 function Figure({ label, text, share, color }) {
+  const isCramped = useIsCramped();
   return (
-    <Column gap="none" grow>
+    <Column gap="none" grow={!isCramped} style={isCramped && styles.fitted}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -132,5 +134,6 @@ const styles = StyleSheet.create({
     paddingStart: 44,
     paddingBottom: SPACE.xs,
   },
+  fitted: { flexGrow: 1 },
   bar: { height: 4 },
 });

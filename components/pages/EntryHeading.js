@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     alignSelf: 'flex-start',
   },
-  mark: { marginTop: SPACE.xs },
+  mark: { alignSelf: 'flex-start', marginTop: SPACE.xs },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   Chip,
@@ -9,9 +9,10 @@ import {
   Row,
   ScoreChip,
   SectionTitle,
+  Shelf,
   Text,
 } from '@/components/ui';
-import { GUTTER, SPACE } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
 import { pageHref } from '@/lib/navigation/links';
 
@@ -44,11 +45,7 @@ export function CoursesTaught({ courses }) {
   return (
     <Column gap="none">
       <SectionTitle padded title={t('pages.coursesTaught')} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.shelf}
-      >
+      <Shelf>
         {courses.map(({ id, code, title, overall }) => (
           <Card
             key={id}
@@ -69,19 +66,12 @@ export function CoursesTaught({ courses }) {
             </Row>
           </Card>
         ))}
-      </ScrollView>
+      </Shelf>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  // The vertical padding leaves room for the cards' shadows.
-  shelf: {
-    gap: SPACE.md,
-    paddingHorizontal: GUTTER,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
-  },
   card: { padding: SPACE.md, justifyContent: 'center' },
   names: { maxWidth: 170 },
 });

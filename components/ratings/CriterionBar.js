@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ProgressBar, Row, Text } from '@/components/ui';
+import { Column, ProgressBar, Row, Text, useIsCramped } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
 
 function useCriterion(name, value) {
@@ -17,10 +17,14 @@ function useCriterion(name, value) {
 
 export function CriterionBar({ name, value }) {
   const { label, score, speech } = useCriterion(name, value);
+  const isCramped = useIsCramped();
 
   return (
     <Row gap="md" {...speech}>
-      <Text variant="detail" style={styles.label}>
+      <Text
+        variant="detail"
+        style={isCramped ? styles.wideLabel : styles.label}
+      >
         {label}
       </Text>
       <ProgressBar value={value / 5} style={styles.fill} />
@@ -35,11 +39,9 @@ export function NeutralScale({ name, value }) {
   const { label, score, speech } = useCriterion(name, value);
 
   return (
-    <Column gap="xs" grow {...speech}>
-      <Row>
-        <Text variant="detail" style={styles.fill}>
-          {label}
-        </Text>
+    <Column gap="xs" style={styles.scale} {...speech}>
+      <Row between>
+        <Text variant="detail">{label}</Text>
         <Text variant="label">{score}</Text>
       </Row>
       <ProgressBar value={value / 5} color="muted" />
@@ -57,5 +59,7 @@ export function NeutralScale({ name, value }) {
 
 const styles = StyleSheet.create({
   label: { width: '44%' },
+  wideLabel: { width: '64%' },
+  scale: { flexGrow: 1, minWidth: '40%' },
   fill: { flex: 1 },
 });

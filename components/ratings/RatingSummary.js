@@ -26,7 +26,7 @@ export function RatingSummary({ type, rating }) {
         <Histogram counts={histogram} />
       </Row>
       {type === 'professor' && (
-        <Row>
+        <Row wrap>
           <Text variant="title">
             {t('ratings.percent', { value: Math.round(wouldTakeAgainPct) })}
           </Text>
@@ -42,7 +42,7 @@ export function RatingSummary({ type, rating }) {
       {type === 'professor' && (
         <>
           <Divider />
-          <Row gap="xl">
+          <Row wrap gap="lg">
             {NEUTRAL_CRITERIA.map((name) => (
               <NeutralScale key={name} name={name} value={averages[name]} />
             ))}

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Directed } from '@/components/ui/Directed';
@@ -14,8 +15,16 @@ import { queryClient } from '@/lib/query/client';
 import { useSettings } from '@/stores/settings';
 import { ConfirmHost } from './ConfirmHost';
 
+// In a browser the navigator's own font list differs from that of all other text.
+const FONTS = Object.fromEntries(
+  Object.entries(DefaultTheme.fonts).map(([name, font]) => [
+    name,
+    { ...font, fontFamily: 'System' },
+  ])
+);
+
 const navigationTheme = (colors) => ({
-  ...DefaultTheme,
+  fonts: FONTS,
   dark: colors.scheme === 'dark',
   colors: {
     primary: colors.brand,
@@ -32,6 +41,7 @@ export function AppProviders({ children }) {
   const colors = useColors();
   const direction = useDirection();
   const { theme, language } = useSettings();
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
 
   useLayoutEffect(() => {
     applyAppearance({ theme, colors, direction, language });
@@ -43,7 +53,7 @@ export function AppProviders({ children }) {
         <KeyboardProvider>
           <ThemeProvider value={navigationTheme(colors)}>
             <LocaleProvider direction={direction}>
-              <Directed style={styles.column}>
+              <Directed style={[styles.column, isWide && styles.edged]}>
                 {children}
                 <ToastHost />
                 <ConfirmHost />
@@ -60,4 +70,5 @@ export function AppProviders({ children }) {
 const useStyles = createStyles((colors) => ({
   window: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  edged: { borderStartWidth: 1, borderEndWidth: 1, borderColor: colors.border },
 }));

@@ -1,49 +1,68 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, Column, Row, SectionTitle, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  SectionTitle,
+  Shelf,
+  Text,
+} from '@/components/ui';
+import { GUTTER, SPACE } from '@/constants/layout';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { groupByDay } from '@/lib/tutoring/slotTimes';
 
-/** A tutor's next 14 days. Picking a slot opens the booking form. */
+function Day({ slots, disabled }) {
+  const lesson = useLessonFormat();
+  const day = lesson.day(slots[0].start);
+
+  return (
+    <Card flush style={styles.day}>
+      <Text variant="label" center>
+        {day}
+      </Text>
+      {slots.map((slot) => {
+        const facts = [lesson.time(slot.start), lesson.length(slot)];
+        return (
+          <Button
+            key={slot.id}
+            compact
+            role="link"
+            variant="tonal"
+            disabled={disabled}
+            label={facts.join('\n')}
+            aria-label={[day, ...facts].join(', ')}
+            href={`/bookings/new?tutorId=${slot.tutorId}&slotId=${slot.id}`}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+/** A tutor's next 14 days, side by side. Picking a slot opens the booking form. */
 export function OpenSlots({ slots, disabled }) {
   const { t } = useTranslation();
-  const lesson = useLessonFormat();
-
-  const renderSlot = (slot) => (
-    <Chip
-      key={slot.id}
-      selected
-      disabled={disabled}
-      label={`${lesson.time(slot.start)} · ${lesson.length(slot)}`}
-      aria-label={[
-        lesson.day(slot.start),
-        lesson.time(slot.start),
-        lesson.length(slot),
-      ].join(', ')}
-      href={`/bookings/new?tutorId=${slot.tutorId}&slotId=${slot.id}`}
-    />
-  );
+  const hasSlots = slots.length > 0;
 
   return (
     <Column gap="none">
       <SectionTitle title={t('tutoring.slots.open')} />
       <Text variant="detail" color="muted">
-        {t(
-          slots.length > 0 ? 'tutoring.slots.pick' : 'tutoring.slots.noneOpen'
-        )}
+        {t(hasSlots ? 'tutoring.slots.pick' : 'tutoring.slots.noneOpen')}
       </Text>
-      {groupByDay(slots).map((day) => (
-        <Row key={day[0].id}>
-          <Text variant="label" style={styles.day}>
-            {lesson.day(day[0].start)}
-          </Text>
-          <Row grow wrap style={styles.times}>
-            {day.map(renderSlot)}
-          </Row>
-        </Row>
-      ))}
+      {hasSlots && (
+        <Shelf style={styles.toEdges}>
+          {groupByDay(slots).map((day) => (
+            <Day key={day[0].id} slots={day} disabled={disabled} />
+          ))}
+        </Shelf>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ day: { width: 112 }, times: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  toEdges: { marginHorizontal: -GUTTER },
+  day: { minWidth: 96, padding: SPACE.sm, gap: SPACE.sm },
+});

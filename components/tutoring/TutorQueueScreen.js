@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ListChoice } from '@/components/connections/ListChoice';
 import {
   Button,
+  ButtonRow,
   Card,
+  ListChoice,
   PagedList,
-  Row,
   ScreenHeader,
   UserText,
 } from '@/components/ui';
@@ -20,12 +19,6 @@ function Application({ tutor }) {
   const ruling = useRuleOnTutor();
   const rule = (status) => ruling.mutate({ id: tutor.id, status });
   const refusal = tutor.verified ? 'revoke' : 'reject';
-  const button = {
-    compact: true,
-    needsNetwork: true,
-    disabled: ruling.isPending,
-    style: styles.button,
-  };
 
   async function askToRefuse() {
     const isSure = await confirm({
@@ -39,34 +32,35 @@ function Application({ tutor }) {
     if (isSure) rule('rejected');
   }
 
+  const rulings = [
+    !tutor.verified && {
+      variant: 'tonal',
+      label: t('tutoring.admin.verify'),
+      onPress: () => rule('verified'),
+    },
+    tutor.status !== 'rejected' && {
+      variant: 'danger',
+      label: t(`tutoring.admin.${refusal}.action`),
+      onPress: askToRefuse,
+    },
+  ];
+
   return (
     <Card>
       <TutorSummary tutor={tutor} />
       <UserText>{tutor.bio}</UserText>
-      <Row>
-        <Button
-          compact
-          variant="plain"
-          label={t('people.profile')}
-          href={`/people/${tutor.id}`}
-        />
-        {tutor.status !== 'rejected' && (
-          <Button
-            {...button}
-            variant="danger"
-            label={t(`tutoring.admin.${refusal}.action`)}
-            onPress={askToRefuse}
-          />
-        )}
-        {!tutor.verified && (
-          <Button
-            {...button}
-            variant="tonal"
-            label={t('tutoring.admin.verify')}
-            onPress={() => rule('verified')}
-          />
-        )}
-      </Row>
+      <ButtonRow
+        compact
+        needsNetwork
+        disabled={ruling.isPending}
+        buttons={rulings}
+      />
+      <Button
+        compact
+        variant="plain"
+        label={t('people.profile')}
+        href={`/people/${tutor.id}`}
+      />
     </Card>
   );
 }
@@ -100,5 +94,3 @@ export function TutorQueueScreen() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

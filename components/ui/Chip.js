@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
-import { GUTTER, RADIUS, SPACE, TARGET } from '@/constants/layout';
+import { View } from 'react-native';
+import { RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
 import { Icon } from './Icon';
+import { Shelf } from './Shelf';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,18 +36,8 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
 }
 
 /** Chips on one line that scrolls from edge to edge. */
-export function ChipRow({ style, ...props }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, style]}
-      contentContainerStyle={styles.row}
-      {...props}
-    />
-  );
+export function ChipRow(props) {
+  return <Shelf contentStyle={useStyles().row} {...props} />;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -67,6 +58,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { backgroundColor: colors.brandSoft, borderColor: colors.brand },
   label: { flexShrink: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: SPACE.sm, paddingHorizontal: GUTTER, alignItems: 'center' },
+  row: { gap: SPACE.sm, alignItems: 'center' },
 }));

@@ -4,6 +4,7 @@ import { createStyles } from '@/hooks/useTheme';
 import { FieldFrame } from './FieldFrame';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 /** A segmented control for a few short `options` of `{ value, label }`. */
 export function Choice({
@@ -16,8 +17,10 @@ export function Choice({
   onChange,
   disabled,
   style,
+  ref,
 }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
 
   return (
     <FieldFrame
@@ -26,17 +29,26 @@ export function Choice({
       error={error}
       style={style}
     >
-      <View role="radiogroup" aria-label={label} style={styles.track}>
-        {options.map((option) => {
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.track, isCramped && styles.wrapping]}
+      >
+        {options.map((option, place) => {
           const isChosen = option.value === value;
           return (
             <Touchable
               key={String(option.value)}
+              ref={place === 0 ? ref : undefined}
               role="radio"
               aria-checked={isChosen}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isChosen && styles.chosen]}
+              style={[
+                styles.segment,
+                isCramped ? styles.fitted : styles.even,
+                isChosen && styles.chosen,
+              ]}
             >
               <Text variant="label" color={isChosen ? 'brand' : 'muted'} center>
                 {option.label}
@@ -55,8 +67,10 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.fill,
   },
+  wrapping: { flexWrap: 'wrap' },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, minWidth: TARGET, maxWidth: '100%' },
   segment: {
-    flex: 1,
     minHeight: TARGET,
     justifyContent: 'center',
     padding: SPACE.xs,

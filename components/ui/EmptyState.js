@@ -29,7 +29,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button variant="tonal" style={styles.spaced} {...action} />}
+      {action && <Button variant="tonal" style={styles.action} {...action} />}
       {children}
     </View>
   );
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xl,
     paddingVertical: 48,
   },
+  action: { minWidth: 140, marginTop: SPACE.sm },
   spaced: { marginTop: SPACE.sm },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
@@ -6,15 +6,15 @@ import { Card } from './Card';
 import { Column } from './Layout';
 import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 const NARROWEST_FOR_THREE = 320;
 
 export function IconTile({ icon, label, count, ...props }) {
-  const { width, fontScale } = useWindowDimensions();
-  const fitsThree = width / fontScale >= NARROWEST_FOR_THREE;
+  const isCramped = useIsCramped(NARROWEST_FOR_THREE);
 
   return (
-    <View style={[styles.cell, !fitsThree && styles.half]}>
+    <View style={[styles.cell, isCramped && styles.half]}>
       <Card flush style={styles.tile} {...props}>
         <Avatar icon={icon} size={40} square />
         <Text variant="label" center>

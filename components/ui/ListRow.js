@@ -15,6 +15,7 @@ export function ListRow({
   leading,
   trailing,
   actions,
+  actionsBelow,
   destructive,
   lines = 2,
   children,
@@ -26,7 +27,11 @@ export function ListRow({
 
   const row = (
     <Surface
-      style={[styles.row, actions && styles.besideActions, style]}
+      style={[
+        styles.row,
+        actions && !actionsBelow && styles.besideActions,
+        style,
+      ]}
       {...props}
     >
       {icon ? (
@@ -55,6 +60,14 @@ export function ListRow({
   );
 
   if (!actions) return row;
+  if (actionsBelow) {
+    return (
+      <View>
+        {row}
+        <View style={[styles.withActions, styles.below]}>{actions}</View>
+      </View>
+    );
+  }
   return (
     <View style={styles.withActions}>
       {row}
@@ -74,6 +87,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   besideActions: { flex: 1, paddingEnd: SPACE.xs },
+  below: { justifyContent: 'flex-end', marginTop: -SPACE.sm },
   withActions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,16 +2,20 @@ import { TopTabs } from 'expo-router/js-top-tabs';
 import { StyleSheet } from 'react-native';
 import { TYPE } from '@/constants/layout';
 import { createStyles, useColors } from '@/hooks/useTheme';
+import { useIsCramped } from './useIsCramped';
 
 /** Top tabs over the routes beside a `_layout.js`. `tabs` are `{ name, title, ...options }`. */
 export function SectionTabs({ tabs, ...options }) {
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
 
   return (
     <TopTabs
       screenOptions={{
         lazy: true,
+        tabBarScrollEnabled: isCramped,
+        tabBarItemStyle: isCramped ? styles.fitted : undefined,
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.muted,
         tabBarPressColor: colors.brandSoft,
@@ -36,6 +40,7 @@ const useStyles = createStyles((colors) => ({
     boxShadow: 'none',
     elevation: 0,
   },
+  fitted: { width: 'auto' },
   label: TYPE.label,
   indicator: { height: 3, backgroundColor: colors.brand },
 }));

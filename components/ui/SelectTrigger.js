@@ -19,6 +19,7 @@ export function SelectTrigger({
   icon = 'expand-more',
   disabled,
   onPress,
+  ref,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -26,6 +27,7 @@ export function SelectTrigger({
     'aria-label': text ? `${label}: ${text}` : label,
     disabled,
     onPress,
+    ref,
   };
 
   if (chip) {

@@ -18,6 +18,7 @@ export function StarInput({
   onChange,
   words,
   neutral,
+  ref,
 }) {
   const { t } = useTranslation();
   const litColor = neutral ? 'muted' : 'star';
@@ -34,6 +35,7 @@ export function StarInput({
           {STARS.map((star) => (
             <Touchable
               key={star}
+              ref={star === 1 ? ref : undefined}
               role="radio"
               aria-checked={star === value}
               aria-label={[t('ui.stars', { count: star }), words?.[star - 1]]

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { Pressable, StyleSheet } from 'react-native';
 
-const TOGGLES = ['checkbox', 'radio', 'switch'];
+// The key that each role answers in a browser, where only buttons do so by themselves.
+const KEYS = { link: 'Enter', checkbox: ' ', radio: ' ', switch: ' ' };
 
 /** Anything that can be pressed: it dims, has a role, and opens `href` if given. */
 export function Touchable({
@@ -17,9 +18,8 @@ export function Touchable({
     if (href) router.push(href);
   }
 
-  // In a browser only buttons answer the space bar by themselves.
-  function pressOnSpace(event) {
-    if (event.key !== ' ' || disabled) return;
+  function pressOnKey(event) {
+    if (event.key !== KEYS[role] || disabled) return;
     event.preventDefault();
     press(event);
   }
@@ -29,7 +29,7 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onPress={press}
-      onKeyDown={TOGGLES.includes(role) ? pressOnSpace : undefined}
+      onKeyDown={role in KEYS ? pressOnKey : undefined}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

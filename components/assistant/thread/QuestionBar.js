@@ -1,22 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Column,
-  FieldFrame,
-  Footer,
-  IconButton,
-  InputBox,
-  Notice,
-  Row,
-} from '@/components/ui';
-import { SPACE, TARGET } from '@/constants/layout';
+import { FieldFrame, Footer, MessageInput, Notice } from '@/components/ui';
 import { questionSchema } from '@/domain/assistant';
 import { validate } from '@/domain/validation';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useLanguage } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { errorMessage, fieldMessage } from '@/lib/i18n/errors';
-import { claimSendKey, growingInput } from '@/lib/messaging/composerInput';
 import { setQuestionDraft, useQuestionDrafts } from '@/stores/questionDrafts';
 import { AllowanceText } from '../AllowanceText';
 
@@ -31,8 +20,6 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
   const isOnline = useOnline();
   const canSend = Boolean(data) && isOnline && !isAsking;
   const send = () => canSend && onAsk(data.text);
-  const shown = isAsking ? '' : draft;
-  const { inputStyle, rows } = growingInput(shown);
 
   return (
     <Footer>
@@ -52,38 +39,17 @@ export function QuestionBar({ draftId, isAsking, failure, onAsk }) {
         />
       )}
       <FieldFrame error={problem ? fieldMessage(problem, language) : undefined}>
-        <Row style={styles.bar}>
-          <Column grow>
-            <InputBox
-              multiline
-              aria-label={t('hakeem.question')}
-              placeholder={t('hakeem.question')}
-              value={shown}
-              readOnly={isAsking}
-              invalid={Boolean(problem)}
-              onChange={(text) => setQuestionDraft(draftId, text)}
-              style={styles.box}
-              inputStyle={[styles.input, inputStyle]}
-              rows={rows}
-              onKeyPress={(event) => claimSendKey(event) && send()}
-            />
-          </Column>
-          <IconButton
-            filled
-            icon="send"
-            label={t('common.send')}
-            disabled={!canSend}
-            onPress={send}
-          />
-        </Row>
+        <MessageInput
+          label={t('hakeem.question')}
+          value={isAsking ? '' : draft}
+          onChange={(text) => setQuestionDraft(draftId, text)}
+          readOnly={isAsking}
+          invalid={Boolean(problem)}
+          canSend={canSend}
+          onSend={send}
+        />
       </FieldFrame>
-      <AllowanceText center />
+      {isSetUp && <AllowanceText center />}
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { alignItems: 'flex-end' },
-  box: { minHeight: TARGET, borderRadius: TARGET / 2 },
-  input: { minHeight: 40, maxHeight: 136, paddingVertical: SPACE.sm },
-});

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Column, SearchField, Text } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
+import { SearchBar, Text } from '@/components/ui';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
 
@@ -12,15 +10,12 @@ export function ListSearch({ universityId, ...field }) {
   );
 
   return (
-    <Column padded gap="sm" style={styles.block}>
+    <SearchBar {...field}>
       {university && (
-        <Text variant="detail" color="muted" numberOfLines={2}>
+        <Text variant="label" color="muted" numberOfLines={2}>
           {localName(university.name, university.nameAr)}
         </Text>
       )}
-      <SearchField {...field} />
-    </Column>
+    </SearchBar>
   );
 }
-
-const styles = StyleSheet.create({ block: { paddingBottom: SPACE.sm } });

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PagedList, ScreenHeader } from '@/components/ui';
+import { Button, ListChoice, PagedList, ScreenHeader } from '@/components/ui';
 import {
   useReportQueue,
   useRestore,
   useSuspended,
 } from '@/hooks/connections/useReports';
-import { ListChoice } from '../ListChoice';
 import { PersonRow } from '../PersonRow';
 import { ReportCard } from './ReportCard';
 

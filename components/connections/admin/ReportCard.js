@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
-  Button,
+  ButtonRow,
   Card,
   Column,
   Row,
@@ -34,12 +34,18 @@ export function ReportCard({ report }) {
     if (isSure) suspend.mutate(user.id);
   }
 
-  const button = {
-    compact: true,
-    needsNetwork: true,
-    disabled: dismiss.isPending || suspend.isPending,
-    style: styles.half,
-  };
+  const rulings = [
+    {
+      variant: 'tonal',
+      label: t('people.admin.dismiss'),
+      onPress: () => dismiss.mutate(report.id),
+    },
+    {
+      variant: 'danger',
+      label: t('people.admin.suspend'),
+      onPress: askToSuspend,
+    },
+  ];
 
   return (
     <Card flush>
@@ -68,20 +74,12 @@ export function ReportCard({ report }) {
             <UserText>{quote}</UserText>
           </Column>
         ) : null}
-        <Row>
-          <Button
-            {...button}
-            variant="tonal"
-            label={t('people.admin.dismiss')}
-            onPress={() => dismiss.mutate(report.id)}
-          />
-          <Button
-            {...button}
-            variant="danger"
-            label={t('people.admin.suspend')}
-            onPress={askToSuspend}
-          />
-        </Row>
+        <ButtonRow
+          compact
+          needsNetwork
+          disabled={dismiss.isPending || suspend.isPending}
+          buttons={rulings}
+        />
       </Column>
     </Card>
   );
@@ -94,5 +92,4 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: colors.fill,
   },
-  half: { flex: 1 },
 }));

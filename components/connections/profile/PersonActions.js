@@ -1,17 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Notice, Row, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, Column, Notice, Text } from '@/components/ui';
 import { useBlock } from '@/hooks/connections/useBlock';
 import { useConnectionActions } from '../useConnectionActions';
 
 /** Two buttons side by side, of which only the first may be filled. */
 function ButtonPair({ first, second }) {
-  return (
-    <Row>
-      <Button style={styles.half} {...first} />
-      <Button style={styles.half} variant="tonal" {...second} />
-    </Row>
-  );
+  return <ButtonRow buttons={[first, { variant: 'tonal', ...second }]} />;
 }
 
 export function PersonActions({ person }) {
@@ -53,5 +47,3 @@ export function PersonActions({ person }) {
   }[person.state];
   return <ButtonPair first={first} second={second} />;
 }
-
-const styles = StyleSheet.create({ half: { flex: 1, alignSelf: 'stretch' } });

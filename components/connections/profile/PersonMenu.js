@@ -29,7 +29,7 @@ export function PersonMenu({ person }) {
   return (
     <>
       <IconButton
-        icon="more-horiz"
+        icon="more-vert"
         label={t('common.more')}
         onPress={() => setSheet('menu')}
       />

@@ -16,7 +16,7 @@ export function BubbleLine({ isMine, onMenu, children }) {
     >
       {children}
       <IconButton
-        icon="more-horiz"
+        icon="more-vert"
         color="muted"
         label={t('chat.messageOptions')}
         onPress={onMenu}

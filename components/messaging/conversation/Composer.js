@@ -1,13 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column, IconButton, InputBox, Row, Text } from '@/components/ui';
-import { TARGET } from '@/constants/layout';
+import { Column, IconButton, MessageInput, Row, Text } from '@/components/ui';
 import { MAX_MESSAGE_LENGTH, messageText } from '@/domain/messaging';
 import { textLength } from '@/domain/text';
 import { useChat } from '@/hooks/messaging/useChat';
 import { useOnline } from '@/hooks/useOnline';
-import { claimSendKey, growingInput } from '@/lib/messaging/composerInput';
 import { setChatDraft, useChatDrafts } from '@/stores/chat';
 import { Quote } from './Quote';
 
@@ -35,14 +32,11 @@ export function Composer({ conversation, replyTo, onEndReply }) {
   }
 
   function send() {
-    if (!canSend) return;
     chat.send(id, text, replyToId);
     setChatDraft(id, '');
     onEndReply();
     input.current?.focus();
   }
-
-  const { inputStyle, rows } = growingInput(draft);
 
   return (
     <>
@@ -69,34 +63,15 @@ export function Composer({ conversation, replyTo, onEndReply }) {
           {`${length} / ${MAX_MESSAGE_LENGTH}`}
         </Text>
       )}
-      <Row style={styles.row}>
-        <InputBox
-          ref={input}
-          multiline
-          value={draft}
-          onChange={change}
-          aria-label={t('chat.message')}
-          placeholder={t('chat.message')}
-          invalid={length > MAX_MESSAGE_LENGTH}
-          style={styles.box}
-          inputStyle={[styles.input, inputStyle]}
-          rows={rows}
-          onKeyPress={(event) => claimSendKey(event) && send()}
-        />
-        <IconButton
-          filled
-          icon="send"
-          label={t('common.send')}
-          disabled={!canSend}
-          onPress={send}
-        />
-      </Row>
+      <MessageInput
+        ref={input}
+        label={t('chat.message')}
+        value={draft}
+        onChange={change}
+        invalid={length > MAX_MESSAGE_LENGTH}
+        canSend={canSend}
+        onSend={send}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end' },
-  box: { flex: 1, minHeight: TARGET, borderRadius: TARGET / 2 },
-  input: { minHeight: 40, maxHeight: 136, paddingVertical: 8 },
-});

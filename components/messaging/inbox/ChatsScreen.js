@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { PeopleResults } from '@/components/connections/PeopleResults';
-import { Column, SearchField } from '@/components/ui';
-import { SPACE } from '@/constants/layout';
+import { Column, SearchBar } from '@/components/ui';
 import { ChatList } from './ChatList';
 import { MessageablePerson } from './MessageablePerson';
 
@@ -15,9 +13,7 @@ export function ChatsScreen() {
 
   return (
     <Column grow gap="none">
-      <Column padded style={styles.search}>
-        <SearchField label={t('chat.search')} value={q} onChange={setQ} />
-      </Column>
+      <SearchBar label={t('chat.search')} value={q} onChange={setQ} />
       {q.trim() ? (
         <PeopleResults q={q} renderItem={renderPerson} />
       ) : (
@@ -26,7 +22,3 @@ export function ChatsScreen() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-});

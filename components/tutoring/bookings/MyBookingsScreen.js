@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListChoice } from '@/components/connections/ListChoice';
-import { ScreenHeader } from '@/components/ui';
+import { ListChoice, ScreenHeader } from '@/components/ui';
 import { BookingList } from './BookingList';
 
 export function MyBookingsScreen() {

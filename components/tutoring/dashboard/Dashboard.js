@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListChoice } from '@/components/connections/ListChoice';
 import {
   Avatar,
   Badge,
   Button,
   Footer,
   IconButton,
+  ListChoice,
   ListRow,
   PagedList,
 } from '@/components/ui';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Choice } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
+import { Choice } from './Choice';
 
 /** Segments at the top of a screen that choose which list it shows. */
 export function ListChoice(props) {
