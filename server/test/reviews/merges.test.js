@@ -73,6 +73,8 @@ test('a merged course’s reviews and id lead to the survivor', async () => {
     [[course.id, 4]]
   );
   assert.equal((await reader.ok.get(`/courses/${twin.id}`)).id, course.id);
+  const byOldLink = await read(reader, `?courseId=${twin.id}`);
+  assert.deepEqual([byOldLink.courseId, byOldLink.overall], [course.id, 4]);
   assert.equal(
     (await rate(students[3], { courseId: twin.id })).courseId,
     course.id

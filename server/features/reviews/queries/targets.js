@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
+import { LISTED_STATUSES } from '#domain/catalog.js';
 import { precompile } from '#server/db/precompile.js';
-
-export const LISTED_STATUSES = ['active', 'locked'];
 
 const one = (build) => {
   const run = precompile(build);

@@ -15,7 +15,11 @@ import {
   readProfessorPage,
   readUniversityPage,
 } from '../rules/pages.js';
-import { listReviews, reviewListQuery } from '../rules/reading.js';
+import {
+  followingMerges,
+  listReviews,
+  reviewListQuery,
+} from '../rules/reading.js';
 
 const TARGETS = [
   {
@@ -64,7 +68,7 @@ export function pageRoutes(app, context) {
           page,
           user,
           params.id,
-          query
+          await followingMerges(context, query)
         );
         reply.type('application/json; charset=utf-8');
         return body;
@@ -83,7 +87,7 @@ export function pageRoutes(app, context) {
           context,
           user,
           found(await find(context.db, params.id)),
-          query
+          await followingMerges(context, query)
         ),
     });
   }

@@ -9,6 +9,7 @@ import {
 } from '../queries/lists.js';
 import { listMarks } from '../queries/marks.js';
 import { isBarred } from '../queries/reviews.js';
+import { findCourse } from '../queries/targets.js';
 import { openCursor, sealCursor } from './cursors.js';
 import { presentOwnReview, presentReview, presentTarget } from './present.js';
 
@@ -18,6 +19,12 @@ export const reviewListQuery = pageQuery(textKey).extend({
 
 /** A viewer with no reviews, votes or reports: what all such viewers share. */
 export const ANYONE = { id: '' };
+
+/** A link from before a merge names the course that is gone. */
+export async function followingMerges({ db }, query) {
+  const course = query.courseId && (await findCourse(db, query.courseId));
+  return course ? { ...query, courseId: course.id } : query;
+}
 
 async function markFor({ db }, viewer, targetId, reviews) {
   const byId = new Map(reviews.map((review) => [review.id, review]));
