@@ -10,6 +10,19 @@ const SHIPPED_AS_SOURCE = [
   'marked',
 ];
 
+// As Metro does for the app's own files, so that the compiler's traps show here.
+const compiledFor = (platform) => [
+  'babel-jest',
+  {
+    caller: {
+      name: 'metro',
+      bundler: 'jest',
+      platform,
+      supportsReactCompiler: true,
+    },
+  },
+];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -18,6 +31,7 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFiles: ['<rootDir>/__tests__/support/nativeMocks.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  transform: { '\\.[jt]sx?$': compiledFor(platform) },
   transformIgnorePatterns: [
     `/node_modules/(?!(.*/node_modules/)?(${SHIPPED_AS_SOURCE.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',

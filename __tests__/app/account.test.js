@@ -1,4 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { createAccountStore } from '@/stores/accountStore';
@@ -20,7 +21,12 @@ jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: jest.fn(),
 }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 
@@ -42,6 +48,7 @@ test.each([
   ['/legal/privacy', null, 'What anonymous means'],
   ['/legal/contact', null, 'help@example.test'],
   ['/explore', { onboarded: false }, 'Let classmates find me'],
+  ['/onboarding', { onboarded: false }, 'Let classmates find me'],
   ['/profile', {}, 'MTH 103 · Calculus I'],
   ['/me/privacy', {}, 'Read receipts'],
   ['/me/password', {}, 'Current password'],
@@ -136,6 +143,47 @@ test.each([
     expect(openSettings).toHaveBeenCalled();
   }
 );
+
+test('a chosen photo is cropped, compressed until it fits, and uploaded', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({
+    granted: true,
+  });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///large.heic' }],
+  });
+  const saveAsync = async ({ compress }) => ({
+    uri: `file:///${compress}.jpg`,
+    base64: 'A'.repeat(compress * 600_000),
+  });
+  const editor = {
+    crop: jest.fn(() => editor),
+    resize: jest.fn(() => editor),
+    renderAsync: async () => ({ width: 4000, height: 3000, saveAsync }),
+  };
+  ImageManipulator.manipulate.mockReturnValue(editor);
+  const append = jest.spyOn(FormData.prototype, 'append');
+  const app = await openApp('/me/edit', {
+    answers: { ...answers, 'POST /me/avatar': student },
+  });
+  await press('Add a photo');
+  await press('Choose from library');
+
+  await waitFor(() =>
+    expect(app.requests.map(({ route }) => route)).toContain('POST /me/avatar')
+  );
+  expect(editor.crop).toHaveBeenCalledWith({
+    originX: 500,
+    originY: 0,
+    width: 3000,
+    height: 3000,
+  });
+  expect(editor.resize).toHaveBeenCalledWith({ width: 512, height: 512 });
+  expect(append).toHaveBeenCalledWith('file', {
+    uri: 'file:///0.5.jpg',
+    name: 'avatar.jpg',
+    type: 'image/jpeg',
+  });
+});
 
 test('the camera opens once allowed, and closes without a photo', async () => {
   allowCamera(true);

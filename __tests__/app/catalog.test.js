@@ -166,6 +166,7 @@ test('coverage leads to an import, which waits for its confirmation', async () =
   });
   fireEvent.press(await screen.findByLabelText(/^Import for/));
   await press('Choose a file');
+  expect(app.pathname()).toBe('/admin/import');
   await screen.findByText('“TBA” is a placeholder, not a person.');
   expect(app.requests.map((request) => request.route)).not.toContain(route);
 

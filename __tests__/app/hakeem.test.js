@@ -100,6 +100,7 @@ test('a plan is made from the picked date and my own topics, then saved', async 
   fireEvent.changeText(screen.getByLabelText(/Topics/), 'Series\n\n Limits ');
   await press('Make plan');
   expect(await screen.findByText('Week 1')).toBeOnTheScreen();
+  expect(app.pathname()).toBe('/plans/p1');
   expect(
     app.requests.find(({ route }) => route === 'POST /ai/plans').body
   ).toEqual({

@@ -59,6 +59,7 @@ test('a slot is picked in Gulf time and requested', async () => {
     answers: { ...answers, 'POST /bookings': booking },
   });
   fireEvent.press(await screen.findByText('AED 75 / hour'));
+  await waitFor(() => expect(app.pathname()).toBe('/tutors/lama'));
   await press(/16:00/, 'link');
   expect(await screen.findByText('16:00–17:30 Gulf time')).toBeOnTheScreen();
   expect(screen.getByText('AED 112.50')).toBeOnTheScreen();
@@ -127,6 +128,7 @@ test('the dashboard removes a slot, and leads to the filled profile form', async
   await waitFor(() => expect(sent(app, 'DELETE /slots/s1')).toBeDefined());
   await press('Edit');
   expect(await screen.findByDisplayValue('75')).toBeOnTheScreen();
+  expect(app.pathname()).toBe('/me/tutoring/edit');
 });
 
 test('a new slot needs its start', async () => {
