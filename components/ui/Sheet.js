@@ -68,19 +68,19 @@ function SheetBody({ title, tall, flush, onClose, children }) {
 
   return (
     <GestureHandlerRootView style={styles.scrim}>
-      <View
-        style={StyleSheet.absoluteFill}
-        // Takes the first focus, which would else scroll to the unopened sheet.
-        tabIndex={-1}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
       {/* The sheet's own keyboard handling hears nothing in an Android modal. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.aboveKeyboard}
+        style={styles.fill}
       >
+        <View
+          style={StyleSheet.absoluteFill}
+          // Takes the first focus, which would else scroll to the unopened sheet.
+          tabIndex={-1}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View style={styles.column}>
           <BottomSheet
             accessible={false}
@@ -135,7 +135,6 @@ function Handle() {
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   column: {
     flex: 1,
     width: '100%',
