@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { clearable, id, text } from './fields.js';
 import { MINUTE } from './time.js';
 
-export const MAX_QUESTION_LENGTH = 4000;
+const MAX_QUESTION_LENGTH = 4000;
 export const MAX_REPORT_LENGTH = 500;
 
 /** How long the server waits for the model. The app waits longer. */

@@ -5,7 +5,7 @@ import { DAY, HOUR, MINUTE } from './time.js';
 
 export const RATE_AED = { min: 20, max: 1000 };
 export const TUTOR_BIO_LENGTH = { min: 20, max: 1000 };
-export const MAX_SUBJECTS = 20;
+const MAX_SUBJECTS = 20;
 export const MAX_NOTE_LENGTH = 300;
 export const DURATIONS = [30, 60, 90];
 export const MAX_FUTURE_SLOTS = 200;
@@ -13,7 +13,7 @@ export const MAX_FUTURE_SLOTS = 200;
 /** Students see slots this far ahead, and tutors may add them further. */
 export const SHOWN_AHEAD = 14 * DAY;
 export const PLANNED_AHEAD = 56 * DAY;
-export const CANCEL_NOTICE = 12 * HOUR;
+const CANCEL_NOTICE = 12 * HOUR;
 export const COMPLETES_AFTER = HOUR;
 
 export const TUTOR_STATUSES = ['pending', 'verified', 'rejected'];

@@ -1,4 +1,5 @@
 import { HOUR } from '#domain/time.js';
+import { allowanceRoutes } from './allowance/routes.js';
 import { dropPastUsage } from './allowance/rules.js';
 import { createModel } from './model/client.js';
 import { ModelCalls } from './model/ModelCalls.js';
@@ -11,7 +12,7 @@ import { threadRoutes } from './threads/routes.js';
 import { exportThreads } from './threads/rules.js';
 
 export default {
-  routes: [threadRoutes, planRoutes, reportRoutes],
+  routes: [allowanceRoutes, threadRoutes, planRoutes, reportRoutes],
   hooks: {
     async 'course.merging'({ db }, merge) {
       await moveThreads(db, merge);

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { toIso } from '#domain/time.js';
 import { optionalText } from '#server/support/schemas.js';
 
 export const allowance = z.object({
@@ -58,30 +57,4 @@ export const reportedAnswer = z.object({
   answer: z.string(),
   reason: z.string(),
   createdAt: z.string(),
-});
-
-export const dated = (row) => ({ ...row, createdAt: toIso(row.createdAt) });
-
-export const presentThread = (row) => ({
-  id: row.id,
-  title: row.title,
-  courseId: row.courseId,
-  courseCode: row.courseCode,
-  courseTitle: row.courseTitle,
-  createdAt: toIso(row.createdAt),
-  updatedAt: toIso(row.updatedAt),
-});
-
-export const presentMessage = (row) => ({
-  id: row.id,
-  threadId: row.threadId,
-  role: row.role,
-  text: row.text,
-  reported: Boolean(row.reportId),
-  createdAt: toIso(row.createdAt),
-});
-
-export const presentPlan = (row) => ({
-  ...dated(row),
-  weeks: JSON.parse(row.weeks),
 });

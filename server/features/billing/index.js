@@ -1,19 +1,6 @@
-import { toIso } from '#domain/time.js';
 import { localVerifier } from './localVerifier.js';
-import { listReceipts } from './queries.js';
 import { billingRoutes } from './routes.js';
-
-async function exportReceipts({ db }, { userId }) {
-  const receipts = await listReceipts(db, userId);
-  return {
-    purchases: receipts.map(({ store, tier, createdAt, expiresAt }) => ({
-      store,
-      tier,
-      createdAt: toIso(createdAt),
-      expiresAt: toIso(expiresAt),
-    })),
-  };
-}
+import { exportReceipts } from './rules.js';
 
 export default {
   routes: [billingRoutes],

@@ -1,6 +1,6 @@
 import { currentTier } from '#domain/accounts.js';
 import { tierIncludes } from '#domain/tiers.js';
-import { DAY } from '#domain/time.js';
+import { DAY, toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { lockUser } from '#server/features/accounts/queries/users.js';
 import {
@@ -86,4 +86,16 @@ export async function grantTier(context, userId, tier, days) {
     tier === 'free' ? null : context.clock.now() + days * DAY;
   await changeUser(context, userId, { tier, tierExpiresAt });
   return tierExpiresAt;
+}
+
+export async function exportReceipts({ db }, { userId }) {
+  const receipts = await listReceipts(db, userId);
+  return {
+    purchases: receipts.map(({ store, tier, createdAt, expiresAt }) => ({
+      store,
+      tier,
+      createdAt: toIso(createdAt),
+      expiresAt: toIso(expiresAt),
+    })),
+  };
 }

@@ -4,8 +4,8 @@ import { peopleRoutes } from './routes/people.js';
 import { reportRoutes } from './routes/reports.js';
 import { announceDeparture } from './rules/connections.js';
 import { exportRelations } from './rules/ownData.js';
-import { indexName } from './search/indexing.js';
-import { KnownWords } from './search/knownWords.js';
+import { indexName } from './rules/search/indexing.js';
+import { KnownWords } from './rules/search/knownWords.js';
 
 export default {
   routes: [peopleRoutes, connectionRoutes, blockRoutes, reportRoutes],

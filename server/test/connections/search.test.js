@@ -5,7 +5,7 @@ import { findUser } from '#server/features/accounts/queries/users.js';
 import {
   NAME_INDEXED,
   nameKeysOf,
-} from '#server/features/connections/search/indexing.js';
+} from '#server/features/connections/rules/search/indexing.js';
 import { newId } from '#server/support/ids.js';
 import { befriend } from '../messaging/support.js';
 import { assertRefused, PASSWORD } from '../support/client.js';

@@ -10,7 +10,7 @@ import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
 import { consultModel } from '../model/consult.js';
-import { dated, presentPlan } from '../responses.js';
+import { dated, presentPlan } from '../present.js';
 import {
   deletePlan,
   deleteUnsavedBefore,

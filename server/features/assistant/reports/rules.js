@@ -4,7 +4,7 @@ import { audit } from '#server/features/moderation/audit.js';
 import { found } from '#server/support/errors.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
-import { dated } from '../responses.js';
+import { dated } from '../present.js';
 import {
   closeReport,
   findOwnAnswer,

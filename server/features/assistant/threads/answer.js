@@ -8,7 +8,7 @@ import { readAllowance } from '../allowance/rules.js';
 import { consultModel } from '../model/consult.js';
 import { modelFailure } from '../model/failures.js';
 import { ANSWER_TOKENS, chatPrompt, mostTokens } from '../model/prompts.js';
-import { presentMessage } from '../responses.js';
+import { presentMessage } from '../present.js';
 import {
   extendThread,
   findThread,

@@ -6,8 +6,7 @@ import {
   textKey,
 } from '#server/support/paging.js';
 import { idParams, noContent } from '#server/support/schemas.js';
-import { readAllowance } from '../allowance/rules.js';
-import { allowance, answer, message, thread } from '../responses.js';
+import { answer, message, thread } from '../responses.js';
 import { answerQuestion } from './answer.js';
 import {
   pageMessages,
@@ -19,14 +18,6 @@ import {
 } from './rules.js';
 
 export function threadRoutes(app, context) {
-  app.get('/ai/allowance', {
-    schema: {
-      summary: 'My messages left today; null is unlimited',
-      response: { 200: allowance },
-    },
-    handler: ({ user }) => readAllowance(context, user),
-  });
-
   app.get('/ai/threads', {
     schema: {
       summary: 'My threads with Hakeem, the latest used first',

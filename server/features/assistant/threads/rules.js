@@ -4,7 +4,7 @@ import { found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
-import { dated, presentMessage, presentThread } from '../responses.js';
+import { dated, presentMessage, presentThread } from '../present.js';
 import {
   deleteThread,
   findThread,

@@ -67,33 +67,40 @@ function precompileByShape(compile) {
   };
 }
 
-const candidates = (refine) =>
-  precompileByShape(([matches]) =>
-    precompile((db, values) =>
-      db
-        .selectFrom('nameKeys')
-        .select([
-          'userId as id',
-          'universityId',
-          sql`(select "displayName" from users where id = "userId")`.as('name'),
-          connected(values.viewerId, sql.ref('nameKeys.userId')).as(
-            'isConnected'
-          ),
-        ])
-        .where(matches(db, values, 'nameKeys'))
-        .$call((query) => refine(query, values))
-        .limit(values.limit)
-    )
-  );
+// `is true` keeps a query on the keys of its few people, and off the word indexes.
+const anyOf = (conditions) => sql`(${sql.join(conditions, sql` or `)}) is true`;
+
+const selectCandidates = (db, { viewerId, limit }) =>
+  db
+    .selectFrom('nameKeys')
+    .select([
+      'userId as id',
+      'universityId',
+      sql`(select "displayName" from users where id = "userId")`.as('name'),
+      connected(viewerId, sql.ref('nameKeys.userId')).as('isConnected'),
+    ])
+    .limit(limit);
 
 /** Up to `limit` keys of one look-up. A person may have several. */
-export const findCandidates = candidates((query) =>
-  query.orderBy('word').orderBy('other')
+export const findCandidates = precompileByShape(([matches]) =>
+  precompile((db, values) =>
+    selectCandidates(db, values)
+      .where(matches(db, values, 'nameKeys'))
+      .orderBy('word')
+      .orderBy('other')
+  )
 );
 
-export const findConnectedCandidates = candidates((query, { viewerId }) =>
-  query.where(
-    sql`"userId" in (select "otherId" from connections where "userId" = ${viewerId} and state = 'connected')`
+/** Up to `limit` of the viewer's connections whom any of the look-ups finds. */
+export const findConnectedCandidates = precompileByShape((all) =>
+  precompile((db, values) =>
+    selectCandidates(db, values)
+      .distinct()
+      .where(
+        sql`"userId" in (select "otherId" from connections where "userId" = ${values.viewerId} and state = 'connected')`
+      )
+      .where(anyOf(all.map((matches) => matches(db, values, 'nameKeys'))))
+      .orderBy('userId')
   )
 );
 
@@ -110,14 +117,13 @@ export const listMatches = precompileByShape(([matches, ...others]) =>
         sql`(${matches(db, values, 'prior')} and (prior.word, prior.other) < (hit.word, hit.other))`,
         ...others.map((other) => other(db, values, 'prior')),
       ];
-      // `is true` keeps the subquery on one person's keys, and off the word indexes.
       return selectPeople(db, values.viewerId)
         .innerJoin('nameKeys as hit', 'hit.userId', 'users.id')
         .select(['hit.word', 'hit.other'])
         .where(matches(db, values, 'hit'))
         .where(sql`not (${inJson(db, 'hit.userId', values.shownIds)})`)
         .where(
-          sql`not exists (select 1 from "nameKeys" as prior where prior."userId" = hit."userId" and (${sql.join(listedBefore, sql` or `)}) is true)`
+          sql`not exists (select 1 from "nameKeys" as prior where prior."userId" = hit."userId" and ${anyOf(listedBefore)})`
         )
         .where(visibleTo(values.viewerId));
     }

@@ -10,7 +10,7 @@ import { idParams } from '#server/support/schemas.js';
 import { profile, relatedPerson, suggestion } from '../responses.js';
 import { readClassmates, readPerson } from '../rules/people.js';
 import { suggestPeople } from '../rules/suggestions.js';
-import { searchPeople } from '../search/searchPeople.js';
+import { searchPeople } from '../rules/search/searchPeople.js';
 
 const searchQuery = pageQuery(
   numberKey.min(0),

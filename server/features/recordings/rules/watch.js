@@ -9,7 +9,7 @@ import {
   listOfCourse,
   upsertProgress,
 } from '../queries.js';
-import { presentRecording } from '../responses.js';
+import { presentRecording } from './present.js';
 import { issueTicket, redeemTicket } from './signing.js';
 
 export const toRecordingPage = ({ clock }, user, rows, limit) =>

@@ -1,6 +1,6 @@
 import { regroupedReadings } from '#domain/search/readings.js';
 import { joinCompounds } from '#domain/search/words.js';
-import { WHOLE_NAME } from '../queries/nameKeys.js';
+import { WHOLE_NAME } from '../../queries/nameKeys.js';
 
 const ANYTHING = '';
 const SAME_NAME = 0.9;

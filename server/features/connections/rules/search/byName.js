@@ -1,5 +1,8 @@
 import { splitWords } from '#domain/search/words.js';
-import { findCandidates, findConnectedCandidates } from '../queries/lookUps.js';
+import {
+  findCandidates,
+  findConnectedCandidates,
+} from '../../queries/lookUps.js';
 import { lookUpRounds } from './lookUps.js';
 
 const CANDIDATES = 30;
@@ -15,17 +18,12 @@ const at = (universityId, lookUps) =>
   lookUps.map((lookUp) => ({ ...lookUp, universityId }));
 
 /** Runs look-ups in order until it has enough to rank. `isCut` if there may be more. */
-async function gather(
-  db,
-  lookUps,
-  { viewerId, hidden },
-  find = findCandidates
-) {
+async function gather(db, lookUps, { viewerId, hidden }) {
   const limit = CANDIDATES + hidden.size;
   const people = new Map();
   let isCut = false;
   for (const lookUp of lookUps) {
-    const rows = await find(db, [lookUp], { viewerId, limit });
+    const rows = await findCandidates(db, [lookUp], { viewerId, limit });
     for (const row of rows) if (!hidden.has(row.id)) people.set(row.id, row);
     isCut = rows.length === limit || people.size >= CANDIDATES;
     if (isCut) break;
@@ -37,9 +35,12 @@ async function gather(
 async function gatherNearFirst(db, lookUps, search) {
   const anyone = await gather(db, lookUps, search);
   if (!anyone.isCut) return anyone;
-  const friends = await gather(db, lookUps, search, findConnectedCandidates);
+  const friends = await findConnectedCandidates(db, lookUps, {
+    viewerId: search.viewerId,
+    limit: CANDIDATES,
+  });
   const campus = await gather(db, at(search.universityId, lookUps), search);
-  const near = [...friends.people, ...campus.people];
+  const near = [...friends, ...campus.people];
   const room = Math.max(LEAST_FROM_AFAR, CANDIDATES - near.length);
   const all = [...near, ...anyone.people.slice(0, room)];
   const people = [...new Map(all.map((one) => [one.id, one])).values()];

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { NameIndex } from '#domain/search/nameIndex.js';
 import { Vocabulary } from '#domain/search/vocabulary.js';
 import { RESYNC } from '#server/support/bus.js';
-import { listDistinctWords, listNameKeys } from '../queries/nameKeys.js';
+import { listDistinctWords, listNameKeys } from '../../queries/nameKeys.js';
 import { NAME_INDEXED } from './indexing.js';
 
 const BATCH = 250;

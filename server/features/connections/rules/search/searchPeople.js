@@ -1,9 +1,9 @@
 import { withoutStragglers } from '#domain/search/ranking.js';
 import { splitWords, withoutTitles } from '#domain/search/words.js';
 import { toPage } from '#server/support/paging.js';
-import { listEstranged } from '../queries/blocks.js';
-import { listMatches } from '../queries/lookUps.js';
-import { listPeople } from '../queries/people.js';
+import { listEstranged } from '../../queries/blocks.js';
+import { listMatches } from '../../queries/lookUps.js';
+import { listPeople } from '../../queries/people.js';
 import { findByName, findByNameAt } from './byName.js';
 import { everyoneAt } from './lookUps.js';
 

@@ -4,7 +4,7 @@ import {
   listNameKeys,
   replaceNameKeys,
   WHOLE_NAME,
-} from '../queries/nameKeys.js';
+} from '../../queries/nameKeys.js';
 
 export const NAME_INDEXED = 'name.indexed';
 
