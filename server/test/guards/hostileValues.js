@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // Every value is JSON text, since JSON.stringify cannot write all of them.
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { transaction } from '#server/db/transaction.js';
 import { newId } from '#server/support/ids.js';
 import { keepFact, readFact } from '#server/support/installation.js';
