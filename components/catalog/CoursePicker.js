@@ -13,8 +13,7 @@ import {
   useCoursesById,
 } from '@/hooks/catalog/usePickerOptions';
 import { CourseChoices } from './CourseChoices';
-
-const nameOf = ({ code, title }) => [code, title].filter(Boolean).join(' · ');
+import { courseName } from './courseName';
 
 /** An input whose value is a course's id, or with `multiple` a list of ids. */
 export function CoursePicker({
@@ -50,7 +49,7 @@ export function CoursePicker({
   function summary() {
     if (ids.length === 0) return undefined;
     if (multiple) return t('pickers.chosen', { count: ids.length });
-    return trigger.chip ? chosen[0].code : nameOf(chosen[0]);
+    return trigger.chip ? chosen[0].code : courseName(chosen[0]);
   }
 
   return (
@@ -67,7 +66,7 @@ export function CoursePicker({
             <Chip
               key={course.id}
               selected
-              label={nameOf(course)}
+              label={courseName(course)}
               trailingIcon="close"
               aria-label={t('pickers.remove', { course: course.code })}
               onPress={() => pick(course)}

@@ -11,7 +11,7 @@ export function ProfessorRow({ professor, hideUniversity, ...row }) {
   const localName = useLocalName();
   const detailLine = useDetailLine();
   const { id, name, department, reviewCount, overall } = professor;
-  const reviews = t('rows.reviews', { count: reviewCount });
+  const reviews = t('ratings.reviews', { count: reviewCount });
 
   return (
     <ListRow

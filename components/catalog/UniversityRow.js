@@ -19,7 +19,7 @@ export function UniversityRow({ university, ...row }) {
       title={localName(name, nameAr)}
       subtitle={detailLine(
         t(`emirates.${emirate}`),
-        t('rows.reviews', { count: reviewCount })
+        t('ratings.reviews', { count: reviewCount })
       )}
       trailing={<ScoreChip value={overall} />}
       {...row}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
-import { ChipRow, Select } from '@/components/ui';
+import { EmirateSelect } from '@/components/catalog/EmirateSelect';
+import { ChipRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { EMIRATES } from '@/domain/emirates';
 import { setEmirate, setUniversity, useExplore } from '@/stores/explore';
 
 export function Filters({ emirateOnly }) {
@@ -13,21 +13,11 @@ export function Filters({ emirateOnly }) {
 
   return (
     <ChipRow style={styles.row}>
-      <Select
-        chip
-        label={t('explore.emirate')}
-        clearLabel={t('explore.allEmirates')}
-        options={EMIRATES.map((value) => ({
-          value,
-          label: t(`emirates.${value}`),
-        }))}
-        value={emirate}
-        onChange={setEmirate}
-      />
+      <EmirateSelect chip value={emirate} onChange={setEmirate} />
       {!emirateOnly && (
         <UniversityPicker
           chip
-          clearLabel={t('explore.allUniversities')}
+          clearLabel={t('pickers.allUniversities')}
           emirate={emirate}
           value={universityId}
           onChange={setUniversity}

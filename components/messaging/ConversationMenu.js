@@ -57,7 +57,7 @@ export function ConversationMenu({ conversation, open, onClose, onDeleted }) {
       <ActionSheet
         open={open}
         onClose={onClose}
-        title={partner?.displayName ?? t('chat.deletedUser')}
+        title={partner?.displayName ?? t('people.deleted')}
         actions={actions}
       />
       <ReportSheet

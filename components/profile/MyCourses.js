@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { courseName } from '@/components/catalog/courseName';
 import { Card, Column, ListRow, SectionTitle } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 
@@ -18,7 +19,7 @@ export function MyCourses() {
         {courses.map(({ id, code, title }) => (
           <ListRow
             key={id}
-            title={`${code} · ${title}`}
+            title={courseName({ code, title })}
             lines={1}
             href={`/courses/${id}`}
           />

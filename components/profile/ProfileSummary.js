@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Column, Row, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
-import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { studiesOf } from '@/lib/connections/describe';
 
 export function ProfileSummary() {
   const { t } = useTranslation();
   const localName = useLocalName();
   const { displayName, avatarUrl, university, major, year, verified } = useMe();
-  const detailLine = useDetailLine();
-  const studies = detailLine(major, year && t('profile.inYear', { year }));
+  const studies = studiesOf(t, { major, year });
 
   return (
     <Row gap="lg">

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
+import { EmirateSelect } from '@/components/catalog/EmirateSelect';
 import { ChipRow, Select } from '@/components/ui';
-import { EMIRATES } from '@/domain/emirates';
 import { CRITERIA } from '@/domain/ratings';
 import { useDepartments } from '@/hooks/catalog/useCatalog';
 
@@ -16,8 +16,8 @@ export function ProfessorFilters({ universityId, department }) {
     <ChipRow>
       <UniversityPicker
         chip
-        placeholder={t('rankings.allUniversities')}
-        clearLabel={t('rankings.allUniversities')}
+        placeholder={t('pickers.allUniversities')}
+        clearLabel={t('pickers.allUniversities')}
         value={universityId}
         onChange={(id) =>
           router.setParams({
@@ -59,15 +59,9 @@ export function UniversityFilters({ emirate, criterion }) {
 
   return (
     <ChipRow>
-      <Select
+      <EmirateSelect
         chip
-        label={t('rankings.emirate')}
-        placeholder={t('rankings.allEmirates')}
-        clearLabel={t('rankings.allEmirates')}
-        options={EMIRATES.map((value) => ({
-          value,
-          label: t(`emirates.${value}`),
-        }))}
+        placeholder={t('pickers.allEmirates')}
         value={emirate}
         onChange={setFilter('emirate')}
       />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { courseName } from '@/components/catalog/courseName';
 import {
   Avatar,
   Badge,
@@ -26,7 +27,7 @@ export function SuggestedReviews() {
             key={`${professor.id} ${course.id}`}
             leading={<Avatar name={professor.name} size={40} />}
             title={professor.name}
-            subtitle={`${course.code} · ${course.title}`}
+            subtitle={courseName(course)}
             lines={1}
             trailing={
               <Column>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { courseName } from '@/components/catalog/courseName';
 import {
   Badge,
   Button,
@@ -61,7 +62,7 @@ export function PlanScreen() {
           <ScrollScreen>
             <Column>
               <Text role="heading" aria-level={2} variant="title">
-                {`${plan.courseCode} · ${plan.courseTitle}`}
+                {courseName({ code: plan.courseCode, title: plan.courseTitle })}
               </Text>
               <Row wrap>
                 <Badge

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { courseName } from '@/components/catalog/courseName';
 import {
   Avatar,
   IconButton,
@@ -34,7 +35,10 @@ export function SavedPlansScreen() {
           <ListRow
             href={`/plans/${plan.id}`}
             leading={<Avatar icon="event" size={40} square />}
-            title={`${plan.courseCode} · ${plan.courseTitle}`}
+            title={courseName({
+              code: plan.courseCode,
+              title: plan.courseTitle,
+            })}
             subtitle={t('plans.examOn', {
               date: format.date(toLocalDate(plan.examDate)),
             })}

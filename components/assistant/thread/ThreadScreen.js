@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import {
   Chip,
@@ -10,6 +10,7 @@ import {
   QueryState,
   ScreenHeader,
 } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { useMe } from '@/hooks/accounts/useMe';
 import {
   useAskHakeem,
@@ -50,7 +51,7 @@ export function ThreadScreen() {
   return (
     <>
       <ScreenHeader title={t('tabs.hakeem')} />
-      <ChipRow>
+      <ChipRow style={styles.chips}>
         <CoursePicker
           chip
           value={courseId}
@@ -89,3 +90,5 @@ export function ThreadScreen() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { marginTop: SPACE.xs } });

@@ -18,7 +18,7 @@ export function DuplicateCard({ professors, onSettled }) {
   // Two namesakes would otherwise give two equal choices.
   const keep = (into, from) => ({
     label: detailLine(into.name, into.department),
-    hint: t('rows.reviews', { count: into.reviewCount }),
+    hint: t('ratings.reviews', { count: into.reviewCount }),
     icon: 'person',
     onPress: () => mergeInto(from, into),
   });

@@ -20,7 +20,8 @@ export function EntryRow({ entry, type = entry.type, ...row }) {
   const place = universityName
     ? localName(universityName, universityNameAr)
     : t('catalog.types.university');
-  const reviews = reviewCount > 0 && t('rows.reviews', { count: reviewCount });
+  const reviews =
+    reviewCount > 0 && t('ratings.reviews', { count: reviewCount });
 
   return (
     <ListRow

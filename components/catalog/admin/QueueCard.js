@@ -36,7 +36,7 @@ export function QueueCard({
           title={t('catalog.queue.mayBe', { name: other.name })}
           subtitle={detailLine(
             other.department,
-            t('rows.reviews', { count: other.reviewCount })
+            t('ratings.reviews', { count: other.reviewCount })
           )}
           actions={
             <Button

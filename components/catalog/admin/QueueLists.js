@@ -50,7 +50,7 @@ export function DuplicateQueue() {
             chip
             value={universityId}
             onChange={setUniversityId}
-            clearLabel={t('catalog.queue.everyUniversity')}
+            clearLabel={t('pickers.allUniversities')}
           />
         </ChipRow>
       }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Field, FormScreen, Select } from '@/components/ui';
+import { EmirateSelect } from '../EmirateSelect';
+import { Field, FormScreen } from '@/components/ui';
 import { newUniversitySchema } from '@/domain/catalog';
-import { EMIRATES } from '@/domain/emirates';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
@@ -47,14 +47,7 @@ export function UniversityEditor({ record }) {
           hint={t('catalog.university.idHint')}
         />
       )}
-      <Field
-        {...required('emirate')}
-        as={Select}
-        options={EMIRATES.map((value) => ({
-          value,
-          label: t(`emirates.${value}`),
-        }))}
-      />
+      <Field {...required('emirate')} as={EmirateSelect} />
       <Field {...required('city')} autoCapitalize="words" />
       <Field {...optional('aliases')} {...list} />
       <Field

@@ -62,7 +62,7 @@ function PartnerTitle({ conversation: { id, partner, blocked }, name }) {
 export function ConversationHeader({ conversation }) {
   const { t } = useTranslation();
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const name = conversation.partner?.displayName ?? t('chat.deletedUser');
+  const name = conversation.partner?.displayName ?? t('people.deleted');
 
   function openMenu() {
     Keyboard.dismiss();

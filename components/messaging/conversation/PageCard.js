@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { courseName } from '@/components/catalog/courseName';
 import { Avatar, ListRow, ScoreChip } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useEntry } from '@/hooks/catalog/useCatalog';
@@ -12,7 +13,7 @@ export function PageCard({ page, ...gestures }) {
   const localName = useLocalName();
   const isCourse = page.kind === 'courses';
   const { data } = useEntry(isCourse ? 'course' : 'professor', page.id);
-  const name = data && (isCourse ? `${data.code} · ${data.title}` : data.name);
+  const name = data && (isCourse ? courseName(data) : data.name);
   const university = data?.university;
 
   return (

@@ -43,7 +43,7 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
         <Row>
           <Row grow>
             <Text variant="heading" numberOfLines={1} style={styles.name}>
-              {partner?.displayName ?? t('chat.deletedUser')}
+              {partner?.displayName ?? t('people.deleted')}
             </Text>
             {isRequest && <Badge label={t('chat.request')} tone="warning" />}
           </Row>

@@ -13,7 +13,7 @@ export function ChatsScreen() {
 
   return (
     <Column grow gap="none">
-      <SearchBar label={t('chat.search')} value={q} onChange={setQ} />
+      <SearchBar label={t('people.search.label')} value={q} onChange={setQ} />
       {q.trim() ? (
         <PeopleResults q={q} renderItem={renderPerson} />
       ) : (

@@ -14,7 +14,7 @@ export function NoAlertsNotice() {
     <Notice
       icon="notifications-off"
       message={t('chat.noAlerts')}
-      action={{ label: t('chat.openSettings'), onPress: openSettings }}
+      action={{ label: t('ui.openSettings'), onPress: openSettings }}
       style={styles.notice}
     />
   );

@@ -18,7 +18,7 @@ function BookingRow({ booking }) {
   return (
     <ListRow
       href={`/bookings/${id}`}
-      title={other?.displayName ?? t('tutoring.deletedUser')}
+      title={other?.displayName ?? t('people.deleted')}
       subtitle={lesson.day(start)}
       leading={<Avatar name={other?.displayName} url={other?.avatarUrl} />}
       trailing={<Badge {...badge} />}

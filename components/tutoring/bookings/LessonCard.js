@@ -11,7 +11,7 @@ export function LessonCard({ person, role, lesson }) {
   return (
     <Card flush>
       <ListRow
-        title={person?.displayName ?? t('tutoring.deletedUser')}
+        title={person?.displayName ?? t('people.deleted')}
         subtitle={t(`tutoring.${role}`)}
         leading={<Avatar name={person?.displayName} url={person?.avatarUrl} />}
         href={
