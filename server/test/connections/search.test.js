@@ -136,6 +136,17 @@ test('a common name pages to everyone who has it, once each, exact ones first', 
   );
 });
 
+test('a blocker stays hidden on the later pages of a common name too', async () => {
+  const blocker = await server.signUp({
+    displayName: 'Zainab Nouri',
+    universityId: AJMAN,
+  });
+  const everyone = async () => idsOf(await readAll(me, '/users?q=nouri', 50));
+  assert.ok((await everyone()).indexOf(blocker.id) > 100);
+  await blocker.ok.put(`/blocks/${me.id}`);
+  assert.ok(!(await everyone()).includes(blocker.id));
+});
+
 test('many who are named like their university are listed once', async () => {
   const universityId = 'university-of-fujairah';
   await addCrowd(Array(60).fill('Hind Fujairah'), universityId);
