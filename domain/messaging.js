@@ -1,12 +1,13 @@
+import { addHours } from 'date-fns/addHours';
 import * as z from 'zod';
 import { id, lengthBetween, text } from './fields.js';
 import { truncate } from './text.js';
-import { HOUR, SECOND } from './time.js';
+import { SECOND } from './time.js';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const HEARTBEAT_INTERVAL = 30 * SECOND;
 export const ONLINE_WINDOW = 60 * SECOND;
-const DELETE_WINDOW = 48 * HOUR;
+const DELETABLE_HOURS = 48;
 const EXCERPT_LENGTH = 80;
 
 /** Why the server closed a socket. After `sessionEnded` a reconnect is refused. */
@@ -50,4 +51,4 @@ export const excerptOf = (value) =>
 export const isOnline = (lastSeenAt, now) => now - lastSeenAt <= ONLINE_WINDOW;
 
 export const isStillDeletable = (createdAt, now) =>
-  now - createdAt <= DELETE_WINDOW;
+  now <= addHours(createdAt, DELETABLE_HOURS);

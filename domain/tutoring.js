@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import * as z from 'zod';
 import { clearable, id, text } from './fields.js';
 import { REVIEW_LENGTH, stars } from './reviews.js';
@@ -13,7 +14,7 @@ export const MAX_FUTURE_SLOTS = 200;
 /** Students see slots this far ahead, and tutors may add them further. */
 export const SHOWN_AHEAD = 14 * DAY;
 export const PLANNED_AHEAD = 56 * DAY;
-const CANCEL_NOTICE = 12 * HOUR;
+const CANCEL_NOTICE_HOURS = 12;
 export const COMPLETES_AFTER = HOUR;
 
 export const TUTOR_STATUSES = ['pending', 'verified', 'rejected'];
@@ -67,4 +68,5 @@ export function stateAt(booking, now) {
   return due !== null && due <= now ? LAPSES[booking.state] : booking.state;
 }
 
-export const isInTimeToCancel = ({ start }, now) => start - now > CANCEL_NOTICE;
+export const isInTimeToCancel = ({ start }, now) =>
+  now < subHours(start, CANCEL_NOTICE_HOURS);

@@ -5,6 +5,7 @@ import {
   fireEvent,
   listOf,
   openApp,
+  press,
   refusal,
   screen,
   setOnline,
@@ -44,8 +45,6 @@ const plan = {
   saved: false,
   weeks: [{ week: 1, startsOn: '2100-01-13', topics: ['Series'], hours: 6 }],
 };
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a past thread opens with its Markdown drawn as text', async () => {
   await openApp('/hakeem', { answers });

@@ -117,6 +117,13 @@ test('a permission that is granted is not requested again', async () => {
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('permission is not asked for before Messages is opened', async () => {
+  Notifications.getPermissionsAsync.mockClear();
+  await openApp('/profile', { answers: chatOf([message(1, 'badr', 'Hi')]) });
+  await connect();
+  expect(Notifications.getPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('an alert that launched the app opens its chat', async () => {
   const content = { data: { link: '/conversations/c1' } };
   Notifications.getLastNotificationResponse.mockReturnValueOnce({

@@ -3,6 +3,7 @@ import {
   fireEvent,
   listOf,
   openApp,
+  press,
   refusal,
   screen,
   setOnline,
@@ -46,8 +47,6 @@ const answers = {
   'PUT /connections/noor': { state: 'requested' },
 };
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const routesOf = (app) => app.requests.map(({ route }) => route);
 
 test('a suggestion gives its strongest reason, and stays in place once asked', async () => {

@@ -5,6 +5,7 @@ import {
   fireEvent,
   listOf,
   openApp,
+  press,
   refusal,
   screen,
   student,
@@ -30,8 +31,6 @@ const playback = {
   expiresAt: '2100-01-01T00:00:00Z',
   positionSec: 0,
 };
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a locked recording shows the Paywall, and plays after a purchase', async () => {
   let tier = 'free';

@@ -3,6 +3,7 @@ import {
   fireEvent,
   listOf,
   openApp,
+  press,
   refusal,
   screen,
   student,
@@ -49,8 +50,6 @@ const answers = {
   'GET /bookings/b1': booking,
 };
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const sent = (app, route) =>
   app.requests.find((request) => request.route === route);
 

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { act, renderRouter, waitFor } from 'expo-router/testing-library';
 import { Alert, I18nManager } from 'react-native';
 import { beginSession } from '@/stores/session';
@@ -43,6 +44,11 @@ export async function openApp(
   watchForStrayText(app);
   await act(() => jest.advanceTimersByTimeAsync(50));
   return { requests, pathname: app.getPathname, unmount: app.unmount };
+}
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 export const setOnline = (online) =>

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { pushGateway } from '@/lib/messaging/pushGateway';
 import { savePushToken } from '@/lib/messaging/service';
 import { systemAlerts } from '@/lib/messaging/systemAlerts';
@@ -18,10 +19,12 @@ async function register({ client }) {
 /** Registers for pushes if they are turned on, and tells whether that was denied. */
 export function usePushPermission() {
   const isWanted = useSession(({ user }) => Boolean(user?.notifications));
+  // A phone mounts every tab at launch, which is no time to ask.
+  const isFocused = useIsFocused();
   const { data: token } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: register,
-    enabled: isWanted,
+    enabled: isWanted && isFocused,
     staleTime: 0,
     meta: { persist: false },
   });
