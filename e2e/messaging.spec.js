@@ -97,11 +97,17 @@ test('a deleted conversation returns with only the new message', async ({
   const a = await open(url, { user: amal });
   const b = await open('/messages', { user: badr });
 
-  const { x, y, width } = await chatWith(b, 'Amal Karam').boundingBox();
-  await b.mouse.move(x + width - 40, y + 30);
-  await b.mouse.down();
-  await b.mouse.move(x + 100, y + 30, { steps: 8 });
-  await b.mouse.up();
+  // The banner about blocked alerts may move the row down under the first swipe.
+  await expect(async () => {
+    const { x, y, width } = await chatWith(b, 'Amal Karam').boundingBox();
+    await b.mouse.move(x + width - 40, y + 30);
+    await b.mouse.down();
+    await b.mouse.move(x + 100, y + 30, { steps: 8 });
+    await b.mouse.up();
+    await expect(button(b, 'Delete conversation')).toBeVisible({
+      timeout: 3000,
+    });
+  }).toPass({ timeout: 30_000 });
   await button(b, 'Delete conversation').click();
   await button(b, 'Delete').click();
   await expect(shown(b, 'No conversations yet')).toBeVisible();

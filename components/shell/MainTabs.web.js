@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/components/ui';
+import { Icon, useIsCramped } from '@/components/ui';
 import { TYPE } from '@/constants/layout';
 import { TABS } from '@/constants/navigation';
 import { createStyles, useColors } from '@/hooks/useTheme';
@@ -10,6 +10,7 @@ export function MainTabs({ badges }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
 
   return (
     <Tabs
@@ -18,6 +19,7 @@ export function MainTabs({ badges }) {
         headerShown: false,
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.muted,
+        tabBarShowLabel: !isCramped,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: styles.bar,
         tabBarLabelStyle: styles.label,
@@ -36,7 +38,7 @@ export function MainTabs({ badges }) {
                   tab: t(`tabs.${name}`),
                   total: badges[name],
                 })
-              : undefined,
+              : t(`tabs.${name}`),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} color={focused ? 'brand' : 'muted'} />
             ),
