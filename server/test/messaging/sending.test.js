@@ -91,6 +91,20 @@ test('frames sent without waiting are stored and delivered in order', async () =
   assert.deepEqual(await textsOf(b, id), received);
 });
 
+test('an error or a heartbeat never overtakes an earlier acknowledgement', async () => {
+  const { a, id } = await startChat(server);
+  for (const text of ['one', '', 'two'])
+    a.live.send({ type: 'send', conversationId: id, text });
+  await a.live.roundTrip();
+  const replies = ['message', 'error', 'heartbeat'];
+  assert.deepEqual(
+    a.live.frames
+      .map(({ type }) => type)
+      .filter((type) => replies.includes(type)),
+    ['message', 'error', 'message', 'heartbeat']
+  );
+});
+
 test('a burst of the longest messages does not drop a healthy reader', async () => {
   const { a, b, id } = await startChat(server);
   await b.live.say(id, 'go on');

@@ -33,7 +33,7 @@ export function attend(context, peer) {
     } catch (error) {
       const { body } = describeError(error, log, '/api/ws');
       const { clientId } = frame;
-      peer.send(JSON.stringify({ type: 'error', ...body, clientId }));
+      await chat.reply(peer, { type: 'error', ...body, clientId });
     }
   }
 

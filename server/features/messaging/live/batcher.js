@@ -5,11 +5,17 @@
 export function createBatcher(work, max) {
   const queue = [];
   let running = null;
+  const waiters = [];
+  let added = 0;
+  let done = 0;
 
   async function drain() {
     do {
       await new Promise(setImmediate);
-      await work(queue.splice(0, max));
+      const items = queue.splice(0, max);
+      await work(items);
+      done += items.length;
+      while (waiters[0]?.upTo <= done) waiters.shift().resolve();
     } while (queue.length > 0);
     running = null;
   }
@@ -17,7 +23,13 @@ export function createBatcher(work, max) {
   return {
     add(item) {
       queue.push(item);
+      added += 1;
       running ??= drain();
+    },
+    /** Waits for the items added so far. Under steady load `idle` never comes. */
+    async caughtUp() {
+      if (done < added)
+        await new Promise((resolve) => waiters.push({ upTo: added, resolve }));
     },
     idle: () => running,
   };

@@ -80,5 +80,11 @@ export function startChat(context) {
     await Promise.all([writer.idle(), peers.idle(), presence.flush()]);
   }
 
-  return { peers, presence, writer, drain };
+  /** Answers a frame, but never ahead of the acknowledgements of earlier ones. */
+  async function reply(peer, frame) {
+    await delivery.caughtUp();
+    peer.send(JSON.stringify(frame));
+  }
+
+  return { peers, presence, writer, reply, drain };
 }

@@ -133,6 +133,7 @@ export function createDelivery({ db, log }, peers) {
     add(change, rows) {
       if (change.userIds.some(peers.has)) batcher.add({ ...change, rows });
     },
+    caughtUp: batcher.caughtUp,
     idle: batcher.idle,
   };
 }

@@ -30,7 +30,7 @@ const HANDLERS = {
 
   heartbeat({ chat, clock }, peer) {
     chat.presence.touch(peer.userId);
-    peer.send(JSON.stringify({ type: 'heartbeat', now: toIso(clock.now()) }));
+    return chat.reply(peer, { type: 'heartbeat', now: toIso(clock.now()) });
   },
 };
 
