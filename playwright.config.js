@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
@@ -12,6 +12,10 @@ const chromiumOnPath = process.env.PATH.split(path.delimiter)
 
 export default defineConfig({
   testDir: 'e2e',
+  // A project gets its own workers, so no file meets another's data on its server.
+  projects: readdirSync(new URL('e2e', import.meta.url))
+    .filter((file) => file.endsWith('.spec.js'))
+    .map((file) => ({ name: file.replace('.spec.js', ''), testMatch: file })),
   globalSetup: './e2e/support/buildApp.js',
   timeout: 90_000,
   expect: { timeout: 10_000 },
