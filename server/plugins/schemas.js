@@ -1,19 +1,13 @@
 import buildSerializer from 'fast-json-stringify';
 import * as z from 'zod';
 import { validate } from '#domain/validation.js';
-import { ApiError } from '#server/support/errors.js';
+import { invalidInput } from '#server/support/errors.js';
 
 const compileValidator =
   ({ schema }) =>
   (input) => {
     const { data, fields } = validate(schema, input ?? {});
-    if (!fields) return { value: data };
-    const [[name, { message }]] = Object.entries(fields);
-    return {
-      error: new ApiError(400, 'invalid_input', `${name}: ${message}`, {
-        fields,
-      }),
-    };
+    return fields ? { error: invalidInput(fields) } : { value: data };
   };
 
 /** A fast JSON writer that drops whatever the schema does not list. */

@@ -14,6 +14,12 @@ export const fieldError = (status, field, code, message) =>
     fields: { [field]: { code, message } },
   });
 
+/** The refusal for the `fields` that `validate` found wrong; its message names the first. */
+export function invalidInput(fields) {
+  const [[name, { message }]] = Object.entries(fields);
+  return new ApiError(400, 'invalid_input', `${name}: ${message}`, { fields });
+}
+
 export const notFound = () =>
   new ApiError(404, 'not_found', 'This page or item does not exist.');
 

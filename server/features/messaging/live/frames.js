@@ -1,7 +1,7 @@
 import { frameSchemas } from '#domain/messaging.js';
 import { toIso } from '#domain/time.js';
 import { validate } from '#domain/validation.js';
-import { ApiError, found } from '#server/support/errors.js';
+import { ApiError, found, invalidInput } from '#server/support/errors.js';
 import { findMember } from '../queries/members.js';
 import { sendToUser } from '../rules/live.js';
 import { canReachPartner } from '../rules/present.js';
@@ -49,11 +49,6 @@ const badFrame = () =>
     `A frame is a JSON object whose type is one of: ${Object.keys(HANDLERS).join(', ')}.`
   );
 
-function invalidFrame(fields) {
-  const [[name, { message }]] = Object.entries(fields);
-  return new ApiError(400, 'invalid_input', `${name}: ${message}`, { fields });
-}
-
 /** Reads a frame as `{ type, fields }` or `{ error }`, with its `clientId`. */
 export function parseFrame(data) {
   const frame = parseJson(data);
@@ -67,7 +62,7 @@ export function parseFrame(data) {
     frame
   );
   return problems
-    ? { clientId, error: invalidFrame(problems) }
+    ? { clientId, error: invalidInput(problems) }
     : { clientId, type, fields };
 }
 
