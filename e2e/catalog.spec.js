@@ -1,7 +1,6 @@
 import { fixturePath, upload } from '../server/test/catalog/importing.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function chooseFile(page, label, file) {
   const chooser = page.waitForEvent('filechooser');

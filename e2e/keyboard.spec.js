@@ -1,10 +1,6 @@
+import { button } from './support/controls.js';
 import { expect, shown, test } from './support/index.js';
-import {
-  button,
-  reviewText,
-  star,
-  UNIVERSITY_CRITERIA,
-} from './support/reviewForm.js';
+import { reviewText, star, UNIVERSITY_CRITERIA } from './support/reviewForm.js';
 
 const hasFocus = (control) =>
   control.evaluate(

@@ -1,8 +1,8 @@
 import { befriend, startChat } from '../server/test/messaging/support.js';
 import { addCourse } from '../server/test/support/catalog.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const answer = (page, name) => button(page.getByRole('dialog'), name).click();
 
 test('two classmates find each other, connect live and open their chat', async ({

@@ -6,9 +6,8 @@ import {
   addTutor,
   BIO,
 } from '../server/test/tutoring/support.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a requested slot that the tutor accepts is confirmed, and opens a chat for both', async ({
   server,

@@ -1,28 +1,20 @@
 import { addCourse, addProfessor } from '../server/test/support/catalog.js';
-import { PASSWORD } from '../server/test/support/client.js';
 import {
   addClass,
   CIVIL_TEXT,
   signUpMany,
 } from '../server/test/support/reviews.js';
+import { button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 import {
-  button,
   fillProfessorReview,
   giveStars,
+  MY_TEXT,
   reviewsInOrder,
   reviewText,
   star,
   UNIVERSITY_CRITERIA,
 } from './support/reviewForm.js';
-
-const MY_TEXT = 'Patient in office hours, and every exam matched the lectures.';
-
-async function signIn(page, { email }) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await button(page, 'Sign in').click();
-}
 
 test('a first review appears first, and the page still says "Not enough ratings"', async ({
   server,
@@ -154,67 +146,6 @@ test('a refused text names the words, and is published once they are gone', asyn
   await expect(page.getByRole('article')).toContainText(MY_TEXT);
 });
 
-test('a draft survives leaving and a restart, until it is discarded', async ({
-  server,
-  open,
-}) => {
-  const { path } = await addClass(server);
-  const page = await open(path, { user: await server.signUp() });
-  await button(page, 'Rate').click();
-  await star(page, 'Workload', 4).click();
-  await reviewText(page).fill('Half a thought');
-  await page.goBack();
-  await page.reload();
-
-  await button(page, 'Finish draft').click();
-  await expect(reviewText(page)).toHaveValue('Half a thought');
-  await expect(star(page, 'Workload', 4)).toBeChecked();
-
-  await button(page, 'Discard draft').click();
-  await expect(reviewText(page)).toHaveValue('');
-  await page.goBack();
-  await expect(button(page, 'Rate')).toBeVisible();
-});
-
-test.describe('when the session expires under a half-written review', () => {
-  async function expireWhileWriting({ server, open }) {
-    const { path } = await addClass(server);
-    const author = await server.signUp();
-    const page = await open(`${path}/review`, { user: author });
-    await fillProfessorReview(page, MY_TEXT);
-    // The server closes the session's socket, so the app finds out by itself.
-    await author.ok.post('/auth/signout', {});
-    await expect(page).toHaveURL('/sign-in');
-    return { page, path, author };
-  }
-
-  test('the text and stars are back after sign-in', async ({
-    server,
-    open,
-  }) => {
-    const { page, author } = await expireWhileWriting({ server, open });
-    await signIn(page, author);
-
-    await expect(reviewText(page)).toHaveValue(MY_TEXT);
-    await expect(star(page, 'Grading fairness', 4)).toBeChecked();
-    await button(page, 'Publish').click();
-    await expect(page.getByRole('article')).toContainText(MY_TEXT);
-  });
-
-  test('another account sees an empty form', async ({ server, open }) => {
-    const { page, path } = await expireWhileWriting({ server, open });
-    await signIn(page, await server.signUp());
-    await expect(page).toHaveURL(/explore/);
-    await page.goto(`${path}/review`);
-
-    await expect(reviewText(page)).toHaveValue('');
-    await expect(star(page, 'Grading fairness', 4)).not.toBeChecked();
-    expect(
-      await page.evaluate(() => JSON.stringify(localStorage))
-    ).not.toContain(MY_TEXT);
-  });
-});
-
 test('a university review is written, edited and deleted', async ({
   server,
   open,
@@ -239,27 +170,4 @@ test('a university review is written, edited and deleted', async ({
   await button(page, 'Delete').click();
   await button(page, 'Delete').last().click();
   await expect(shown(page, "You haven't written a review yet")).toBeVisible();
-});
-
-test('a shared link opens at its page after sign-in', async ({
-  server,
-  open,
-}) => {
-  const { path, professor } = await addClass(server);
-  const sender = await open(path, {
-    user: await server.signUp(),
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  await button(sender, 'Share').click();
-  await expect(shown(sender, 'Link copied')).toBeVisible();
-
-  const page = await open(
-    await sender.evaluate(() => navigator.clipboard.readText())
-  );
-  await signIn(page, await server.signUp());
-
-  await expect(page).toHaveURL(path);
-  await expect(
-    page.getByRole('heading', { name: professor.name })
-  ).toBeVisible();
 });

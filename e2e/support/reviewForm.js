@@ -13,8 +13,8 @@ export const UNIVERSITY_CRITERIA = [
   'Cost value',
 ];
 
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+export const MY_TEXT =
+  'Patient in office hours, and every exam matched the lectures.';
 
 export const star = (page, criterion, stars) =>
   page

@@ -1,42 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
-import { createCollector } from '#server/features/catalog/import/collector.js';
-import { LIMITS } from '#server/features/catalog/import/problems.js';
-import { readContents } from '#server/features/catalog/import/readContents.js';
-import { readFile } from '#server/features/catalog/import/readers/index.js';
 import { fixture } from './importing.js';
+import { read } from './reading.js';
 import { toCsv, toXlsx } from './rosters.js';
-
-const options = {
-  university: 'zu',
-  knownUniversities: [
-    { id: 'zu', name: 'Zayed University', nameAr: 'جامعة زايد', aliases: [] },
-    { id: 'ajman', name: 'Ajman University', aliases: [] },
-  ],
-};
-
-/** What a file says, as "Name|Department|codes" and "CODE|Title", with its skips. */
-async function read(bytes) {
-  const collector = createCollector(options);
-  await readFile(Buffer.from(bytes), collector);
-  const { rosters, skipped } = collector.finish();
-  const lines = rosters.flatMap((roster) => [
-    ...roster
-      .names()
-      .flatMap(({ name, mentions }) =>
-        mentions.map(({ department, rows }) =>
-          [name, department, rows.map(([, key]) => key)].join('|')
-        )
-      ),
-    ...roster.courses().map(({ code, title }) => `${code}|${title}`),
-  ]);
-  return [...lines, ...skipped.map(({ line, reason }) => `${line}:${reason}`)];
-}
-
-const assertRefuses = (reading, reason) => assert.rejects(reading, { reason });
 
 const HEADER = [
   'university',
@@ -258,74 +226,4 @@ test('OpenAlex reads the same as lines, gzipped, as a page and as pages', async 
     const found = await read(bytes);
     assert.deepEqual([found[0], found.length], ['Omar Veltri||', 4]);
   }
-});
-
-test('a file that cannot be read is refused with the cause', async () => {
-  const banner = await fixture('banner9.json');
-  for (const [bytes, reason] of [
-    ['', 'empty'],
-    ['professor\n', 'empty'],
-    ['{"success":true,"data":[]}', 'empty'],
-    [Buffer.from('professor\nHélène Marchâl', 'latin1'), 'not_text'],
-    [Buffer.from('professor\nLina Haddar', 'utf16le'), 'not_text'],
-    ['Lina Haddar,Physics\nOmar Veltri,Law', 'no_header'],
-    ['type,value\nprofessor,Lina Haddar\nroom,A-101', 'no_header'],
-    ['code,name\nART 101,Drawing', 'unclear_column'],
-    ['professor,code\n"Lina Haddar,ART 101', 'bad_quotes'],
-    [banner.subarray(0, 500), 'bad_json'],
-    [`# saved today\n${banner}`, 'no_header'],
-    [Buffer.from(`\uFEFF${banner}`, 'utf16le'), 'json_not_utf8'],
-    ['[{"colour":"red"},null]', 'unknown_json'],
-    [`[${'{},'.repeat(LIMITS.jsonValues)}{}]`, 'too_large'],
-    [gzipSync(`professor${'\n'.repeat(9e6)}`), 'too_large'],
-    [
-      toCsv([
-        ['professor', 'department'],
-        ...Array.from({ length: 101 }, (_, room) => [
-          'Lina Haddar',
-          `A-${room}`,
-        ]),
-      ]),
-      'wrong_columns',
-    ],
-    [gzipSync(banner).subarray(0, 100), 'bad_gzip'],
-    [SAME_TABLE.XLSX.subarray(0, 900), 'bad_workbook'],
-    [zipSync({ 'notes.txt': new Uint8Array(9) }), 'bad_workbook'],
-  ]) {
-    await assertRefuses(read(bytes), reason);
-  }
-});
-
-test('an endless row is refused before it is held whole', async () => {
-  const endless = (piece) => piece.repeat(2 * LIMITS.rowBytes);
-  await assertRefuses(read(`professor,code\n${endless(',')}`), 'too_large');
-  await assertRefuses(read(`professor\n"${endless('\n')}"`), 'bad_quotes');
-});
-
-test('archives that unpack to too much are refused, even if they declare less', async () => {
-  const megabyte = gzipSync(Buffer.alloc(1024 * 1024));
-  await assertRefuses(
-    readContents(Buffer.concat(Array(2000).fill(megabyte)), options),
-    'too_large'
-  );
-
-  const sheet = new Uint8Array(LIMITS.workbookBytes + 1);
-  const zip = Buffer.from(
-    zipSync({ 'xl/worksheets/sheet1.xml': sheet }, { level: 1 })
-  );
-  await assertRefuses(readContents(zip, options), 'too_large');
-  const DECLARED_SIZE_AT = 22;
-  zip.writeUInt32LE(100, DECLARED_SIZE_AT);
-  await assertRefuses(readContents(zip, options), 'too_large');
-});
-
-test('a small workbook with a cell a billion rows down stops at the memory limit', async () => {
-  const parts = unzipSync(SAME_TABLE.XLSX);
-  parts['xl/worksheets/sheet1.xml'] = Buffer.from(
-    '<worksheet><sheetData><row r="999999999"><c r="A999999999"><v>1</v></c></row></sheetData></worksheet>'
-  );
-  await assertRefuses(
-    readContents(Buffer.from(zipSync(parts)), options),
-    'too_large'
-  );
 });

@@ -1,0 +1,142 @@
+import { connect } from '../server/test/support/socket.js';
+import {
+  chatWith,
+  composer,
+  exactly,
+  hold,
+  pair,
+  say,
+  sayAs,
+} from './support/chat.js';
+import { button, image } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/index.js';
+
+const numbered = (count) =>
+  Array.from({ length: count }, (_, index) => `line ${index + 1}`);
+
+test('drafts never cross, and a sent text is no longer a draft', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, id } = await pair(server);
+  const dana = await server.signUp({ displayName: 'Dana Sorour' });
+  const other = await dana.ok.post('/conversations', { userId: amal.id });
+  await sayAs(server, badr, id, 'hi');
+  await sayAs(server, dana, other.id, 'hello');
+  const a = await open('/messages', { user: amal });
+  await expect(chatWith(a, 'Dana Sorour')).toContainText('Request');
+
+  await chatWith(a, 'Badr Nouri').click();
+  await composer(a).fill('half a thought');
+  await a.goBack();
+  await chatWith(a, 'Dana Sorour').click();
+  await expect(composer(a)).toHaveValue('');
+  await say(a, 'sent at once');
+  await a.goBack();
+  await a.reload();
+  await expect(chatWith(a, 'Badr Nouri')).toContainText('Draft:half a thought');
+  await expect(chatWith(a, 'Dana Sorour')).toContainText('sent at once');
+  await expect(chatWith(a, 'Dana Sorour')).not.toContainText(/Draft|Request/);
+});
+
+test('a long chat opens at the unread divider, and older pages do not move it', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, id, url } = await pair(server);
+  await sayAs(server, amal, id, ...numbered(200));
+  const live = await connect(server, badr);
+  live.send({ type: 'read', conversationId: id, seq: 160 });
+  await live.next('unread');
+  await live.close();
+
+  const b = await open(url, { user: badr });
+  await expect(exactly(b, '40 unread messages')).toBeInViewport();
+  await expect(exactly(b, 'line 140')).toBeAttached();
+  const topOf = async () => (await exactly(b, 'line 161').boundingBox()).y;
+  const before = await topOf();
+  await sayAs(server, amal, id, 'newest');
+  await expect(image(b, '1 unread message')).toBeVisible();
+  expect(await topOf()).toBeCloseTo(before, -1);
+
+  await b.mouse.move(200, 400);
+  await expect(async () => {
+    await b.mouse.wheel(0, -1500);
+    await expect(exactly(b, 'line 1')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await button(b, 'Go to the latest message').click();
+  await expect(exactly(b, 'newest')).toBeInViewport();
+});
+
+test('text keeps its own direction and stays text, and our links become cards', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, id, url } = await pair(server);
+  const professor = await amal.ok.post('/professors', {
+    name: 'Omar Veltri',
+    universityId: amal.user.universityId,
+  });
+  const arabic = 'الشرح واضح في MATH 110!';
+  const markup = '<img src=x onerror=alert(1)>';
+  const ours = `${server.url}/professors/${professor.id}`;
+  await sayAs(server, amal, id, arabic, markup, 'see example.com', ours);
+
+  const b = await open(url, { user: badr });
+  await expect(exactly(b, arabic)).toHaveCSS('direction', 'rtl');
+  await expect(exactly(b, arabic)).toHaveCSS('text-align', 'right');
+  await expect(exactly(b, markup)).toBeVisible();
+  await expect(chatWith(b, 'example.com')).toHaveAttribute(
+    'href',
+    'https://example.com'
+  );
+  await expectAccessible(b);
+  await chatWith(b, 'Omar Veltri').click();
+  await expect(b).toHaveURL(`/professors/${professor.id}`);
+});
+
+test('a person found by name can be messaged, muted and blocked', async ({
+  server,
+  open,
+}) => {
+  const amal = await server.signUp({ displayName: 'Amal Karam' });
+  await server.signUp({ displayName: 'Zuhair Qindeel' });
+  const a = await open('/messages', { user: amal });
+  await a.getByRole('searchbox').fill('zuhair');
+  await a.getByRole('button', { name: 'Zuhair Qindeel' }).click();
+  await say(a, 'Salam');
+  await expect(image(a, 'Sent')).toBeVisible();
+
+  await button(a, 'Conversation options').click();
+  await button(a, 'Mute').click();
+  await button(a, 'Conversation options').click();
+  await expect(button(a, 'Unmute')).toBeVisible();
+  await button(a, 'Block').click();
+  await a
+    .getByRole('dialog', { name: /^Block/ })
+    .getByRole('button', { name: 'Block' })
+    .click();
+  await expect(composer(a)).toHaveCount(0);
+  await button(a, 'Unblock').click();
+  await expect(composer(a)).toBeVisible();
+});
+
+test('a message sent at 21:30 UTC reads as today at 01:30 in Dubai', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, id, url } = await pair(server);
+  const moveTo = (time) =>
+    server.clock.advance(Date.parse(time) - server.clock.now());
+  const present = new Date(server.clock.now()).toISOString();
+  const year = new Date(present).getUTCFullYear() - 1;
+  moveTo(`${year}-03-09T21:30:05Z`);
+  await sayAs(server, amal, id, 'Still awake?');
+  moveTo(`${year}-03-10T05:00Z`);
+
+  const b = await open(url, { user: badr });
+  await expect(exactly(b, 'Today')).toBeVisible();
+  await hold(exactly(b, 'Still awake?'));
+  await expect(exactly(b, 'Today 01:30')).toBeVisible();
+  moveTo(present);
+});

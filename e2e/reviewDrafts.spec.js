@@ -1,0 +1,70 @@
+import { addClass } from '../server/test/support/reviews.js';
+import { button, signIn } from './support/controls.js';
+import { expect, test } from './support/index.js';
+import {
+  fillProfessorReview,
+  MY_TEXT,
+  reviewText,
+  star,
+} from './support/reviewForm.js';
+
+test('a draft survives leaving and a restart, until it is discarded', async ({
+  server,
+  open,
+}) => {
+  const { path } = await addClass(server);
+  const page = await open(path, { user: await server.signUp() });
+  await button(page, 'Rate').click();
+  await star(page, 'Workload', 4).click();
+  await reviewText(page).fill('Half a thought');
+  await page.goBack();
+  await page.reload();
+
+  await button(page, 'Finish draft').click();
+  await expect(reviewText(page)).toHaveValue('Half a thought');
+  await expect(star(page, 'Workload', 4)).toBeChecked();
+
+  await button(page, 'Discard draft').click();
+  await expect(reviewText(page)).toHaveValue('');
+  await page.goBack();
+  await expect(button(page, 'Rate')).toBeVisible();
+});
+
+test.describe('when the session expires under a half-written review', () => {
+  async function expireWhileWriting({ server, open }) {
+    const { path } = await addClass(server);
+    const author = await server.signUp();
+    const page = await open(`${path}/review`, { user: author });
+    await fillProfessorReview(page, MY_TEXT);
+    // The server closes the session's socket, so the app finds out by itself.
+    await author.ok.post('/auth/signout', {});
+    await expect(page).toHaveURL('/sign-in');
+    return { page, path, author };
+  }
+
+  test('the text and stars are back after sign-in', async ({
+    server,
+    open,
+  }) => {
+    const { page, author } = await expireWhileWriting({ server, open });
+    await signIn(page, author.email);
+
+    await expect(reviewText(page)).toHaveValue(MY_TEXT);
+    await expect(star(page, 'Grading fairness', 4)).toBeChecked();
+    await button(page, 'Publish').click();
+    await expect(page.getByRole('article')).toContainText(MY_TEXT);
+  });
+
+  test('another account sees an empty form', async ({ server, open }) => {
+    const { page, path } = await expireWhileWriting({ server, open });
+    await signIn(page, (await server.signUp()).email);
+    await expect(page).toHaveURL(/explore/);
+    await page.goto(`${path}/review`);
+
+    await expect(reviewText(page)).toHaveValue('');
+    await expect(star(page, 'Grading fairness', 4)).not.toBeChecked();
+    expect(
+      await page.evaluate(() => JSON.stringify(localStorage))
+    ).not.toContain(MY_TEXT);
+  });
+});
