@@ -10,13 +10,14 @@ import {
 import { MAX_REPORT_DETAILS, reportFormSchema } from '@/domain/reportForm';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/feedback/toast';
+import { REPORT_TOPICS, writeReason } from '@/lib/moderation/reasons';
 
-function ReasonForm({ explanation, topics, send, onSent }) {
+function ReasonForm({ kind, explanation, send, onSent }) {
   const { t } = useTranslation();
   const form = useSchemaForm(reportFormSchema, {
     defaultValues: { topic: null, details: '' },
     async onSubmit({ topic, details }) {
-      await send([topic, details].filter(Boolean).join(': '));
+      await send(writeReason(topic, details));
       onSent();
       showToast(t('reportForm.done'));
     },
@@ -32,7 +33,10 @@ function ReasonForm({ explanation, topics, send, onSent }) {
         name="topic"
         as={RadioGroup}
         label={t('reportForm.topic')}
-        options={topics.map((label) => ({ value: label, label }))}
+        options={REPORT_TOPICS[kind].map((value) => ({
+          value,
+          label: t(`reportForm.topics.${kind}.${value}`),
+        }))}
       />
       <Field
         form={form}
@@ -46,7 +50,7 @@ function ReasonForm({ explanation, topics, send, onSent }) {
   );
 }
 
-/** Asks why something is reported. `topics` are labels; `send(reason)` may reject. */
+/** Asks why a `kind` of thing is reported. `send(reason)` may reject. */
 export function ReasonSheet({ open, onClose, title, ...form }) {
   return (
     <Sheet open={open} onClose={onClose} title={title}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Text, UserText } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { readReason } from '@/lib/moderation/reasons';
 
 /** Each different reason once, with how often it was given. */
 function tallyReasons(reasons) {
@@ -15,6 +16,7 @@ function tallyReasons(reasons) {
 export function Reports({ text, reasons, isCurrent }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const worded = reasons.map((reason) => readReason(t, 'review', reason));
 
   return (
     <Column gap="xs" style={styles.box}>
@@ -29,7 +31,7 @@ export function Reports({ text, reasons, isCurrent }) {
       <Text variant="label" color="muted">
         {t('moderation.reasons')}
       </Text>
-      {tallyReasons(reasons).map(([reason, count]) => (
+      {tallyReasons(worded).map(([reason, count]) => (
         <UserText key={reason} variant="detail">
           {count > 1 ? `• ${reason} (${count})` : `• ${reason}`}
         </UserText>

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Field, FormScreen } from '@/components/ui';
+import { Field } from '@/components/ui';
 import { courseEditSchema, newCourseSchema } from '@/domain/catalog';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
-import { UniversityPicker } from '../UniversityPicker';
-import { MergeRow } from './MergeRow';
-import { RecordFacts } from './RecordFacts';
+import { EntryForm } from './EntryForm';
 
 export function CourseEditor({ record }) {
   const { t } = useTranslation();
@@ -18,10 +16,7 @@ export function CourseEditor({ record }) {
   });
 
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} guardChanges>
-      {!record && (
-        <Field form={form} name="universityId" as={UniversityPicker} />
-      )}
+    <EntryForm type="course" record={record} form={form}>
       <Field
         form={form}
         name="code"
@@ -35,11 +30,6 @@ export function CourseEditor({ record }) {
         label={t('pickers.title')}
         autoCapitalize="words"
       />
-      {record && (
-        <RecordFacts type="course" record={record}>
-          <MergeRow type="course" record={record} />
-        </RecordFacts>
-      )}
-    </FormScreen>
+    </EntryForm>
   );
 }

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Field, FormScreen, SwitchRow } from '@/components/ui';
+import { Field, SwitchRow } from '@/components/ui';
 import { newProfessorSchema, professorEditSchema } from '@/domain/catalog';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
-import { UniversityPicker } from '../UniversityPicker';
-import { MergeRow } from './MergeRow';
+import { EntryForm } from './EntryForm';
 import { PageStatus } from './PageStatus';
-import { RecordFacts } from './RecordFacts';
 import { TaughtCourses } from './TaughtCourses';
 
 export function ProfessorEditor({ record }) {
@@ -21,10 +19,7 @@ export function ProfessorEditor({ record }) {
   });
 
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} guardChanges>
-      {!record && (
-        <Field form={form} name="universityId" as={UniversityPicker} />
-      )}
+    <EntryForm type="professor" record={record} form={form}>
       <Field
         form={form}
         name="name"
@@ -43,9 +38,6 @@ export function ProfessorEditor({ record }) {
         <>
           <TaughtCourses professor={record} />
           <PageStatus professor={record} />
-          <RecordFacts type="professor" record={record}>
-            <MergeRow type="professor" record={record} />
-          </RecordFacts>
         </>
       ) : (
         <Field
@@ -56,6 +48,6 @@ export function ProfessorEditor({ record }) {
           hint={t('catalog.edit.namesakeHint')}
         />
       )}
-    </FormScreen>
+    </EntryForm>
   );
 }

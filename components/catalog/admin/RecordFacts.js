@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/ui';
+import { usePlaceLine } from '@/hooks/catalog/usePlaceLine';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { readSource } from '@/lib/catalog/readSource';
 import { pageHref } from '@/lib/navigation/links';
+import { MergeRow } from './MergeRow';
 
-/** Where a professor or course belongs and came from. `children` are more rows. */
-export function RecordFacts({ type, record, children }) {
+/** Where a professor or course belongs and came from, and the way to merge it. */
+export function RecordFacts({ type, record }) {
   const { t } = useTranslation();
   const detailLine = useDetailLine();
+  const placeLine = usePlaceLine();
   const localName = useLocalName();
   const { id, source, addedByStudent, aliases, status } = record;
-  const origin =
-    source ??
-    t(addedByStudent ? 'catalog.edit.byStudent' : 'catalog.edit.byHand');
+  const origin = source
+    ? placeLine(readSource(source))
+    : t(addedByStudent ? 'catalog.edit.byStudent' : 'catalog.edit.byHand');
 
   return (
     <Card flush>
@@ -37,7 +41,7 @@ export function RecordFacts({ type, record, children }) {
           lines={4}
         />
       )}
-      {children}
+      <MergeRow type={type} record={record} />
     </Card>
   );
 }

@@ -1,19 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Column, ListRow, SectionTitle, Text } from '@/components/ui';
-import { useDetailLine } from '@/hooks/useDetailLine';
+import { usePlaceLine } from '@/hooks/catalog/usePlaceLine';
 import { useFormat } from '@/hooks/useLocale';
 
 export function SkippedRows({ report: { skipped, skippedCount } }) {
   const { t } = useTranslation();
-  const detailLine = useDetailLine();
+  const placeLine = usePlaceLine();
   const format = useFormat();
-  const placeOf = ({ sheet, line, record }) =>
-    detailLine(
-      sheet,
-      line
-        ? t('catalog.import.line', { line })
-        : t('catalog.import.record', { record })
-    );
 
   return (
     <Column gap="sm">
@@ -26,7 +19,7 @@ export function SkippedRows({ report: { skipped, skippedCount } }) {
         {skipped.map((skip, index) => (
           <ListRow
             key={index}
-            title={placeOf(skip)}
+            title={placeLine(skip)}
             subtitle={t(`catalog.import.skips.${skip.reason}`, {
               value: skip.value,
               defaultValue: skip.message,

@@ -13,6 +13,7 @@ import { useDismissReport, useSuspend } from '@/hooks/connections/useReports';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { confirm } from '@/lib/feedback/confirm';
+import { readReason } from '@/lib/moderation/reasons';
 import { PersonRow } from '../PersonRow';
 
 export function ReportCard({ report }) {
@@ -61,7 +62,9 @@ export function ReportCard({ report }) {
             {format.ago(report.createdAt)}
           </Text>
         </Row>
-        <UserText variant="heading">{report.reason}</UserText>
+        <UserText variant="heading">
+          {readReason(t, 'person', report.reason)}
+        </UserText>
         {quote ? (
           <Column gap="xs" style={styles.quote}>
             <Text variant="caption" color="muted">

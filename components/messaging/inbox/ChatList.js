@@ -20,7 +20,6 @@ export function ChatList() {
     <>
       <PagedList
         query={inbox}
-        header={<NoAlertsNotice />}
         keyboardDismissMode="on-drag"
         empty={{
           icon: 'chat-bubble-outline',
@@ -38,6 +37,7 @@ export function ChatList() {
           />
         )}
       />
+      <NoAlertsNotice />
       {chosen && (
         <ConversationMenu
           conversation={chosen}
