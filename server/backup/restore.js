@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { loadInBulk } from '#server/db/bulk.js';
 import { holdsData } from '#server/db/holdsData.js';
 import { insertRows } from '#server/db/insertRows.js';
 import {
@@ -56,11 +57,12 @@ async function* checkedBatches(folder, table, expected) {
 }
 
 /** Goes back to the backup's schema, fills it, and migrates forward from there. */
-async function loadTables({ db, bulk }, folder, manifest, migrations) {
+async function loadTables(tx, folder, manifest, migrations) {
+  const { db, bulk } = tx;
   for (const table of (await listTables(migrations)).reverse())
     await bulk.dropTable(db, table);
   for (const name of manifest.migrations) await applyMigration(db, name);
-  await bulk.checkingReferencesLast(db, async () => {
+  await loadInBulk(tx, async () => {
     for (const table of await listTables(manifest.migrations)) {
       await db.deleteFrom(table).execute();
       for await (const rows of checkedBatches(

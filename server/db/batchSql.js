@@ -12,12 +12,11 @@ export const inJson = (db, column, json) =>
     : sql`${sql.ref(column)} in (select value from json_each(${json}))`;
 
 /**
- * Gives a function of `(db, rows)` that inserts rows of `{ column: type }`. `refine`
+ * Gives a function of `(db, rows)` that inserts the columns `names`. `refine`
  * may add an `on conflict`. PostgreSQL takes all in one round trip. SQLite has no
  * round trips, and would journal each page that a many-row statement touches.
  */
-export function precompileInsert(table, columns, refine = (query) => query) {
-  const names = Object.keys(columns);
+export function precompileInsert(table, names, refine = (query) => query) {
   const insertOne = precompile((db, row) =>
     refine(
       db
@@ -26,24 +25,21 @@ export function precompileInsert(table, columns, refine = (query) => query) {
         .expression(sql`values (${sql.join(names.map((name) => row[name]))})`)
     )
   );
-  const insertAll = precompile((db, { json }) => {
-    const values = Object.values(columns).map((type, index) =>
-      sql.raw(`(value ->> ${index})::${type}`)
-    );
-    return refine(
+  const insertAll = precompile((db, { json }) =>
+    refine(
       db
         .insertInto(table)
         .columns(names)
         .expression(
-          sql`select ${sql.join(values)} from jsonb_array_elements(${json})`
+          sql`select ${sql.join(names.map((name) => sql.ref(name)))}
+            from json_populate_recordset(null::${sql.table(table)}, ${json})`
         )
-    );
-  });
+    )
+  );
 
   return async (db, rows) => {
     if (isPostgres(db)) {
-      const values = rows.map((row) => names.map((name) => row[name]));
-      await insertAll(db, { json: JSON.stringify(values) });
+      await insertAll(db, { json: JSON.stringify(rows, names) });
     } else {
       for (const row of rows) await insertOne(db, row);
     }

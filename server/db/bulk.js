@@ -1,9 +1,17 @@
 import { sql } from 'kysely';
 
-// What a backup and a restore need that the two databases spell differently.
+// What a backup, a restore and seeding need that the two databases spell differently.
 // Each function runs inside a transaction.
 
 const BATCH = 2000;
+
+/** Sorting a full table once is several times faster than keeping its index in order. */
+const indexingLast = (listIndexes) => async (db, work) => {
+  const { rows } = await listIndexes.execute(db);
+  for (const { name } of rows) await db.schema.dropIndex(name).execute();
+  await work();
+  for (const { definition } of rows) await sql.raw(definition).execute(db);
+};
 
 export const sqliteBulk = {
   async *readTable(db, table) {
@@ -18,6 +26,10 @@ export const sqliteBulk = {
     await sql`pragma defer_foreign_keys = on`.execute(db);
     await work();
   },
+
+  indexingLast: indexingLast(sql`
+    select name, sql as definition from sqlite_schema
+    where type = 'index' and sql like 'create index%'`),
 
   // SQLite plans well by its indexes alone.
   async refreshStatistics() {},
@@ -60,5 +72,13 @@ export const postgresBulk = {
     }
   },
 
+  indexingLast: indexingLast(sql`
+    select indexname as name, indexdef as definition from pg_indexes
+    where schemaname = current_schema() and indexdef like 'CREATE INDEX%'`),
+
   refreshStatistics: (db) => sql`analyze`.execute(db),
 };
+
+/** Runs `work`, which fills empty tables, and only then indexes and checks them. */
+export const loadInBulk = ({ db, bulk }, work) =>
+  bulk.checkingReferencesLast(db, () => bulk.indexingLast(db, work));

@@ -1,7 +1,11 @@
-// Both databases take over 32,000 parameters; smaller statements are reused more.
-const PARAMETERS_PER_STATEMENT = 2000;
+import { precompileInsert } from './batchSql.js';
 
-/** Inserts any number of rows that have the same columns. */
+const skipping = (query) =>
+  query.onConflict((conflict) => conflict.doNothing());
+
+const insertsByShape = new Map();
+
+/** Inserts rows that have the same columns, all or none. */
 export async function insertRows(
   db,
   table,
@@ -9,16 +13,12 @@ export async function insertRows(
   { skipExisting = false } = {}
 ) {
   if (rows.length === 0) return;
-  const size = Math.floor(
-    PARAMETERS_PER_STATEMENT / Object.keys(rows[0]).length
-  );
-  for (let start = 0; start < rows.length; start += size) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(start, start + size))
-      .$if(skipExisting, (query) =>
-        query.onConflict((conflict) => conflict.doNothing())
-      )
-      .execute();
+  const names = Object.keys(rows[0]);
+  const shape = [table, skipExisting, ...names].join();
+  if (!insertsByShape.has(shape)) {
+    const refine = skipExisting ? skipping : undefined;
+    insertsByShape.set(shape, precompileInsert(table, names, refine));
   }
+  const insert = (on) => insertsByShape.get(shape)(on, rows);
+  await (db.isTransaction ? insert(db) : db.transaction().execute(insert));
 }

@@ -1,12 +1,8 @@
-import { precompileInsert } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
 
 /** Adds links, each `{ professorId, courseId, source? }`, that outlive any review. */
-export const addCatalogLinks = precompileInsert(
-  'professorCourses',
-  { professorId: 'text', courseId: 'text', source: 'text' },
-  (query) => query.onConflict((conflict) => conflict.doNothing())
-);
+export const addCatalogLinks = (db, links) =>
+  insertRows(db, 'professorCourses', links, { skipExisting: true });
 
 const whereLink = (query, { professorId, courseId }) =>
   query.where('professorId', '=', professorId).where('courseId', '=', courseId);

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { departmentKey, LISTED_STATUSES } from '#domain/catalog.js';
-import { precompileInsert } from '#server/db/batchSql.js';
 import { pageBy } from '#server/db/pageBy.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
 
@@ -69,15 +68,3 @@ export const insertProfessor = (db, row) =>
 
 export const updateProfessor = (db, id, changes) =>
   db.updateTable('professors').set(changes).where('id', '=', id).execute();
-
-export const insertImportedProfessors = precompileInsert('professors', {
-  id: 'text',
-  universityId: 'text',
-  name: 'text',
-  nameKey: 'text',
-  department: 'text',
-  departmentKey: 'text',
-  departmentOrigin: 'text',
-  source: 'text',
-  revision: 'bigint',
-});

@@ -7,24 +7,19 @@ import {
 } from '#server/features/connections/queries/relations.js';
 import { shareLesson } from '#server/features/tutoring/queries/lessons.js';
 
-const STATE = {
-  revision: 'integer',
-  lastSeq: 'integer',
-  previewSeq: 'integer',
-  readSeq: 'integer',
-  clearedSeq: 'integer',
-  partnerReadSeq: 'integer',
-  sentCount: 'integer',
-  unreadCount: 'integer',
-  muted: 'integer',
-  activeAt: 'bigint',
-};
-const KEYED_STATE = {
-  conversationId: 'text',
-  userId: 'text',
-  partnerId: 'text',
-  ...STATE,
-};
+const STATE = [
+  'revision',
+  'lastSeq',
+  'previewSeq',
+  'readSeq',
+  'clearedSeq',
+  'partnerReadSeq',
+  'sentCount',
+  'unreadCount',
+  'muted',
+  'activeAt',
+];
+const KEYED_STATE = ['conversationId', 'userId', 'partnerId', ...STATE];
 
 const me = sql.ref('members.userId');
 const them = sql.ref('members.partnerId');
@@ -40,7 +35,7 @@ const selectMembers = (db) =>
     .selectFrom('members')
     .leftJoin('users as partner', 'partner.id', 'members.partnerId')
     .select([
-      ...Object.keys(KEYED_STATE).map((column) => `members.${column}`),
+      ...KEYED_STATE.map((column) => `members.${column}`),
       'partner.displayName as partnerName',
       'partner.avatarUrl as partnerAvatarUrl',
       'partner.lastSeenAt as partnerSeenAt',
@@ -110,7 +105,7 @@ export const saveMembers = precompileInsert('members', KEYED_STATE, (query) =>
       .columns(['conversationId', 'userId'])
       .doUpdateSet(
         Object.fromEntries(
-          Object.keys(STATE).map((name) => [name, sql.ref(`excluded.${name}`)])
+          STATE.map((name) => [name, sql.ref(`excluded.${name}`)])
         )
       )
   )

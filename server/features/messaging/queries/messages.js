@@ -2,18 +2,18 @@ import { sql } from 'kysely';
 import { inJson, precompileInsert } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
 
-const NEW_MESSAGE = {
-  id: 'text',
-  conversationId: 'text',
-  seq: 'integer',
-  senderId: 'text',
-  clientId: 'text',
-  text: 'text',
-  replyToId: 'text',
-  bookingId: 'text',
-  bookingStart: 'bigint',
-  createdAt: 'bigint',
-};
+const NEW_MESSAGE = [
+  'id',
+  'conversationId',
+  'seq',
+  'senderId',
+  'clientId',
+  'text',
+  'replyToId',
+  'bookingId',
+  'bookingStart',
+  'createdAt',
+];
 
 export const insertMessages = precompileInsert('messages', NEW_MESSAGE);
 

@@ -1,9 +1,7 @@
 import { departmentKey } from '#domain/catalog.js';
+import { insertRows } from '#server/db/insertRows.js';
 import { findNamesakes } from '../../professors/namesakeQueries.js';
-import {
-  insertImportedProfessors,
-  updateProfessor,
-} from '../../professors/queries.js';
+import { updateProfessor } from '../../professors/queries.js';
 import { departmentFrom, matchName } from '../matchName.js';
 
 // Enough new names for a preview to show that the right column was read.
@@ -90,7 +88,7 @@ export const professorStep = (run) => ({
       source: run.sourceOf(person.place),
       revision,
     }));
-    await insertImportedProfessors(db, rows);
+    await insertRows(db, 'professors', rows);
     for (const person of filled) {
       await updateProfessor(db, person.id, {
         ...departmentColumns(person),
