@@ -22,13 +22,12 @@ export async function serveWebApp(pages) {
       wildcard: false,
       preCompressed: true,
       cacheControl: false,
-      setHeaders(response, file) {
+      setHeaders(reply, file) {
         const immutable = HASHED.test(path.basename(file));
-        response.setHeader(
+        reply.header(
           'cache-control',
           immutable ? 'public, max-age=31536000, immutable' : 'no-cache'
         );
-        response.setHeader('vary', 'accept-encoding');
       },
     });
   }
