@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* A text area grows with its text, as on phones. */
+      textarea {
+        field-sizing: content;
+      }
       /* Focus rings are drawn inside, where no scrolling parent clips them. */
       :focus-visible {
         outline-offset: -2px;

@@ -68,6 +68,7 @@ export function CoursePicker({
               selected
               label={courseName(course)}
               trailingIcon="close"
+              style={{ maxWidth: '100%' }}
               aria-label={t('pickers.remove', { course: course.code })}
               onPress={() => pick(course)}
             />

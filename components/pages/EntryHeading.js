@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   // A full-size target that takes up one line.
   link: {
     minHeight: TARGET,
+    maxWidth: '100%',
     marginVertical: -SPACE.md,
     paddingVertical: SPACE.md,
     alignSelf: 'flex-start',

@@ -15,16 +15,30 @@ function useCriterion(name, value) {
   };
 }
 
+function ScoreLine({ label, score }) {
+  return (
+    <Row between>
+      <Text variant="detail">{label}</Text>
+      <Text variant="label">{score}</Text>
+    </Row>
+  );
+}
+
 export function CriterionBar({ name, value }) {
   const { label, score, speech } = useCriterion(name, value);
   const isCramped = useIsCramped();
 
+  if (isCramped) {
+    return (
+      <Column gap="xs" {...speech}>
+        <ScoreLine label={label} score={score} />
+        <ProgressBar value={value / 5} />
+      </Column>
+    );
+  }
   return (
     <Row gap="md" {...speech}>
-      <Text
-        variant="detail"
-        style={isCramped ? styles.wideLabel : styles.label}
-      >
+      <Text variant="detail" style={styles.label}>
         {label}
       </Text>
       <ProgressBar value={value / 5} style={styles.fill} />
@@ -40,10 +54,7 @@ export function NeutralScale({ name, value }) {
 
   return (
     <Column gap="xs" style={styles.scale} {...speech}>
-      <Row between>
-        <Text variant="detail">{label}</Text>
-        <Text variant="label">{score}</Text>
-      </Row>
+      <ScoreLine label={label} score={score} />
       <ProgressBar value={value / 5} color="muted" />
       <Row between>
         <Text variant="caption" color="muted">
@@ -59,7 +70,6 @@ export function NeutralScale({ name, value }) {
 
 const styles = StyleSheet.create({
   label: { width: '44%' },
-  wideLabel: { width: '64%' },
   scale: { flexGrow: 1, minWidth: '40%' },
   fill: { flex: 1 },
 });

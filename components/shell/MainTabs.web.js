@@ -21,7 +21,7 @@ export function MainTabs({ badges }) {
         tabBarInactiveTintColor: colors.muted,
         tabBarShowLabel: !isCramped,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: styles.bar,
+        tabBarStyle: !isCramped && styles.bar,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}

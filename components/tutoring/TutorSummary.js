@@ -46,10 +46,10 @@ export function TutorSummary({ tutor }) {
       <Row gap="md">
         <Avatar name={tutor.displayName} url={tutor.avatarUrl} size={48} />
         <Column grow gap="none">
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2}>
             {tutor.displayName}
           </Text>
-          <Text variant="detail" color="muted" numberOfLines={1}>
+          <Text variant="detail" color="muted" numberOfLines={2}>
             {localName(tutor.universityName, tutor.universityNameAr)}
           </Text>
         </Column>

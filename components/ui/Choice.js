@@ -69,7 +69,7 @@ const useStyles = createStyles((colors) => ({
   },
   wrapping: { flexWrap: 'wrap' },
   even: { flex: 1 },
-  fitted: { flexGrow: 1, minWidth: TARGET, maxWidth: '100%' },
+  fitted: { flexGrow: 1, minWidth: 40, maxWidth: '100%' },
   segment: {
     minHeight: TARGET,
     justifyContent: 'center',

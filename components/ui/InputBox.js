@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { PixelRatio, TextInput, View } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
 import { useDirection } from '@/hooks/useLocale';
@@ -96,7 +96,7 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 120,
+    minHeight: 120 * PixelRatio.getFontScale(),
     lineHeight: TYPE.body.lineHeight,
     verticalAlign: 'top',
   },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,6 +24,8 @@ export function ListRow({
 }) {
   const Surface = props.href || props.onPress ? Touchable : View;
   const hasChevron = Boolean(props.href) && !trailing && !actions;
+  // Larger text needs more lines to say as much.
+  const shownLines = Math.round(lines * PixelRatio.getFontScale());
 
   const row = (
     <Surface
@@ -43,12 +45,12 @@ export function ListRow({
         <Text
           variant={icon || !subtitle ? 'body' : 'heading'}
           color={destructive ? 'danger' : 'text'}
-          numberOfLines={lines}
+          numberOfLines={shownLines}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="muted" numberOfLines={lines}>
+          <Text variant="detail" color="muted" numberOfLines={shownLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE, TARGET } from '@/constants/layout';
-import { claimSendKey, growingInput } from '@/lib/messaging/composerInput';
+import { claimSendKey, rowsFor } from '@/lib/messaging/composerInput';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 import { Row } from './Layout';
@@ -9,7 +9,6 @@ import { Row } from './Layout';
 /** An input that grows with its text, and a send button. `label` is its placeholder. */
 export function MessageInput({ label, canSend, onSend, ...input }) {
   const { t } = useTranslation();
-  const { inputStyle, rows } = growingInput(input.value);
 
   function sendOnEnter(event) {
     if (claimSendKey(event) && canSend) onSend();
@@ -22,8 +21,8 @@ export function MessageInput({ label, canSend, onSend, ...input }) {
         aria-label={label}
         placeholder={label}
         style={styles.box}
-        inputStyle={[styles.input, inputStyle]}
-        rows={rows}
+        inputStyle={styles.input}
+        rows={rowsFor(input.value)}
         onKeyPress={sendOnEnter}
         {...input}
       />

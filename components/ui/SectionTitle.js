@@ -3,11 +3,17 @@ import { SPACE } from '@/constants/layout';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 /** `action` holds the props of a button at the end, such as "See all". */
 export function SectionTitle({ title, action, padded, style }) {
   return (
-    <Row padded={padded} style={[styles.row, style]}>
+    <Row
+      gap="md"
+      wrap={useIsCramped()}
+      padded={padded}
+      style={[styles.row, style]}
+    >
       <Text role="heading" aria-level={2} variant="title" style={styles.title}>
         {title}
       </Text>
@@ -20,6 +26,6 @@ export function SectionTitle({ title, action, padded, style }) {
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACE.sm },
-  title: { flex: 1 },
-  action: { marginEnd: -SPACE.md, marginVertical: -SPACE.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginHorizontal: -SPACE.md, marginVertical: -SPACE.sm },
 });

@@ -66,5 +66,5 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACE.sm,
     gap: SPACE.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));

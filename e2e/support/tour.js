@@ -31,7 +31,11 @@ async function findSamples({ student, pro }) {
     professor: ranked[0].id,
     rival: ranked[1].id,
     person: (await firstOf('/connections')).id,
-    conversation: (await firstOf('/conversations')).id,
+    conversation: (
+      await student.ok.post('/conversations', {
+        userId: (await pro.ok.get('/me')).id,
+      })
+    ).id,
     tutor: tutor.id,
     slot: tutor.slots[0].id,
     booking: (await firstOf('/bookings')).id,

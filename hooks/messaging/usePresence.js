@@ -26,6 +26,8 @@ export function usePresence(userId, lastSeenAt) {
   if (!seenAt) return { online: false, label: null };
   const label = online
     ? t('chat.online')
-    : t('chat.lastSeen', { when: format.dayTime(seenAt) });
+    : t('chat.lastSeen', {
+        when: format.dayTime(seenAt, serverNow(), { midSentence: true }),
+      });
   return { online, label };
 }

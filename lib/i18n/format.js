@@ -7,6 +7,12 @@ import { GULF_OFFSET, MINUTE } from '@/domain/time';
 import { serverNow } from '@/lib/api/clock';
 import { i18n } from './index';
 
+const NEAR_DAYS = {
+  '-1': 'time.tomorrow',
+  0: 'time.today',
+  1: 'time.yesterday',
+};
+
 /** A date whose local fields read as the clock in the UAE does at `time`. */
 function inGulfTime(time) {
   const gulf = new Date(new Date(time).getTime() + GULF_OFFSET);
@@ -21,11 +27,12 @@ function createFormatters(language, locale) {
   const clock = pattern('HH:mm');
   const weekday = pattern('EEEE');
 
-  function day(time, now = serverNow()) {
+  function day(time, now = serverNow(), { midSentence } = {}) {
     const daysAgo = differenceInCalendarDays(now, time);
-    if (daysAgo === 0) return t('time.today');
-    if (daysAgo === 1) return t('time.yesterday');
-    if (daysAgo === -1) return t('time.tomorrow');
+    if (daysAgo in NEAR_DAYS) {
+      const name = t(NEAR_DAYS[daysAgo]);
+      return midSentence ? name.toLowerCase() : name;
+    }
     return daysAgo > 0 && daysAgo < 7 ? weekday(time) : date(time);
   }
 
@@ -37,7 +44,7 @@ function createFormatters(language, locale) {
     time: clock,
     month: pattern('MMMM yyyy'),
     shortDate: pattern(language === 'ar' ? 'EEEE d MMMM' : 'EEE d MMM'),
-    dayTime: (time, now) => `${day(time, now)} ${clock(time)}`,
+    dayTime: (time, now, style) => `${day(time, now, style)} ${clock(time)}`,
     ago: (time, now = serverNow()) =>
       now - new Date(time) < MINUTE
         ? t('time.justNow')

@@ -1,5 +1,5 @@
 // A phone's input grows by itself, and its return key starts a new line.
 
-export const growingInput = () => ({});
+export const rowsFor = () => undefined;
 
 export const claimSendKey = () => false;

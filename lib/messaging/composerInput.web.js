@@ -1,10 +1,7 @@
 const hasKeyboard = window.matchMedia('(pointer: fine)').matches;
 
-export const growingInput = (text) => ({
-  inputStyle: { fieldSizing: 'content' },
-  // For browsers without `field-sizing`.
-  rows: text.split('\n').length,
-});
+/** For browsers without `field-sizing`. */
+export const rowsFor = (text) => text.split('\n').length;
 
 /** On a real keyboard Enter sends, and so types nothing, unless with Shift. */
 export function claimSendKey(event) {

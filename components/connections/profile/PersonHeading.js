@@ -24,7 +24,7 @@ export function PersonHeading({ person, children }) {
         {person.displayName}
       </Text>
       {studies ? (
-        <Text color="muted" center>
+        <Text color="muted" center style={styles.studies}>
           {studies}
         </Text>
       ) : null}
@@ -43,6 +43,12 @@ export function PersonHeading({ person, children }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center' },
-  name: { marginTop: SPACE.md },
-  link: { minHeight: TARGET, justifyContent: 'center', marginTop: -SPACE.sm },
+  name: { maxWidth: '100%', marginTop: SPACE.md },
+  studies: { maxWidth: '100%' },
+  link: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingVertical: SPACE.md,
+    marginTop: -SPACE.sm,
+  },
 });

@@ -10,6 +10,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsCramped,
 } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { usePresence } from '@/hooks/messaging/usePresence';
@@ -25,6 +26,10 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
   const { id, partner, unreadCount, muted, isRequest } = conversation;
   const { online } = usePresence(partner?.id, partner?.lastSeenAt);
   const isToday = isSameDay(activeAt, serverNow());
+  const isCramped = useIsCramped();
+  const request = isRequest && (
+    <Badge label={t('chat.request')} tone="warning" />
+  );
 
   const draw = (isSwiped) => (
     <Touchable
@@ -45,7 +50,7 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
             <Text variant="heading" numberOfLines={1} style={styles.name}>
               {partner?.displayName ?? t('people.deleted')}
             </Text>
-            {isRequest && <Badge label={t('chat.request')} tone="warning" />}
+            {!isCramped && request}
           </Row>
           <Text variant="caption" color={unreadCount > 0 ? 'brand' : 'muted'}>
             {isToday ? format.time(activeAt) : format.day(activeAt)}
@@ -66,6 +71,7 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
             />
           )}
         </Row>
+        {isCramped && <Row>{request}</Row>}
       </Column>
     </Touchable>
   );

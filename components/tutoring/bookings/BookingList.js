@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, ListRow, PagedList, Text } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  ListRow,
+  PagedList,
+  Row,
+  Text,
+  useIsCramped,
+} from '@/components/ui';
 import { useBookings } from '@/hooks/tutoring/useBookings';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { STATE_LOOKS } from './states';
@@ -7,6 +15,7 @@ import { STATE_LOOKS } from './states';
 function BookingRow({ booking }) {
   const { t } = useTranslation();
   const lesson = useLessonFormat();
+  const isCramped = useIsCramped();
   const { id, other, state, start, canRate } = booking;
   const badge = canRate
     ? { tone: 'brand', icon: 'star', label: t('tutoring.review.prompt') }
@@ -21,12 +30,17 @@ function BookingRow({ booking }) {
       title={other?.displayName ?? t('people.deleted')}
       subtitle={lesson.day(start)}
       leading={<Avatar name={other?.displayName} url={other?.avatarUrl} />}
-      trailing={<Badge {...badge} />}
+      trailing={!isCramped && <Badge {...badge} />}
       lines={1}
     >
       <Text variant="detail" color="muted">
         {lesson.span(booking)}
       </Text>
+      {isCramped && (
+        <Row>
+          <Badge {...badge} />
+        </Row>
+      )}
     </ListRow>
   );
 }
