@@ -5,6 +5,7 @@ export const STORAGE_KEYS = {
   stores: 'upr.store.',
   settings: 'upr.store.settings',
   session: 'upr.store.session',
+  leftSessions: 'upr.store.leftSessions',
   /** Stores that end with the session. */
   sessionData: 'upr.store.account.session.',
   /** Stores that wait for the same account after its session expires. */

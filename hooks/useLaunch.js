@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
+import { revokeLeftSessions } from '@/lib/accounts/signOut';
 import { allowOfflineLaunch } from '@/lib/device/offlineLaunch';
 import { i18n } from '@/lib/i18n';
-import { watchConnectivity } from '@/lib/query/connectivity';
+import {
+  onConnectivityChange,
+  watchConnectivity,
+} from '@/lib/query/connectivity';
 import { keepQueriesSaved, restoreQueries } from '@/lib/query/persistence';
 import { restoreSavedStores } from '@/stores/savedStore';
 import { restoreSession } from '@/stores/session';
@@ -14,6 +18,7 @@ function followLanguage({ language }) {
 async function restore() {
   await restoreSavedStores();
   await restoreSession();
+  revokeLeftSessions();
   await restoreQueries();
 }
 
@@ -27,6 +32,7 @@ export function useLaunch() {
     const stops = [
       useSettings.subscribe(followLanguage),
       watchConnectivity(),
+      onConnectivityChange((isOnline) => isOnline && revokeLeftSessions()),
       keepQueriesSaved(),
     ];
     // Unreadable storage still leaves an app that can sign in again.

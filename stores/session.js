@@ -10,12 +10,13 @@ export const useSession = createSavedStore(
   STORAGE_KEYS.session,
   () => ({
     token: null,
+    sessionId: null,
     user: null,
     ownerId: null,
     returnTo: null,
     leftByChoice: false,
   }),
-  ({ user, ownerId }) => ({ user, ownerId })
+  ({ sessionId, user, ownerId }) => ({ sessionId, user, ownerId })
 );
 
 const endListeners = new Set();
@@ -33,12 +34,18 @@ export async function restoreSession() {
   useSession.setState(token && user ? { token } : { token: null, user: null });
 }
 
-export async function beginSession({ token, user }) {
+export async function beginSession({ token, sessionId, user }) {
   const { ownerId } = useSession.getState();
   if (ownerId !== user.id) eraseSavedStores(STORAGE_KEYS.keptData);
   if (ownerId && ownerId !== user.id) useSession.setState({ returnTo: null });
   await tokenVault.write(token);
-  useSession.setState({ token, user, ownerId: user.id, leftByChoice: false });
+  useSession.setState({
+    token,
+    sessionId,
+    user,
+    ownerId: user.id,
+    leftByChoice: false,
+  });
 }
 
 /** Ignores an answer that arrives after its account has left. */
@@ -47,7 +54,12 @@ export function setSessionUser(user) {
 }
 
 export async function endSession({ expired = false } = {}) {
-  useSession.setState({ token: null, user: null, leftByChoice: !expired });
+  useSession.setState({
+    token: null,
+    sessionId: null,
+    user: null,
+    leftByChoice: !expired,
+  });
   for (const listener of endListeners) listener({ expired });
   eraseSavedStores(STORAGE_KEYS.sessionData);
   if (!expired) {

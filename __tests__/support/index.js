@@ -38,7 +38,8 @@ export async function openApp(
   const requests = fakeServer({ 'GET /meta': META, 'GET /me': me, ...answers });
   setLanguage(language);
   I18nManager.forceRTL(language === 'ar');
-  if (me) await beginSession({ token: 'token', user: me });
+  if (me)
+    await beginSession({ token: 'token', sessionId: 'session', user: me });
 
   const app = renderRouter('./app', { initialUrl: url });
   watchForStrayText(app);

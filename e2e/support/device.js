@@ -6,7 +6,11 @@ async function deviceStorage({ user, theme = 'system', language = 'en' }) {
   if (user) {
     const me = await user.ok.get('/me');
     items[STORAGE_KEYS.token] = user.token;
-    items[STORAGE_KEYS.session] = saved({ user: me, ownerId: me.id });
+    items[STORAGE_KEYS.session] = saved({
+      user: me,
+      sessionId: user.sessionId,
+      ownerId: me.id,
+    });
   }
   return Object.entries(items).map(([name, value]) => ({ name, value }));
 }

@@ -5,6 +5,7 @@ export const fetchMeta = () => api.get('/meta');
 export const signIn = (credentials) => api.post('/auth/signin', credentials);
 export const signUp = (account) => api.post('/auth/signup', account);
 export const revokeToken = (token) => api.post('/auth/signout', {}, { token });
+export const revokeSession = (id) => api.delete(`/auth/sessions/${id}`);
 export const requestResetCode = (address) =>
   api.post('/auth/reset-code', address);
 export const resetPassword = (reset) => api.post('/auth/reset-password', reset);

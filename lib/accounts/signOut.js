@@ -1,21 +1,28 @@
-import { onConnectivityChange } from '@/lib/query/connectivity';
+import {
+  addLeftSession,
+  forgetLeftSession,
+  useLeftSessions,
+} from '@/stores/leftSessions';
 import { endSession, useSession } from '@/stores/session';
-import { revokeToken } from './service';
+import { revokeSession, revokeToken } from './service';
 
-// The token waits in memory only, since nothing of the account may stay on disk.
-function revokeWhenOnline(token) {
-  revokeToken(token).catch((error) => {
-    if (!error.isTemporary) return;
-    const stopWaiting = onConnectivityChange((isOnline) => {
-      if (!isOnline) return;
-      stopWaiting();
-      revokeWhenOnline(token);
-    });
-  });
-}
+// After any failure the id stays, for the next launch or reconnection.
+const forgetOnceRevoked = (id, revoking) =>
+  revoking.then(
+    () => forgetLeftSession(id),
+    () => {}
+  );
 
 /** Clears this device at once, whether or not the server can be told. */
 export function signOut() {
-  revokeWhenOnline(useSession.getState().token);
+  const { token, sessionId } = useSession.getState();
+  addLeftSession(sessionId);
+  forgetOnceRevoked(sessionId, revokeToken(token));
   return endSession();
+}
+
+/** Tells the server of the sign-outs that it missed. */
+export function revokeLeftSessions() {
+  for (const id of useLeftSessions.getState().ids)
+    forgetOnceRevoked(id, revokeSession(id));
 }

@@ -41,4 +41,8 @@ export const ownUser = z.object({
   createdAt: z.string(),
 });
 
-export const signedIn = z.object({ token: z.string(), user: ownUser });
+export const signedIn = z.object({
+  token: z.string(),
+  sessionId: z.string(),
+  user: ownUser,
+});

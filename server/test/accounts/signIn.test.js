@@ -142,3 +142,24 @@ test('an account survives a restart', async () => {
   await server.restart();
   assert.equal((await student.ok.get('/me')).id, student.id);
 });
+
+test('a session’s id ends that session alone, and signs nobody in', async () => {
+  const user = await server.signUp();
+  const other = await server.guest.ok.post('/auth/signin', {
+    email: user.email,
+    password: PASSWORD,
+  });
+  assertRefused(
+    await createClient(server, other.sessionId).get('/me'),
+    401,
+    'signed_out'
+  );
+
+  await server.guest.ok.delete(`/auth/sessions/${other.sessionId}`);
+  assertRefused(
+    await createClient(server, other.token).get('/me'),
+    401,
+    'signed_out'
+  );
+  await user.ok.get('/me');
+});

@@ -11,6 +11,7 @@ export const ACCESS = {
     'GET /playback/:ticket',
     'POST /auth/signup',
     'POST /auth/signin',
+    'DELETE /auth/sessions/:id',
     'POST /auth/reset-code',
     'POST /auth/reset-password',
   ],

@@ -53,15 +53,18 @@ export async function signUp(
     ...profile
   } = {}
 ) {
-  const { token } = await createClient(server).ok.post('/auth/signup', {
-    email,
-    password: PASSWORD,
-    displayName,
-    universityId,
-  });
+  const { token, sessionId } = await createClient(server).ok.post(
+    '/auth/signup',
+    {
+      email,
+      password: PASSWORD,
+      displayName,
+      universityId,
+    }
+  );
   const client = createClient(server, token);
   const user = await client.ok.patch('/me', { onboarded: true, ...profile });
-  return { ...client, id: user.id, email: user.email, user };
+  return { ...client, sessionId, id: user.id, email: user.email, user };
 }
 
 export function formWith(bytes, name = 'file', fields = {}) {

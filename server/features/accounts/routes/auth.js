@@ -4,7 +4,7 @@ import {
   signInSchema,
   signUpSchema,
 } from '#domain/accounts.js';
-import { noContent } from '#server/support/schemas.js';
+import { idParams, noContent } from '#server/support/schemas.js';
 import { signedIn } from '../responses.js';
 import { requestReset, resetPassword } from '../rules/passwordChanges.js';
 import { endSession } from '../rules/sessions.js';
@@ -35,6 +35,17 @@ export function authRoutes(app, context) {
     config: { access: 'account' },
     schema: { summary: 'End this session', response: noContent },
     handler: ({ user }) => endSession(context, user.sessionId),
+  });
+
+  app.delete('/auth/sessions/:id', {
+    config: { access: 'public' },
+    schema: {
+      summary:
+        'End a session by its id, for a device that has erased its token',
+      params: idParams,
+      response: noContent,
+    },
+    handler: ({ params }) => endSession(context, params.id),
   });
 
   app.post('/auth/reset-code', {

@@ -3,7 +3,7 @@ import { transaction } from '#server/db/transaction.js';
 import { requireUniversity } from '#server/features/catalog/universities/rules.js';
 import { ApiError, fieldError } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
-import { newId } from '#server/support/ids.js';
+import { digest, newId } from '#server/support/ids.js';
 import { resetLimit, spend } from '#server/support/limits.js';
 import { findUserByEmail, insertUser, lockUser } from '../queries/users.js';
 import { forgiveGuesses, hashPassword, isPasswordOf } from './passwords.js';
@@ -27,10 +27,14 @@ export async function resumeSignIn(context, email, address) {
   await resetLimit(context, GUESSES_FROM_ANYWHERE, email);
 }
 
-const enter = async (tx, userId) => ({
-  token: await startSession(tx, userId),
-  user: await readProfile(tx, userId),
-});
+async function enter(tx, userId) {
+  const token = await startSession(tx, userId);
+  return {
+    token,
+    sessionId: digest(token),
+    user: await readProfile(tx, userId),
+  };
+}
 
 export async function signUp(context, { password, ...profile }, address) {
   await requireUniversity(context.db, profile.universityId);
