@@ -1,6 +1,7 @@
 import { toWesternDigits } from '#domain/text.js';
 import { ApiError } from '#server/support/errors.js';
 import { findArabicAbuse } from './textCheck/arabic.js';
+import { findArabiziAbuse } from './textCheck/arabizi.js';
 import { findEmails, findPhones } from './textCheck/contacts.js';
 import { findEnglishAbuse } from './textCheck/english.js';
 
@@ -16,7 +17,11 @@ export function findProblems(text) {
   // Wide letters and invisible characters change nothing for a reader.
   const plain = toWesternDigits(text.normalize('NFKC').replace(/\p{Cf}/gu, ''));
   return Object.entries({
-    abuse: [...findEnglishAbuse(plain), ...findArabicAbuse(plain)],
+    abuse: [
+      ...findEnglishAbuse(plain),
+      ...findArabicAbuse(plain),
+      ...findArabiziAbuse(plain),
+    ],
     phone: findPhones(plain),
     email: findEmails(plain),
   })

@@ -29,8 +29,6 @@ const ALWAYS = new RegExp(
     'go to hell|kys|stfu',
     "i(?:['’]ll| will| want to) kill (?:you|him|her)",
     'hope (?:s?he|you) dies?',
-    // Arabic in Latin letters.
-    'shar?m[ou]+ta?h?|k[ou]ss? ?[ou]mm?[aeio]k|ya (?:[7h]e?mar|kalb|[7h]ay[ao]?wan)',
   ].join('|')})\\b`,
   'gi'
 );
