@@ -131,11 +131,11 @@ export default defineConfig([
     }),
   },
   {
-    files: ['server/features/**/{rules,rules/*}.js'],
+    files: ['server/features/**/{rules,rules/**/*}.js'],
     rules: banImports(serverLayer('routes')),
   },
   {
-    files: ['server/features/**/{queries,queries/*}.js'],
+    files: ['server/features/**/{queries,queries/**/*}.js'],
     rules: banImports(serverLayer('routes|rules')),
   },
   {

@@ -1,15 +1,15 @@
 import { HOUR } from '#domain/time.js';
-import { allowanceRoutes } from './allowance/routes.js';
-import { dropPastUsage } from './allowance/rules.js';
-import { createModel } from './model/client.js';
-import { ModelCalls } from './model/ModelCalls.js';
-import { movePlans } from './plans/queries.js';
-import { planRoutes } from './plans/routes.js';
-import { dropUnsavedPlans, exportPlans } from './plans/rules.js';
-import { reportRoutes } from './reports/routes.js';
-import { moveThreads } from './threads/queries.js';
-import { threadRoutes } from './threads/routes.js';
-import { exportThreads } from './threads/rules.js';
+import { movePlans } from './queries/plans.js';
+import { moveThreads } from './queries/threads.js';
+import { allowanceRoutes } from './routes/allowance.js';
+import { planRoutes } from './routes/plans.js';
+import { reportRoutes } from './routes/reports.js';
+import { threadRoutes } from './routes/threads.js';
+import { dropPastUsage } from './rules/allowance.js';
+import { createModel } from './rules/model/client.js';
+import { ModelCalls } from './rules/model/ModelCalls.js';
+import { dropUnsavedPlans, exportPlans } from './rules/plans.js';
+import { exportThreads } from './rules/threads.js';
 
 export default {
   routes: [allowanceRoutes, threadRoutes, planRoutes, reportRoutes],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createModel } from '#server/features/assistant/model/client.js';
+import { createModel } from '#server/features/assistant/rules/model/client.js';
 import { assertRefused } from '../support/client.js';
 import { sendAnswer, sendJson, sendOverflow } from '../support/model.js';
 import { useServer } from '../support/useServer.js';

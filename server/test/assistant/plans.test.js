@@ -9,7 +9,7 @@ import {
   MAX_TOPICS,
 } from '#domain/studyPlans.js';
 import { DAY } from '#domain/time.js';
-import { dropUnsavedPlans } from '#server/features/assistant/plans/rules.js';
+import { dropUnsavedPlans } from '#server/features/assistant/rules/plans.js';
 import { addCourse } from '../support/catalog.js';
 import { assertRefused, PASSWORD } from '../support/client.js';
 import { SAMPLE_TOPICS, sendAnswer } from '../support/model.js';

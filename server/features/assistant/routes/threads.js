@@ -7,7 +7,7 @@ import {
 } from '#server/support/paging.js';
 import { idParams, noContent } from '#server/support/schemas.js';
 import { answer, message, thread } from '../responses.js';
-import { answerQuestion } from './answer.js';
+import { answerQuestion } from '../rules/answer.js';
 import {
   pageMessages,
   pageThreads,
@@ -15,7 +15,7 @@ import {
   removeThread,
   startThread,
   tagThread,
-} from './rules.js';
+} from '../rules/threads.js';
 
 export function threadRoutes(app, context) {
   app.get('/ai/threads', {

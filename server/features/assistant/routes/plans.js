@@ -13,7 +13,7 @@ import {
   readPlan,
   removePlan,
   savePlan,
-} from './rules.js';
+} from '../rules/plans.js';
 
 export function planRoutes(app, context) {
   app.post('/ai/plans', {

@@ -9,8 +9,6 @@ import { fieldError, found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
-import { consultModel } from '../model/consult.js';
-import { dated, presentPlan } from '../present.js';
 import {
   deletePlan,
   deleteUnsavedBefore,
@@ -19,7 +17,9 @@ import {
   listPlansOf,
   listSavedPlans,
   markSaved,
-} from './queries.js';
+} from '../queries/plans.js';
+import { consultModel } from './model/consult.js';
+import { dated, presentPlan } from './present.js';
 import { suggestTopics } from './topics.js';
 
 const OWN_PLANS = { name: 'plan', max: 100, window: DAY };

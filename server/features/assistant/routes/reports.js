@@ -7,7 +7,7 @@ import {
 } from '#server/support/paging.js';
 import { idParams, noContent } from '#server/support/schemas.js';
 import { reportedAnswer } from '../responses.js';
-import { pageReports, reportAnswer, reviewReport } from './rules.js';
+import { pageReports, reportAnswer, reviewReport } from '../rules/reports.js';
 
 export function reportRoutes(app, context) {
   app.post('/ai/messages/:id/reports', {

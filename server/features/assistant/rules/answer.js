@@ -4,17 +4,17 @@ import { transaction } from '#server/db/transaction.js';
 import { listEnrolledCourses } from '#server/features/accounts/queries/enrolments.js';
 import { found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
-import { readAllowance } from '../allowance/rules.js';
-import { consultModel } from '../model/consult.js';
-import { modelFailure } from '../model/failures.js';
-import { ANSWER_TOKENS, chatPrompt, mostTokens } from '../model/prompts.js';
-import { presentMessage } from '../present.js';
 import {
   extendThread,
   findThread,
   listMessages,
   updateThread,
-} from './queries.js';
+} from '../queries/threads.js';
+import { readAllowance } from './allowance.js';
+import { consultModel } from './model/consult.js';
+import { modelFailure } from './model/failures.js';
+import { ANSWER_TOKENS, chatPrompt, mostTokens } from './model/prompts.js';
+import { presentMessage } from './present.js';
 
 const MOST_HISTORY = 40;
 const TITLE_LENGTH = 80;

@@ -4,13 +4,13 @@ import { audit } from '#server/features/moderation/audit.js';
 import { found } from '#server/support/errors.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
-import { dated } from '../present.js';
 import {
   closeReport,
   findOwnAnswer,
   insertReport,
   listOpenReports,
-} from './queries.js';
+} from '../queries/reports.js';
+import { dated } from './present.js';
 
 const REPORTS = { name: 'answerReport', max: 20, window: DAY };
 

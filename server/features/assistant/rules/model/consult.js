@@ -1,6 +1,6 @@
 import { isStorable } from '#domain/text.js';
 import { ApiError } from '#server/support/errors.js';
-import { reserveMessage } from '../allowance/rules.js';
+import { reserveMessage } from '../allowance.js';
 import { modelFailure } from './failures.js';
 
 async function complete({ model, log }, request) {

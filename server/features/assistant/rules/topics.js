@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { isStorable, truncate } from '#domain/text.js';
 import { MAX_TOPIC_LENGTH, MAX_TOPICS } from '#domain/studyPlans.js';
+import { isStorable, truncate } from '#domain/text.js';
 import { listEnrolledCourses } from '#server/features/accounts/queries/enrolments.js';
 import { findUser } from '#server/features/accounts/queries/users.js';
 import { found } from '#server/support/errors.js';
-import { modelFailure } from '../model/failures.js';
-import { topicsPrompt } from '../model/prompts.js';
+import { modelFailure } from './model/failures.js';
+import { topicsPrompt } from './model/prompts.js';
 
 const FEWEST = 6;
 const MOST = 16;

@@ -1,5 +1,5 @@
 import { allowance } from '../responses.js';
-import { readAllowance } from './rules.js';
+import { readAllowance } from '../rules/allowance.js';
 
 export function allowanceRoutes(app, context) {
   app.get('/ai/allowance', {

@@ -4,7 +4,6 @@ import { found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';
-import { dated, presentMessage, presentThread } from '../present.js';
 import {
   deleteThread,
   findThread,
@@ -13,7 +12,8 @@ import {
   listMessagesOf,
   listThreads,
   updateThread,
-} from './queries.js';
+} from '../queries/threads.js';
+import { dated, presentMessage, presentThread } from './present.js';
 
 const NEW_THREADS = { name: 'thread', max: 500, window: DAY };
 

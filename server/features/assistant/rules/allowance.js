@@ -7,7 +7,7 @@ import {
   deleteUsageBefore,
   readUsed,
   uncountMessage,
-} from './queries.js';
+} from '../queries/allowance.js';
 
 const limitOf = ({ clock }, user) =>
   DAILY_MESSAGES[currentTier(user, clock.now())];
