@@ -3,7 +3,6 @@ import { clearable, id, text } from './fields.js';
 import { MINUTE } from './time.js';
 
 const MAX_QUESTION_LENGTH = 4000;
-export const MAX_REPORT_LENGTH = 500;
 
 /** How long the server waits for the model. The app waits longer. */
 export const MODEL_TIMEOUT = 2 * MINUTE;
@@ -11,7 +10,3 @@ export const MODEL_TIMEOUT = 2 * MINUTE;
 export const threadSchema = z.object({ courseId: clearable(id) });
 
 export const questionSchema = z.object({ text: text(1, MAX_QUESTION_LENGTH) });
-
-export const answerReportSchema = z.object({
-  reason: text(1, MAX_REPORT_LENGTH),
-});

@@ -26,7 +26,7 @@ const SCORED = Object.fromEntries(
 const roundHalfUp = (sum, count) => Math.floor((2 * sum + count) / (2 * count));
 
 /** The mean of `count` integers, rounded half up to one decimal. */
-export const mean = (sum, count) => roundHalfUp(10 * sum, count) / 10;
+const mean = (sum, count) => roundHalfUp(10 * sum, count) / 10;
 
 /** The sum of the stars that make a review's overall score. */
 export const pointsOf = (kind, ratings) =>

@@ -4,7 +4,6 @@ import { CRITERIA } from './ratings.js';
 
 export const REVIEW_LENGTH = { min: 30, max: 1000 };
 const MAX_GRADE_LENGTH = 16;
-export const MAX_REASON_LENGTH = 500;
 export const MAX_COURSES_PER_PROFESSOR = 5;
 export const DAILY_REVIEWS = 20;
 export const DAILY_REPORTS = 20;
@@ -44,10 +43,6 @@ export const professorReviewSchema = z.object({
 export const universityReviewSchema = z.object({
   ratings: ratingsOf('university'),
   text: reviewText,
-});
-
-export const reviewReportSchema = z.object({
-  reason: text(1, MAX_REASON_LENGTH),
 });
 
 /** `editions` maps an id to the edition that the moderator read. */

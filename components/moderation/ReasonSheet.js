@@ -7,7 +7,7 @@ import {
   SubmitButton,
   Text,
 } from '@/components/ui';
-import { MAX_REPORT_DETAILS, reportFormSchema } from '@/domain/reportForm';
+import { MAX_REPORT_DETAILS, reportFormSchema } from '@/domain/reports';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/feedback/toast';
 import { REPORT_TOPICS, writeReason } from '@/lib/moderation/reasons';

@@ -1,4 +1,4 @@
-export const PROFESSOR_CRITERIA = [
+const PROFESSOR_CRITERIA = [
   'Teaching quality',
   'Grading fairness',
   'Communication',

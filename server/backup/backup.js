@@ -1,5 +1,6 @@
 import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { toIso } from '#domain/time.js';
 import { listMigrations, listTables } from '#server/db/migrate.js';
 import { OperatorError } from '#server/support/errors.js';
 import { holdingRemovedMedia } from '#server/support/media.js';
@@ -65,7 +66,7 @@ export async function backUp(context, folder) {
     const migrations = await listMigrations();
     const manifest = await holdingRemovedMedia(context, async (held) => ({
       format: FORMAT,
-      createdAt: new Date(context.clock.now()).toISOString(),
+      createdAt: toIso(context.clock.now()),
       migrations,
       tables: await saveTables(context, migrations, paths.tables),
       media: await saveMedia(context.config, held, paths.media),

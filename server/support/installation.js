@@ -1,3 +1,5 @@
+import { insertIfNew } from '#server/db/insertIfNew.js';
+
 /** A fact about this installation that every process shares, or undefined. */
 export async function readFact(db, key) {
   const row = await db
@@ -10,10 +12,6 @@ export async function readFact(db, key) {
 
 /** Stores `value` unless the key has one, and gives back the one that holds. */
 export async function keepFact(db, key, value) {
-  await db
-    .insertInto('installation')
-    .values({ key, value })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertIfNew(db, 'installation', { key, value });
   return readFact(db, key);
 }

@@ -4,8 +4,10 @@ import { DAY } from '#domain/time.js';
 import { newId } from './ids.js';
 
 const HOLDS = '.held';
+export const INCOMING = 'incoming';
+
 /** Folders of `mediaDir` that hold nothing worth keeping. */
-export const SCRATCH_FOLDERS = [HOLDS, 'incoming'];
+export const SCRATCH_FOLDERS = [HOLDS, INCOMING];
 
 async function listHolds({ mediaDir }) {
   const names = await readdir(path.join(mediaDir, HOLDS)).catch(() => []);

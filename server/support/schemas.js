@@ -5,5 +5,11 @@ export const idParams = z.object({ id });
 
 export const optionalText = z.string().nullable();
 
+export const courseBrief = z.object({
+  id: z.string(),
+  code: z.string(),
+  title: z.string(),
+});
+
 /** The response of a route that has nothing to say. Its handler returns nothing. */
 export const noContent = { 204: z.null() };

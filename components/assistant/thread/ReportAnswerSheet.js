@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Field, FormError, Sheet, SubmitButton } from '@/components/ui';
-import { answerReportSchema, MAX_REPORT_LENGTH } from '@/domain/assistant';
+import { reportSchema, MAX_REASON_LENGTH } from '@/domain/reports';
 import { useReportAnswer } from '@/hooks/assistant/useAnswerReports';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/feedback/toast';
@@ -8,7 +8,7 @@ import { showToast } from '@/lib/feedback/toast';
 export function ReportAnswerSheet({ message, onClose }) {
   const { t } = useTranslation();
   const report = useReportAnswer(message.threadId);
-  const form = useSchemaForm(answerReportSchema, {
+  const form = useSchemaForm(reportSchema, {
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await report.mutateAsync({ id: message.id, reason });
@@ -25,7 +25,7 @@ export function ReportAnswerSheet({ message, onClose }) {
         label={t('hakeem.report.reason')}
         hint={t('hakeem.report.privacy')}
         multiline
-        max={MAX_REPORT_LENGTH}
+        max={MAX_REASON_LENGTH}
       />
       <FormError form={form} />
       <SubmitButton form={form} label={t('hakeem.report.submit')} />

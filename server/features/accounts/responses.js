@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { optionalText } from '#server/support/schemas.js';
+import { TIERS } from '#domain/tiers.js';
+import { courseBrief, optionalText } from '#server/support/schemas.js';
 
 /** A user as they see themselves. Nobody else receives this shape. */
 export const ownUser = z.object({
@@ -21,12 +22,10 @@ export const ownUser = z.object({
   year: z.int().nullable(),
   bio: optionalText,
   courseIds: z.array(z.string()),
-  courses: z.array(
-    z.object({ id: z.string(), code: z.string(), title: z.string() })
-  ),
+  courses: z.array(courseBrief),
   language: z.string(),
   role: z.enum(['student', 'tutor', 'admin']),
-  tier: z.enum(['free', 'pro', 'max']),
+  tier: z.enum(TIERS),
   tierExpiresAt: optionalText,
   verified: z.boolean(),
   onboarded: z.boolean(),

@@ -1,11 +1,6 @@
 import * as z from 'zod';
-import { optionalText } from '#server/support/schemas.js';
+import { courseBrief, optionalText } from '#server/support/schemas.js';
 const state = z.enum(['none', 'requested', 'incoming', 'connected']);
-const course = z.object({
-  id: z.string(),
-  code: z.string(),
-  title: z.string(),
-});
 
 /**
  * What any signed-in user may know of another. The verified mark is left out:
@@ -34,7 +29,7 @@ export const profile = relatedPerson.extend({
   bio: optionalText,
   isTutor: z.boolean(),
   blocked: z.boolean(),
-  courses: z.array(course.extend({ shared: z.boolean() })),
+  courses: z.array(courseBrief.extend({ shared: z.boolean() })),
   mutualCount: z.int(),
   mutuals: z.array(person),
 });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { BOOKING_STATES, TUTOR_STATUSES } from '#domain/tutoring.js';
 import { person } from '#server/features/connections/responses.js';
 import { reviewList } from '#server/features/reviews/responses.js';
-import { optionalText } from '#server/support/schemas.js';
+import { courseBrief, optionalText } from '#server/support/schemas.js';
 
 export const slot = z.object({
   id: z.string(),
@@ -14,9 +14,7 @@ export const slot = z.object({
 
 export const listedTutor = person.extend({
   hourlyRateAed: z.int(),
-  subjects: z.array(
-    z.object({ id: z.string(), code: z.string(), title: z.string() })
-  ),
+  subjects: z.array(courseBrief),
   ratingAvg: z.number().nullable(),
   reviewCount: z.int(),
 });

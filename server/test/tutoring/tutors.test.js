@@ -122,6 +122,7 @@ test('the list filters by course and price, cheapest first, and follows a merge'
     ids.slice(0, 3)
   );
   assert.deepEqual(await list('maxRate=30'), [ids[0], other.id, ids[1]]);
+  assert.deepEqual(await list('courseId=&maxRate='), await list(''));
   await transaction(server.context, (tx) =>
     runHook(tx, 'course.merging', { fromId: twin.id, intoId: course.id })
   );
@@ -129,6 +130,29 @@ test('the list filters by course and price, cheapest first, and follows a merge'
     ids[0],
     other.id,
   ]);
+});
+
+test('subjects saved during a merge end at the course that stays', async () => {
+  const [tutor, moderator] = [
+    await addTutor(server),
+    await server.signUpAdmin(),
+  ];
+  for (let round = 0; round < 5; round++) {
+    const [from, into] = [await addCourse(server), await addCourse(server)];
+    await Promise.all([
+      moderator.ok.post(`/admin/courses/${from.id}/merge`, { intoId: into.id }),
+      tutor.ok.put('/me/tutoring', {
+        bio: BIO,
+        subjects: [from.id],
+        hourlyRateAed: 90,
+      }),
+    ]);
+    const { profile } = await tutor.ok.get('/me/tutoring');
+    assert.deepEqual(
+      profile.subjects.map(({ id }) => id),
+      [into.id]
+    );
+  }
 });
 
 test('tutors of my own university lead the list, also after one of them moves', async () => {

@@ -1,4 +1,5 @@
 import { insertRows } from '#server/db/insertRows.js';
+import { moveRows } from '#server/db/moveRows.js';
 
 export const listEnrolledCourses = (db, userId) =>
   db
@@ -9,26 +10,11 @@ export const listEnrolledCourses = (db, userId) =>
     .orderBy('codeKey')
     .execute();
 
-export const findCourses = (db, universityId, ids) =>
-  db
-    .selectFrom('courses')
-    .select(['id', 'mergedInto'])
-    .where('id', 'in', ids)
-    .where('universityId', '=', universityId)
-    .execute();
-
 export async function replaceEnrolments(db, userId, courseIds) {
   await db.deleteFrom('enrolments').where('userId', '=', userId).execute();
   const rows = courseIds.map((courseId) => ({ userId, courseId }));
   await insertRows(db, 'enrolments', rows, { skipExisting: true });
 }
 
-export async function moveEnrolments(db, { fromId, intoId }) {
-  const moved = await db
-    .deleteFrom('enrolments')
-    .where('courseId', '=', fromId)
-    .returning('userId')
-    .execute();
-  const rows = moved.map(({ userId }) => ({ userId, courseId: intoId }));
-  await insertRows(db, 'enrolments', rows, { skipExisting: true });
-}
+export const moveEnrolments = (db, merge) =>
+  moveRows(db, 'enrolments', 'courseId', merge);

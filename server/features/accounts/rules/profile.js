@@ -1,13 +1,12 @@
 import { currentTier } from '#domain/accounts.js';
 import { toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
+import { claimCourses } from '#server/features/catalog/courses/requireCourse.js';
 import { findUniversity } from '#server/features/catalog/universities/queries.js';
 import { requireUniversity } from '#server/features/catalog/universities/rules.js';
-import { claim } from '#server/features/reviews/queries/totals.js';
-import { fieldError, found } from '#server/support/errors.js';
+import { found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import {
-  findCourses,
   listEnrolledCourses,
   replaceEnrolments,
 } from '../queries/enrolments.js';
@@ -31,26 +30,12 @@ export async function readProfile({ db, clock }, userId) {
   };
 }
 
-async function enrol({ db }, user, courseIds) {
-  // Claimed, so that a merge cannot leave the enrolment behind.
-  await claim(db, ...courseIds);
-  const courses =
-    courseIds.length > 0
-      ? await findCourses(db, user.universityId, courseIds)
-      : [];
-  if (courses.length < new Set(courseIds).size) {
-    throw fieldError(
-      400,
-      'courseIds',
-      'unknown_course',
-      'Choose courses of your university.'
-    );
-  }
-  await replaceEnrolments(
-    db,
-    user.id,
-    courses.map(({ id, mergedInto }) => mergedInto ?? id)
-  );
+async function enrol({ db }, { id, universityId }, courseIds) {
+  const current = await claimCourses(db, courseIds, {
+    field: 'courseIds',
+    universityId,
+  });
+  await replaceEnrolments(db, id, current);
 }
 
 const toColumn = ([name, value]) => [

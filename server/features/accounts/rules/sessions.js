@@ -55,3 +55,6 @@ export const dropIdleSessions = (context) =>
   endSessions(context, (row) =>
     row('lastUsedAt', '<', context.clock.now() - IDLE_LIFETIME)
   );
+
+export const setPushToken = ({ db }, { sessionId }, pushToken) =>
+  updateSession(db, sessionId, { pushToken });

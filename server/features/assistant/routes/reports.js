@@ -1,4 +1,4 @@
-import { answerReportSchema } from '#domain/assistant.js';
+import { reportSchema } from '#domain/reports.js';
 import {
   numberKey,
   pageOf,
@@ -14,7 +14,7 @@ export function reportRoutes(app, context) {
     schema: {
       summary: 'Show an answer and its question to the moderators',
       params: idParams,
-      body: answerReportSchema,
+      body: reportSchema,
       response: noContent,
     },
     handler: ({ user, params, body }) =>

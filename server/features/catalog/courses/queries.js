@@ -19,6 +19,13 @@ export async function findCurrentCourse(db, id) {
   return course?.mergedInto ? findCourse(db, course.mergedInto) : course;
 }
 
+export const findCourses = (db, ids) =>
+  db
+    .selectFrom('courses')
+    .select(['id', 'universityId', 'mergedInto'])
+    .where('id', 'in', ids)
+    .execute();
+
 /** The rows with these codes, those that point at another course included. */
 export const findCoursesByKey = (db, universityId, codeKeys) =>
   db

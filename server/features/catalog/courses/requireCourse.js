@@ -1,5 +1,6 @@
+import { claim } from '#server/features/reviews/queries/totals.js';
 import { fieldError } from '#server/support/errors.js';
-import { findCurrentCourse } from './queries.js';
+import { findCourses, findCurrentCourse } from './queries.js';
 
 /** The course that a form's `courseId` names, or the one that it was merged into. */
 export async function requireCourse(db, id) {
@@ -27,4 +28,27 @@ export async function requireCourseAt(db, universityId, id) {
     );
   }
   return course;
+}
+
+/**
+ * Today's ids of the courses in a form's `field`, all at `universityId` if that is given.
+ * They are claimed, so that a merge cannot leave the caller's rows behind.
+ */
+export async function claimCourses(db, ids, { field, universityId }) {
+  if (ids.length === 0) return [];
+  await claim(db, ...ids);
+  const courses = (await findCourses(db, ids)).filter(
+    (course) => !universityId || course.universityId === universityId
+  );
+  if (courses.length < new Set(ids).size) {
+    throw fieldError(
+      400,
+      field,
+      'unknown_course',
+      universityId
+        ? 'Choose courses of your university.'
+        : 'Choose courses from the list.'
+    );
+  }
+  return courses.map(({ id, mergedInto }) => mergedInto ?? id);
 }

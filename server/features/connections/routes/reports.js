@@ -1,4 +1,4 @@
-import { reviewReportSchema as reportSchema } from '#domain/reviews.js';
+import { reportSchema } from '#domain/reports.js';
 import {
   numberKey,
   pageOf,

@@ -1,15 +1,14 @@
 import { pushTokenSchema } from '#domain/messaging.js';
-import { updateSession } from '#server/features/accounts/queries/sessions.js';
+import { setPushToken } from '#server/features/accounts/rules/sessions.js';
 import { noContent } from '#server/support/schemas.js';
 
-export function pushRoutes(app, { db }) {
+export function pushRoutes(app, context) {
   app.put('/me/push-token', {
     schema: {
       summary: 'Set or clear this session’s push token',
       body: pushTokenSchema,
       response: noContent,
     },
-    handler: ({ user, body }) =>
-      updateSession(db, user.sessionId, { pushToken: body.token }),
+    handler: ({ user, body }) => setPushToken(context, user, body.token),
   });
 }

@@ -3,9 +3,7 @@ import path from 'node:path';
 import { HOUR } from '#domain/time.js';
 import { fieldError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
-import { SCRATCH_FOLDERS } from '#server/support/media.js';
-
-const INCOMING = 'incoming';
+import { INCOMING, SCRATCH_FOLDERS } from '#server/support/media.js';
 
 export const mediaFile = ({ config }, videoPath) =>
   path.join(config.mediaDir, videoPath);

@@ -1,6 +1,6 @@
+import { reportSchema } from '#domain/reports.js';
 import {
   professorReviewSchema,
-  reviewReportSchema,
   universityReviewSchema,
 } from '#domain/reviews.js';
 import { idParams, noContent } from '#server/support/schemas.js';
@@ -66,7 +66,7 @@ export function reviewRoutes(app, context) {
     schema: {
       summary: 'Report a review; three users’ reports hide it',
       params: idParams,
-      body: reviewReportSchema,
+      body: reportSchema,
       response: noContent,
     },
     handler: ({ user, params, body }) =>

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { inJson } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
+import { moveRows } from '#server/db/moveRows.js';
 import { precompile } from '#server/db/precompile.js';
 import { precompilePage } from '#server/db/precompilePage.js';
 import {
@@ -109,32 +110,11 @@ const selectSubjects = precompile((db, { tutorIds }) =>
 export const listSubjects = (db, tutorIds) =>
   selectSubjects(db, { tutorIds: JSON.stringify(tutorIds) });
 
-export const findCourses = (db, ids) =>
-  db
-    .selectFrom('courses')
-    .select(['id', 'mergedInto'])
-    .where('id', 'in', ids)
-    .execute();
-
-const insertSubjects = (db, rows) =>
-  insertRows(db, 'tutorSubjects', rows, { skipExisting: true });
-
 export async function replaceSubjects(db, tutorId, courseIds) {
   await db.deleteFrom('tutorSubjects').where('tutorId', '=', tutorId).execute();
-  await insertSubjects(
-    db,
-    courseIds.map((courseId) => ({ tutorId, courseId }))
-  );
+  const rows = courseIds.map((courseId) => ({ tutorId, courseId }));
+  await insertRows(db, 'tutorSubjects', rows, { skipExisting: true });
 }
 
-export async function moveSubjects(db, { fromId, intoId }) {
-  const moved = await db
-    .deleteFrom('tutorSubjects')
-    .where('courseId', '=', fromId)
-    .returning('tutorId')
-    .execute();
-  await insertSubjects(
-    db,
-    moved.map(({ tutorId }) => ({ tutorId, courseId: intoId }))
-  );
-}
+export const moveSubjects = (db, merge) =>
+  moveRows(db, 'tutorSubjects', 'courseId', merge);

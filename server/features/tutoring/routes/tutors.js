@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id } from '#domain/fields.js';
+import { clearable, id } from '#domain/fields.js';
 import { RATE_AED } from '#domain/tutoring.js';
 import { reviewList } from '#server/features/reviews/responses.js';
 import { reviewListQuery } from '#server/features/reviews/rules/reading.js';
@@ -15,8 +15,8 @@ import { readTutor, readTutorReviews, readTutors } from '../rules/tutors.js';
 
 const rate = z.coerce.number().int().min(0).max(RATE_AED.max);
 const listQuery = pageQuery(numberKey, rate, textKey).extend({
-  courseId: id.optional(),
-  maxRate: rate.optional(),
+  courseId: clearable(id),
+  maxRate: clearable(rate),
 });
 
 export function tutorRoutes(app, context) {

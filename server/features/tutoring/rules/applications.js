@@ -2,14 +2,14 @@ import { PLANNED_AHEAD } from '#domain/tutoring.js';
 import { transaction } from '#server/db/transaction.js';
 import { lockUser } from '#server/features/accounts/queries/users.js';
 import { changeUser } from '#server/features/accounts/rules/profile.js';
+import { claimCourses } from '#server/features/catalog/courses/requireCourse.js';
 import { sendToUser } from '#server/features/messaging/rules/live.js';
 import { notify } from '#server/features/messaging/rules/notify.js';
 import { audit } from '#server/features/moderation/audit.js';
 import { requirePublishable } from '#server/features/reviews/rules/textCheck.js';
-import { fieldError, found } from '#server/support/errors.js';
+import { found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
 import {
-  findCourses,
   findTutor,
   listApplications,
   replaceSubjects,
@@ -26,19 +26,6 @@ export async function readOwnTutoring(context, userId) {
   if (!row) return { profile: null, slots: [] };
   const [profile] = await presentTutors(context.db, [row]);
   return { profile, slots: await readSlots(context, userId, PLANNED_AHEAD) };
-}
-
-async function requireCourseIds(db, ids) {
-  const courses = await findCourses(db, ids);
-  if (courses.length < new Set(ids).size) {
-    throw fieldError(
-      400,
-      'subjects',
-      'unknown_course',
-      'Choose courses from the list.'
-    );
-  }
-  return courses.map(({ id, mergedInto }) => mergedInto ?? id);
 }
 
 /** Applies, or applies again after a rejection. A verified tutor stays verified. */
@@ -61,7 +48,7 @@ export async function saveOffer(context, userId, { subjects, ...offer }) {
     await replaceSubjects(
       tx.db,
       userId,
-      await requireCourseIds(tx.db, subjects)
+      await claimCourses(tx.db, subjects, { field: 'subjects' })
     );
   });
   return readOwnTutoring(context, userId);

@@ -35,7 +35,8 @@ export async function presentTutors(db, rows) {
  * A cursor is `[part, rate, id]`, where `part` says which of those lists it is in.
  */
 export async function readTutors({ db }, viewer, query) {
-  const { courseId, maxRate = RATE_AED.max, cursor, limit } = query;
+  const { courseId, cursor, limit } = query;
+  const maxRate = query.maxRate ?? RATE_AED.max;
   const [start, ...last] = cursor ?? [0];
   const lists = courseId
     ? [listTutorsOfCourse]
@@ -62,9 +63,6 @@ export async function readTutors({ db }, viewer, query) {
 const requireTutor = async ({ db }, viewer, id) =>
   found(await findBookableTutor(db, viewer.id, id));
 
-const reviewsOf = (context, viewer, id, query) =>
-  listReviews(context, viewer, { kind: 'tutor', id }, query);
-
 export async function readTutor(context, viewer, id) {
   const row = await requireTutor(context, viewer, id);
   const [tutor] = await presentTutors(context.db, [row]);
@@ -72,11 +70,11 @@ export async function readTutor(context, viewer, id) {
   return {
     ...tutor,
     slots: slots.filter(({ booked }) => !booked),
-    reviews: await reviewsOf(context, viewer, id, FIRST_REVIEWS),
+    reviews: await listReviews(context, viewer, row, FIRST_REVIEWS),
   };
 }
 
 export async function readTutorReviews(context, viewer, id, query) {
-  await requireTutor(context, viewer, id);
-  return reviewsOf(context, viewer, id, query);
+  const tutor = await requireTutor(context, viewer, id);
+  return listReviews(context, viewer, tutor, query);
 }

@@ -1,6 +1,10 @@
 import * as z from 'zod';
 import { text } from './fields.js';
-import { MAX_REASON_LENGTH } from './reviews.js';
+
+export const MAX_REASON_LENGTH = 500;
+
+/** A report of a review, a person, a message or an answer of Hakeem's. */
+export const reportSchema = z.object({ reason: text(1, MAX_REASON_LENGTH) });
 
 // The topic and the details are sent as one reason.
 const MAX_TOPIC_LENGTH = 98;
