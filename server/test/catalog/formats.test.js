@@ -227,3 +227,15 @@ test('OpenAlex reads the same as lines, gzipped, as a page and as pages', async 
     assert.deepEqual([found[0], found.length], ['Omar Veltri||', 4]);
   }
 });
+
+test('digits under a bare "Code" are staff numbers, unless the file speaks of courses', async () => {
+  for (const header of ['Code,Instructor', 'Code,Name']) {
+    assert.deepEqual(await read(`${header}\n104233,Lina Haddar`), [
+      'Lina Haddar||',
+    ]);
+  }
+  assert.deepEqual(await read('Course code,Instructor\n104233,Lina Haddar'), [
+    'Lina Haddar||104233',
+    '104233|',
+  ]);
+});

@@ -194,3 +194,12 @@ test('however a name is dressed, its key is the same', () => {
     { seed: 2027, numRuns: 300 }
   );
 });
+
+test('an attached و parts two names, but not a name that starts with it', () => {
+  assertEach(peopleIn, {
+    'سامي الكتاني ومحمد الحداري': ['سامي الكتاني', 'محمد الحداري'],
+    'هدى الطريفي وعبدالله القراني': ['هدى الطريفي', 'عبدالله القراني'],
+    'سامي أحمد وليد الحداري': ['سامي أحمد وليد الحداري'],
+    'سامي أحمد وعلي': ['سامي أحمد وعلي'],
+  });
+});

@@ -14,6 +14,10 @@ const MAX_CELL_LENGTH = 2000;
 // The slash of "N/A", "A/Prof.", "أ.د/" and "(Lecture/Lab)" parts nobody.
 const BETWEEN_PEOPLE =
   /[;؛|&\r\n]|(?<!(?:^|[\s./;])[ansdدأ]|\([^()]{0,40})\/|\s(?:and|و|\+)\s|\sو(?=د[./])/iu;
+// "And" is written onto the next word, but Walid and Wafa start with that letter too.
+// So it parts two names of several words only before a common given name.
+const ATTACHED_AND =
+  /(?<=\S \S+) و(?=(?:عبد\S*|محمد|محمود|مصطفى|[أا]حمد|[إا]براهيم|علي|عمر|خالد|حسن|حسين|يوسف|سعيد|سالم|طارق|فاطمة|مريم|عائشة|سارة|نورة|ليلى|هدى|منى|زينب) \S)/u;
 // What is left of "Lina Haddar - Physics", or of two titled people with nothing between.
 const MORE_THAN_A_NAME = /\S \S+(?<!\b[ae]l) [-–] | (?:dr|prof)\. /i;
 const NAME = /^[\p{L}\p{M} .,'’‘`´ʼ()‐‑–-]+$/u;
@@ -60,6 +64,7 @@ export const readNameCell = remember((cell) => {
     return [{ reason: 'too_long', value: cell }];
   return decodeHTMLStrict(cell)
     .split(BETWEEN_PEOPLE)
+    .flatMap((text) => text.split(ATTACHED_AND))
     .filter((text) => text.trim() !== '')
     .flatMap(readPeople);
 });

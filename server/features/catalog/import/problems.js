@@ -10,6 +10,14 @@ export const LIMITS = {
   departmentsPerName: 100,
 };
 
+// Real lists shrink some twentyfold; a file made to exhaust memory, a thousandfold.
+const MAX_RATIO = 200;
+const HARMLESS_BYTES = 8_000_000;
+
+/** How many bytes an archive may unpack to. */
+export const mostUnpacked = (archive, limit) =>
+  Math.min(Math.max(archive.length * MAX_RATIO, HARMLESS_BYTES), limit);
+
 const REFUSALS = {
   missing_file: () => 'There is no such file.',
   unreadable_file: ({ value }) => `It cannot be opened as a file (${value}).`,

@@ -4,6 +4,8 @@ import { recogniseHeader } from './headers.js';
 export const HEADER_SEARCH_ROWS = 50;
 const MAX_DESCRIBED_COLUMNS = 200;
 
+const BARE_CODE = /^\s*(?:code|الرمز)\s*$/i;
+
 const UNIVERSITY_FIELDS = [
   ...['slug', 'name', 'nameAr', 'aliases', 'emirate', 'city'],
   ...['websiteDomain', 'emailDomains', 'logoUrl'],
@@ -75,6 +77,19 @@ export function readHeader(cells) {
   return { ...header, kind: 'roster', fields: used, unclearColumn };
 }
 
+/** A bare "Code" that holds only digits, with no other word of a course, numbers the staff. */
+function withoutStaffNumbers(header, rowsBelow) {
+  const { code: [column] = [], ...others } = header.fields;
+  const isStaffList =
+    BARE_CODE.test(header.cells[column] ?? '') &&
+    (others.professor || others.lastName) &&
+    !(others.title || others.subject || others.number) &&
+    /^\s*\d[\d\s]*$/.test(rowsBelow.map((cells) => cells[column]).join(''));
+  return isStaffList
+    ? { ...header, fields: others, unclearColumn: undefined }
+    : header;
+}
+
 /** The likeliest header among the first rows, below any title rows. */
 export function findHeader(rows) {
   let best = null;
@@ -88,7 +103,7 @@ export function findHeader(rows) {
       best = { ...header, index };
     widestAbove = Math.max(widestAbove, width);
   });
-  return best;
+  return best && withoutStaffNumbers(best, rows.slice(best.index + 1));
 }
 
 /** Each named column with the field that it fills, or null if it is ignored. */

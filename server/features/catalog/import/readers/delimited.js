@@ -8,6 +8,9 @@ const SEPARATORS = ['\t', ',', ';', '|', '؛'];
 // Bytes that were no UTF-8, or a NUL that is more than padding after a value.
 const UNREADABLE = /\uFFFD|\0[\p{L}\p{N}]/u;
 const LINE_BREAKS = /\r\n?|\n/g;
+const [QUOTE, LINE_FEED, RETURN] = Buffer.from('"\n\r');
+// A spreadsheet may save its million empty rows too.
+const MAX_LINES = 3 * LIMITS.rows;
 
 /** Calls `visit(cells, line)` for each record, keeping none of them. */
 function eachRecord(bytes, { separator, ...options }, visit) {
@@ -77,15 +80,28 @@ function checkLineLengths(bytes) {
   }
 }
 
+// Counting takes a hundredth of the time that parsing up to the same limit would.
+function checkLineCount(bytes) {
+  let [feeds, returns, isQuoted] = [0, 0, false];
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === QUOTE) isQuoted = !isQuoted;
+    else if (byte === LINE_FEED && !isQuoted) feeds += 1;
+    else if (byte === RETURN && !isQuoted) returns += 1;
+  }
+  if (Math.max(feeds, returns) > MAX_LINES)
+    throw new ImportRefusal('too_large');
+}
+
 /** CSV, TSV and their relatives. */
 export function readDelimited(bytes, sink) {
   checkLineLengths(bytes);
+  checkLineCount(bytes);
   const { separator, header } = findLayout(bytes);
   const table = openTable(header, sink);
   let index = 0;
   eachRecord(bytes, { separator }, (cells, line) => {
-    // A spreadsheet may save its million empty rows too.
-    if (index > 3 * LIMITS.rows) throw new ImportRefusal('too_large');
+    if (index > MAX_LINES) throw new ImportRefusal('too_large');
     if (index++ > header.index) table.addRow(cells, { line });
   });
   return { format: 'csv', columns: table.columns };

@@ -1,18 +1,13 @@
 import { gunzipSync } from 'node:zlib';
-import { ImportRefusal, LIMITS } from '../problems.js';
+import { ImportRefusal, LIMITS, mostUnpacked } from '../problems.js';
 import { readDelimited } from './delimited.js';
 import { readJson } from './json.js';
 
 const startsWith = (bytes, hex) =>
   bytes.toString('hex', 0, hex.length / 2) === hex;
 
-// Real lists shrink some twentyfold; a file made to exhaust memory, a thousandfold.
-const MAX_RATIO = 200;
-const HARMLESS_BYTES = 8_000_000;
-
 function gunzip(bytes) {
-  const plausible = Math.max(bytes.length * MAX_RATIO, HARMLESS_BYTES);
-  const maxOutputLength = Math.min(plausible, LIMITS.fileBytes);
+  const maxOutputLength = mostUnpacked(bytes, LIMITS.fileBytes);
   try {
     return gunzipSync(bytes, { maxOutputLength });
   } catch (error) {

@@ -39,7 +39,7 @@ function listSheetParts(files) {
   );
 }
 
-const columnOf = (letters) =>
+export const columnOf = (letters) =>
   [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) -
   1;
 

@@ -1,29 +1,42 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { ImportRefusal, LIMITS } from '../problems.js';
+import { ImportRefusal, LIMITS, mostUnpacked } from '../problems.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './columns.js';
-import { fillMergedCells } from './mergedCells.js';
+import { columnOf, fillMergedCells } from './mergedCells.js';
 import { openTable } from './table.js';
 
 // A slice this small cannot unpack to more than a few megabytes.
 const SLICE_BYTES = 4096;
 
+const FAR_CELL = /<c r="(?=[A-Z]{3}|[A-Z]+\d{7})([A-Z]+)(\d+)"[^<>/]*>/g;
+// The library fills in every cell above and before the farthest one, at 8 bytes each.
+const MAX_CELLS = (LIMITS.readerHeapMegabytes * 2 ** 20) / 8;
+
+/** Spares the seconds that it takes to meet the memory limit, which still catches the rest. */
+function hasFarCell(chunk) {
+  const xml = Buffer.from(chunk).toString('latin1');
+  for (const [, letters, row] of xml.matchAll(FAR_CELL))
+    if ((columnOf(letters) + 1) * row > MAX_CELLS) return true;
+  return false;
+}
+
 /** Unpacks without keeping anything, since the sizes that a zip declares can lie. */
 function checkUnpackedSize(bytes) {
+  const limit = mostUnpacked(bytes, LIMITS.workbookBytes);
   let size = 0;
   const zip = new Unzip((entry) => {
     entry.ondata = (error, chunk) => {
       if (error) throw error;
-      size += chunk.length;
+      size += hasFarCell(chunk) ? Infinity : chunk.length;
     };
-    if (entry.originalSize > LIMITS.workbookBytes) size = Infinity;
+    if (entry.originalSize > limit) size = Infinity;
     entry.start();
   });
   zip.register(UnzipInflate);
   for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
     const end = at + SLICE_BYTES;
     zip.push(bytes.subarray(at, end), end >= bytes.length);
-    if (size > LIMITS.workbookBytes) throw new ImportRefusal('too_large');
+    if (size > limit) throw new ImportRefusal('too_large');
   }
 }
 
