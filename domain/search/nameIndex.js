@@ -6,12 +6,25 @@ import { splitWords, withoutFillers, withoutTitles } from './words.js';
 
 const MAX_TERMS = 8;
 
+function groupByWord(entries) {
+  const byWord = new Map();
+  for (const entry of entries) {
+    for (const word of entry.words) {
+      if (!byWord.has(word)) byWord.set(word, { entries: [] });
+      byWord.get(word).entries.push(entry);
+    }
+  }
+  return byWord;
+}
+
 /**
  * Finds names however they are spelt. `kind` is 'person', whose titles are ignored in a
  * query, or 'thing', whose "of" and "in" are ignored everywhere.
  */
 export class NameIndex {
   #entriesById = new Map();
+  // Made when a group is first searched for twins, and dropped when it changes.
+  #wordsByGroup = new Map();
   #isPerson;
   #vocabulary;
   #groups;
@@ -45,6 +58,7 @@ export class NameIndex {
       if (context.length > 0) entry.context.entries.add(entry);
     }
     this.#entriesById.set(id, entries);
+    this.#wordsByGroup.delete(group);
   }
 
   delete(id) {
@@ -55,6 +69,7 @@ export class NameIndex {
       }
       entry.group.entries.delete(entry);
       entry.context.entries.delete(entry);
+      this.#wordsByGroup.delete(entry.group.id);
     }
     this.#entriesById.delete(id);
   }
@@ -77,6 +92,18 @@ export class NameIndex {
     const preferred = prefer ? this.#groups.get(prefer) : null;
     const search = new Search(this.#vocabulary, { accept, preferred, limit });
     return search.run(words.slice(0, MAX_TERMS), rival);
+  }
+
+  /** The entries of `group` whose name is a near spelling of all of `name`. */
+  findTwins(name, { group, accept, limit }) {
+    const words = this.#split(name).slice(0, MAX_TERMS);
+    if (words.length === 0) return [];
+    if (!this.#wordsByGroup.has(group)) {
+      const { entries } = this.#groups.get(group);
+      this.#wordsByGroup.set(group, groupByWord(entries));
+    }
+    const search = new Search(this.#vocabulary, { accept, limit });
+    return search.runAmong(words, this.#wordsByGroup.get(group));
   }
 
   #split(text) {

@@ -17,6 +17,9 @@ const LOOSE_CANDIDATES = 300;
 // Marks the entries that a pass has met, which is cheaper than keeping a set of them.
 let pass = 0;
 
+const rarestOf = ({ terms }) =>
+  terms.reduce((a, b) => (b.reach < a.reach ? b : a));
+
 /** One query's walk through an index: strict first, then looser until something fits. */
 export class Search {
   #terms = new Map();
@@ -50,10 +53,27 @@ export class Search {
     return this.#ranking.results();
   }
 
+  /**
+   * The near spellings of a whole name among one group's entries, which `byWord` holds
+   * for each word. The work does not depend on how many other names there are.
+   */
+  runAmong(typed, byWord) {
+    const match = (reading) => {
+      const query = this.#prepare(reading, { loosely: false, doubted: true });
+      for (const word of rarestOf(query).words()) {
+        if (byWord.has(word)) this.#visit([byWord.get(word)], query);
+      }
+    };
+    const plain = plainReadings(typed);
+    plain.forEach(match);
+    regroupedReadings(plain[0].words, this.#vocabulary).forEach(match);
+    return this.#ranking.results();
+  }
+
   /** Every term must fit, so the rarest one leads to all the matches. */
   #matchClosely = (reading) => {
     const query = this.#prepare(reading, { loosely: false });
-    const rarest = query.terms.reduce((a, b) => (b.reach < a.reach ? b : a));
+    const rarest = rarestOf(query);
     if (query.terms.length > 1) {
       this.#visit(rarest.words(), query);
       this.#visit(rarest.contexts(), query);
@@ -90,10 +110,10 @@ export class Search {
     return true;
   }
 
-  #prepare({ words, penalty, isPartial = false }, { loosely }) {
+  #prepare({ words, penalty, isPartial = false }, { loosely, doubted }) {
     const terms = words.map((text) => {
       if (!this.#terms.has(text)) {
-        this.#terms.set(text, new Term(text, this.#vocabulary));
+        this.#terms.set(text, new Term(text, this.#vocabulary, { doubted }));
       }
       return this.#terms.get(text);
     });

@@ -17,9 +17,9 @@ export class Term {
   /** How many entries the term may fit, by their names or their contexts. */
   reach = 0;
 
-  constructor(text, vocabulary) {
+  constructor(text, vocabulary, options) {
     this.text = text;
-    this.#matches = vocabulary.lookUp(text);
+    this.#matches = vocabulary.lookUp(text, options);
     // The vocabulary has listed only some of the words that a broad term starts.
     this.isBroad = this.#matches.size >= MAX_PREFIX_WORDS;
     if (this.isBroad) this.reach = Infinity;

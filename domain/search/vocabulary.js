@@ -70,9 +70,13 @@ export class Vocabulary {
     return word;
   }
 
-  /** Maps each word that `text` may mean to its closeness, closest first. */
-  lookUp(text) {
-    const recent = this.#recent.get(text);
+  /**
+   * Maps each word that `text` may mean to its closeness, closest first. A word that
+   * the index holds is taken to be typed as meant, unless it is `doubted`.
+   */
+  lookUp(text, { doubted = false } = {}) {
+    const key = doubted ? `${text}?` : text;
+    const recent = this.#recent.get(key);
     if (recent) return recent;
 
     const matches = new Map();
@@ -82,7 +86,7 @@ export class Vocabulary {
       }
     };
     const collect = (form, weight) =>
-      this.#collect(describeWord(form), (word, value) => {
+      this.#collect(describeWord(form), doubted, (word, value) => {
         keep(word, value * weight);
         for (const longer of word.variantOf ?? []) {
           keep(longer, value * weight * longer.variant.weight);
@@ -93,11 +97,11 @@ export class Vocabulary {
     const variant = variantOf(text);
     if (variant) collect(variant.text, variant.weight);
     const sorted = new Map([...matches].sort((a, b) => b[1] - a[1]));
-    this.#recent.set(text, sorted);
+    this.#recent.set(key, sorted);
     return sorted;
   }
 
-  #collect(typed, found) {
+  #collect(typed, doubted, found) {
     const known = this.#byText.get(typed.text);
     if (known) found(known, 1);
     let begun = 0;
@@ -118,7 +122,7 @@ export class Vocabulary {
       });
     }
     // Looking for slips is the dearest step, and what starts a word has none so far.
-    if (begun > 0 || typed.text.length < 4) return;
+    if ((begun > 0 && !doubted) || typed.text.length < 4) return;
 
     const slipped = (word) => {
       found(word, typoCloseness(typed, 1));

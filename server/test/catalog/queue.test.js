@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, UNIVERSITY } from '../support/client.js';
 import { useServer } from '../support/useServer.js';
 import { upload } from './importing.js';
 
@@ -151,4 +151,23 @@ test('a correction needs an entry and some words', async () => {
     (await queue('correction'))[0].entry.name,
     'United Arab Emirates University'
   );
+});
+
+test('a slip of one letter is a likely duplicate, and a ruling outlasts a merge', async () => {
+  const add = (name) =>
+    admin.ok.post('/admin/professors', { name, universityId: UNIVERSITY });
+  const countPairs = async () =>
+    (await admin.ok.get(`/admin/catalog/duplicates?universityId=${UNIVERSITY}`))
+      .items.length;
+  const before = await countPairs();
+  const one = await add('Salma Rashid Kettani');
+  const other = await add('Salma Rashid Kettami');
+  assert.equal(await countPairs(), before + 1);
+
+  await admin.ok.put(`/admin/professors/${one.id}/distinct/${other.id}`);
+  const survivor = await add('Selma Rashid Kettani');
+  await admin.ok.post(`/admin/professors/${one.id}/merge`, {
+    intoId: survivor.id,
+  });
+  assert.equal(await countPairs(), before);
 });

@@ -6,7 +6,11 @@ import { changeEntries } from '../change.js';
 import { listCoursesOf, moveLinks } from '../links/queries.js';
 import { requireMergeable } from '../merging.js';
 import { redirectEntry } from '../queries.js';
-import { dropAddition, moveQueueItems } from '../queue/queries.js';
+import {
+  dropAddition,
+  moveDistinct,
+  moveQueueItems,
+} from '../queue/queries.js';
 import { presentProfessor } from '../responses.js';
 import { professorColumns } from '../rows.js';
 import { addAliases, deleteAliases, listAliases } from './aliasQueries.js';
@@ -142,6 +146,7 @@ export const mergeProfessors = (context, moderator, id, intoId) =>
       await runHook(tx, 'professor.merging', merge);
       await moveLinks(db, 'professorId', merge);
       await moveQueueItems(db, merge);
+      await moveDistinct(db, merge);
       return { intoId, intoName: into.name };
     },
     [intoId]

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { departmentKey, LISTED_STATUSES } from '#domain/catalog.js';
+import { inJson } from '#server/db/batchSql.js';
 import { pageBy } from '#server/db/pageBy.js';
+import { precompile } from '#server/db/precompile.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
 
 const selectProfessors = (db) =>
@@ -12,17 +14,21 @@ const selectProfessors = (db) =>
       'universities.nameAr as universityNameAr',
     ]);
 
-export const findProfessor = (db, id) =>
-  selectProfessors(db).where('professors.id', '=', id).executeTakeFirst();
+const selectById = precompile((db, { id }) =>
+  selectProfessors(db).where('professors.id', '=', id)
+);
 
-export async function findListedProfessors(db, ids) {
-  if (ids.length === 0) return [];
-  const rows = await selectProfessors(db)
-    .where('professors.id', 'in', ids)
+export const findProfessor = async (db, id) =>
+  (await selectById(db, { id }))[0];
+
+const selectListed = precompile((db, { ids }) =>
+  selectProfessors(db)
+    .where(inJson(db, 'professors.id', ids))
     .where('status', 'in', LISTED_STATUSES)
-    .execute();
-  return ids.flatMap((id) => rows.filter((row) => row.id === id));
-}
+);
+
+export const findListedProfessors = (db, ids) =>
+  selectListed(db, { ids: JSON.stringify(ids) });
 
 export function listProfessors(
   db,

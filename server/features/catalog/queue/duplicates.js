@@ -5,45 +5,67 @@ import { toPage } from '#server/support/paging.js';
 import { requireProfessor } from '../professors/moderation.js';
 import { findListedProfessors } from '../professors/queries.js';
 import { presentProfessor } from '../responses.js';
-import { listDistinctFrom, listNames, markDistinct } from './queries.js';
+import { listDistinct, listNames, markDistinct } from './queries.js';
 
-const LIKELY_DUPLICATE = 0.9;
 const NAMES_PER_PAGE = 250;
+// A few milliseconds of work, after which other requests get their turn.
+const NAMES_PER_TURN = 50;
 
-/** The colleagues who may be this professor, less those ruled to be someone else. */
-export async function findLookAlikes(
-  { db, search },
-  { id, name, universityId }
-) {
-  const hits = await search.similarProfessors({
-    name,
-    universityId,
-    excludeId: id,
-  });
-  const likely = hits.filter(({ closeness }) => closeness >= LIKELY_DUPLICATE);
-  if (likely.length === 0) return [];
-  const distinct = await listDistinctFrom(db, id);
-  const ids = likely
-    .map((hit) => hit.id)
-    .filter((other) => !distinct.includes(other));
-  return (await findListedProfessors(db, ids)).map(presentProfessor);
+const pairId = (id, otherId) => `${id}-${otherId}`;
+
+/** For each professor, the ids of likely twins, less those ruled to be someone else. */
+async function findTwinIds({ db, search }, professors) {
+  const twinIds = [];
+  for (let at = 0; at < professors.length; at += NAMES_PER_TURN) {
+    if (at > 0) await nextTurn();
+    const some = professors.slice(at, at + NAMES_PER_TURN);
+    twinIds.push(...(await search.twinsOf(some)));
+  }
+  const rulings = await listDistinct(db, twinIds.flat());
+  const apart = new Set(
+    rulings.map(({ professorId, otherId }) => pairId(otherId, professorId))
+  );
+  return new Map(
+    professors.map(({ id }, index) => [
+      id,
+      twinIds[index].filter((other) => !apart.has(pairId(id, other))),
+    ])
+  );
 }
 
-async function findPairs(context, professor) {
-  const pairs = [];
-  for (const other of await findLookAlikes(context, professor)) {
-    // Where each of two finds the other, only one of them brings the pair.
-    const mutual =
-      other.id < professor.id ? await findLookAlikes(context, other) : [];
-    if (mutual.some(({ id }) => id === professor.id)) continue;
-    const [one] = await findListedProfessors(context.db, [professor.id]);
-    if (one)
-      pairs.push({
-        id: `${one.id}-${other.id}`,
-        professors: [presentProfessor(one), other],
-      });
-  }
-  return pairs;
+async function mapListed(db, ids) {
+  const rows = await findListedProfessors(db, ids);
+  return new Map(rows.map((row) => [row.id, presentProfessor(row)]));
+}
+
+/** Maps each professor's id to the colleagues who may be the same person. */
+export async function findLookAlikes(context, professors) {
+  const twinIds = await findTwinIds(context, professors);
+  const listed = await mapListed(context.db, [...twinIds.values()].flat());
+  return new Map(
+    [...twinIds].map(([id, others]) => [
+      id,
+      others.flatMap((other) => listed.get(other) ?? []),
+    ])
+  );
+}
+
+/** For each professor, the pairs that they bring. Where two find each other, only one does. */
+async function findPairs(context, professors) {
+  const lookAlikes = await findLookAlikes(context, professors);
+  const inReturn = await findTwinIds(context, [...lookAlikes.values()].flat());
+  const paired = [...lookAlikes.keys()].filter(
+    (id) => lookAlikes.get(id).length > 0
+  );
+  const listed = await mapListed(context.db, paired);
+  return professors.map(({ id }) =>
+    (listed.has(id) ? lookAlikes.get(id) : [])
+      .filter((other) => id < other.id || !inReturn.get(other.id).includes(id))
+      .map((other) => ({
+        id: pairId(id, other.id),
+        professors: [listed.get(id), other],
+      }))
+  );
 }
 
 /**
@@ -55,15 +77,11 @@ export async function listDuplicates(context, { limit, ...query }) {
     ...query,
     limit: NAMES_PER_PAGE,
   });
+  const pairs = await findPairs(context, names.slice(0, NAMES_PER_PAGE));
   const items = [];
   let compared = 0;
-  while (
-    compared < Math.min(names.length, NAMES_PER_PAGE) &&
-    items.length < limit
-  ) {
-    items.push(...(await findPairs(context, names[compared++])));
-    await nextTurn();
-  }
+  while (compared < pairs.length && items.length < limit)
+    items.push(...pairs[compared++]);
   const { nextCursor } = toPage(names, compared, (row) => [
     row.universityId,
     row.nameKey,

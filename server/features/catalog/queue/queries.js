@@ -1,6 +1,8 @@
 import { LISTED_STATUSES } from '#domain/catalog.js';
+import { inJson } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
 import { pageBy } from '#server/db/pageBy.js';
+import { precompile } from '#server/db/precompile.js';
 import { newId } from '#server/support/ids.js';
 
 export const enqueue = (db, item) =>
@@ -54,13 +56,21 @@ export function listNames(db, { universityId, cursor, limit }) {
     .execute();
 }
 
-export async function listDistinctFrom(db, professorId) {
-  const rows = await db
+const selectDistinct = precompile((db, { ids }) =>
+  db
     .selectFrom('distinctProfessors')
-    .select('otherId')
-    .where('professorId', '=', professorId)
-    .execute();
-  return rows.map(({ otherId }) => otherId);
+    .selectAll()
+    .where(inJson(db, 'professorId', ids))
+);
+
+export const listDistinct = (db, professorIds) =>
+  selectDistinct(db, { ids: JSON.stringify(professorIds) });
+
+/** Whoever was someone else than a merged professor is someone else than the survivor. */
+export async function moveDistinct(db, { fromId, intoId }) {
+  for (const { otherId } of await listDistinct(db, [fromId])) {
+    if (otherId !== intoId) await markDistinct(db, intoId, otherId);
+  }
 }
 
 export const markDistinct = (db, oneId, otherId) =>

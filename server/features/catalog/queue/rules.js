@@ -39,22 +39,24 @@ export const suggestCorrection = (context, student, { type, id, text }) =>
     });
   });
 
-async function describeItem(
-  context,
-  { id, kind, entryType, entryId, text, day }
-) {
-  const entry = await requireEntry(context.db, entryType, entryId);
-  const isNewProfessor = kind === 'addition' && entryType === 'professor';
-  const lookAlikes = isNewProfessor ? await findLookAlikes(context, entry) : [];
-  return { id, kind, text, day: toIso(day), entry, lookAlikes };
-}
-
 export async function listQueueItems(context, query) {
   const rows = await listQueue(context.db, query);
   const page = toPage(rows, query.limit, ({ day, id }) => [day, id]);
-  const items = await Promise.all(
-    page.items.map((row) => describeItem(context, row))
+  const entries = await Promise.all(
+    page.items.map((row) =>
+      requireEntry(context.db, row.entryType, row.entryId)
+    )
   );
+  const newProfessors = entries.filter(
+    ({ type }) => query.kind === 'addition' && type === 'professor'
+  );
+  const lookAlikes = await findLookAlikes(context, newProfessors);
+  const items = page.items.map((row, index) => ({
+    ...row,
+    day: toIso(row.day),
+    entry: entries[index],
+    lookAlikes: lookAlikes.get(entries[index].id) ?? [],
+  }));
   return { ...page, items };
 }
 

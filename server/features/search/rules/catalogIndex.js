@@ -4,6 +4,9 @@ import { NameIndex } from '#domain/search/nameIndex.js';
 import { withoutStragglers } from '#domain/search/ranking.js';
 import { splitWords, withoutFillers } from '#domain/search/words.js';
 
+const SIMILAR = 5;
+const LIKELY_TWIN = 0.9;
+
 // In a mixed list, Khalifa University comes before the many professors named Khalifa.
 // One that merely has Mohamed in its long name does not.
 const leadOf = (type, { coverage }) =>
@@ -81,8 +84,19 @@ export class CatalogIndex {
     return withoutStragglers(hits).slice(0, limit);
   }
 
-  similarProfessors({ name, universityId, excludeId, limit = 5 }) {
-    const accept = (id, group) => group === universityId && id !== excludeId;
-    return this.#indexes.professor.search(name, { accept, limit });
+  similarProfessors({ name, universityId }) {
+    const accept = (_id, group) => group === universityId;
+    return this.#indexes.professor.search(name, { accept, limit: SIMILAR });
+  }
+
+  twinsOf({ id, name, universityId }) {
+    return this.#indexes.professor
+      .findTwins(name, {
+        group: universityId,
+        accept: (other) => other !== id,
+        limit: SIMILAR,
+      })
+      .filter(({ closeness }) => closeness >= LIKELY_TWIN)
+      .map((hit) => hit.id);
   }
 }

@@ -46,6 +46,12 @@ export class CatalogSearch {
     return this.#index.similarProfessors(query);
   }
 
+  /** For each of these professors, the ids of colleagues who are likely the same person. */
+  async twinsOf(professors) {
+    await this.catchUp();
+    return professors.map((professor) => this.#index.twinsOf(professor));
+  }
+
   async catchUp() {
     const latest = await currentRevision(this.#db);
     while (this.#revision < latest) {
