@@ -8,13 +8,14 @@ import { enqueue } from './queue/queries.js';
 
 /**
  * Gives what `find(db)` finds, or else adds. It looks first without the lock,
- * since a new revision outdates every cached page.
+ * since a new revision outdates the catalogue's counts.
  */
 export const addUnlessThere = async (context, find, add) =>
   (await find(context.db)) ??
   changeCatalog(
     context,
-    async (tx, revision) => (await find(tx.db)) ?? add(tx, revision)
+    async (tx, revision) => (await find(tx.db)) ?? add(tx, revision),
+    { sparesPages: true }
   );
 
 /**

@@ -6,8 +6,10 @@ import { nextRevision } from './queries.js';
  * Runs `work(tx, revision)` while no one else writes the catalogue, so what it
  * reads is still true when it commits.
  */
-export const changeCatalog = (context, work) =>
-  transaction(context, async (tx) => work(tx, await nextRevision(tx.db)));
+export const changeCatalog = (context, work, options) =>
+  transaction(context, async (tx) =>
+    work(tx, await nextRevision(tx.db, options))
+  );
 
 /**
  * The same for existing professors or courses. It locks them first, as a review

@@ -4,12 +4,16 @@ import { precompile } from '#server/db/precompile.js';
 
 /**
  * The revision to stamp on the rows that a transaction changes. Taking it makes
- * other catalogue writers wait, so revisions are committed in order.
+ * other catalogue writers wait, so revisions are committed in order. A change
+ * that `sparesPages` leaves the cached pages of professors valid.
  */
-export async function nextRevision(db) {
+export async function nextRevision(db, { sparesPages = false } = {}) {
   const { revision } = await db
     .updateTable('catalogState')
-    .set({ revision: sql`revision + 1` })
+    .set({
+      revision: sql`revision + 1`,
+      edits: sql`edits + ${sparesPages ? 0 : 1}`,
+    })
     .returning('revision')
     .executeTakeFirst();
   return revision;
@@ -22,10 +26,14 @@ const selectRevision = precompile((db) =>
 export const currentRevision = async (db) =>
   (await selectRevision(db))[0].revision;
 
+// The review has already outdated its own professor's page.
+const BY_REVIEW = { sparesPages: true };
+
 /** Links a professor to a reviewed course, unless the catalogue already does. */
 export async function addReviewLink(db, { professorId, courseId }) {
   const link = { professorId, courseId, origin: 'review' };
-  if (await insertIfNew(db, 'professorCourses', link)) await nextRevision(db);
+  if (await insertIfNew(db, 'professorCourses', link))
+    await nextRevision(db, BY_REVIEW);
 }
 
 /** Ends a link that only reviews made. Any other link stays. */
@@ -37,7 +45,7 @@ export async function endReviewLink(db, { professorId, courseId }) {
     .where('origin', '=', 'review')
     .returning('origin')
     .executeTakeFirst();
-  if (ended) await nextRevision(db);
+  if (ended) await nextRevision(db, BY_REVIEW);
 }
 
 /** Maps each of `ids` that was merged to the entry that it became. */

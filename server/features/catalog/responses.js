@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { briefRating } from '#domain/ratings.js';
 import { briefRatingFields } from '#server/features/reviews/responses.js';
-import { optionalText } from '#server/support/schemas.js';
+import { courseBrief, optionalText } from '#server/support/schemas.js';
 
 export const universitySummary = z.object({
   id: z.string(),
@@ -52,7 +52,7 @@ export const courseSummary = entry.extend({
 export const professorRecord = professorSummary.extend({
   source: optionalText,
   aliases: z.array(z.string()),
-  courses: z.array(courseSummary.pick({ id: true, code: true, title: true })),
+  courses: z.array(courseBrief),
 });
 
 export const courseRecord = courseSummary.extend({

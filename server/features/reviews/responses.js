@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { CRITERIA } from '#domain/ratings.js';
 import { REVIEW_STATUSES, SAVED_TYPES } from '#domain/reviews.js';
 import { pageOf } from '#server/support/paging.js';
-import { optionalText } from '#server/support/schemas.js';
+import { courseBrief, optionalText } from '#server/support/schemas.js';
 
 const average = z.number().nullable();
 
@@ -18,12 +18,6 @@ const ratingFields = (kind) => ({
   ...(kind === 'professor' && { wouldTakeAgainPct: average }),
   // How many reviews give one star overall, then two, up to five.
   histogram: z.array(z.int()).nullable(),
-});
-
-const course = z.object({
-  id: z.string(),
-  code: z.string(),
-  title: z.string(),
 });
 
 const university = z.object({
@@ -53,7 +47,7 @@ export const review = z.object({
   professorId: z.string().optional(),
   universityId: z.string().optional(),
   courseId: z.string().optional(),
-  course: course.optional(),
+  course: courseBrief.optional(),
   ratings: byCriterion(Object.values(CRITERIA).flat(), z.int().optional()),
   overall: z.number(),
   wouldTakeAgain: z.boolean().optional(),
@@ -104,7 +98,7 @@ export const professorPage = professor.extend({
   locked: z.boolean(),
   saved: z.boolean(),
   courseIds: z.array(z.string()),
-  courses: z.array(course.extend(briefRatingFields)),
+  courses: z.array(courseBrief.extend(briefRatingFields)),
   // The course that the numbers and the reviews are narrowed to.
   courseId: optionalText,
   ...ratingFields('professor'),
@@ -121,7 +115,7 @@ export const universityPage = university.extend({
 
 const courseProfessors = z.array(professor.extend(ratingFields('professor')));
 
-export const coursePage = course.extend({
+export const coursePage = courseBrief.extend({
   universityId: z.string(),
   university,
   addedByStudent: z.boolean(),
@@ -132,10 +126,12 @@ export const coursePage = course.extend({
 });
 
 export const myCourseList = pageOf(
-  course.extend({ universityId: z.string(), professors: courseProfessors })
+  courseBrief.extend({ universityId: z.string(), professors: courseProfessors })
 );
 
-export const suggestionList = pageOf(z.object({ professor, course }));
+export const suggestionList = pageOf(
+  z.object({ professor, course: courseBrief })
+);
 
 export const rankedProfessorList = pageOf(
   professor.extend({

@@ -1,4 +1,6 @@
 import { insertRows } from '#server/db/insertRows.js';
+import { moveRows } from '#server/db/moveRows.js';
+import { precompile } from '#server/db/precompile.js';
 
 /** Adds links, each `{ professorId, courseId, source? }`, that outlive any review. */
 export const addCatalogLinks = (db, links) =>
@@ -25,14 +27,17 @@ export async function listLinks(db, professorIds) {
   ];
 }
 
-export const listCoursesOf = (db, professorId) =>
+const selectCoursesOf = precompile((db, { professorId }) =>
   db
     .selectFrom('professorCourses')
     .innerJoin('courses', 'courses.id', 'courseId')
     .select(['id', 'code', 'title'])
     .where('professorId', '=', professorId)
     .orderBy('codeKey')
-    .execute();
+);
+
+export const listCoursesOf = (db, professorId) =>
+  selectCoursesOf(db, { professorId });
 
 export async function restoreLink(db, link) {
   await whereLink(db.deleteFrom('removedLinks'), link).execute();
@@ -55,19 +60,9 @@ export async function removeLink(db, link) {
 }
 
 /** Moves links to the entry that stays. `side` is professorId or courseId. */
-export async function moveLinks(db, side, { fromId, intoId }) {
-  async function move(table) {
-    const rows = await db
-      .deleteFrom(table)
-      .where(side, '=', fromId)
-      .returningAll()
-      .execute();
-    const moved = rows.map((row) => ({ ...row, [side]: intoId }));
-    await insertRows(db, table, moved, { skipExisting: true });
-    return moved;
-  }
-  await move('removedLinks');
-  for (const link of await move('professorCourses')) {
+export async function moveLinks(db, side, merge) {
+  await moveRows(db, 'removedLinks', side, merge);
+  for (const link of await moveRows(db, 'professorCourses', side, merge)) {
     if (link.origin === 'catalog')
       await updateLink(db, link, { origin: 'catalog' });
   }

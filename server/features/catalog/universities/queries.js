@@ -1,6 +1,7 @@
 import { LISTED_STATUSES } from '#domain/catalog.js';
 import { insertRows } from '#server/db/insertRows.js';
 import { pageBy } from '#server/db/pageBy.js';
+import { precompile } from '#server/db/precompile.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
 import { splitList, universityColumns } from '../rows.js';
 
@@ -10,12 +11,12 @@ const withLists = (row) => ({
   emailDomains: splitList(row.emailDomains),
 });
 
+const selectById = precompile((db, { id }) =>
+  db.selectFrom('universities').selectAll().where('id', '=', id)
+);
+
 export async function findUniversity(db, id) {
-  const row = await db
-    .selectFrom('universities')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [row] = await selectById(db, { id });
   return row && withLists(row);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { insertRows } from '#server/db/insertRows.js';
+import { moveRows } from '#server/db/moveRows.js';
 import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
 import { withRating } from './totals.js';
@@ -25,17 +26,8 @@ export const deleteSaved = (db, userId, entryId) =>
     .where('entryId', '=', entryId)
     .execute();
 
-export async function moveSaved(db, { fromId, intoId }) {
-  const moved = await db
-    .deleteFrom('savedEntries')
-    .where('entryId', '=', fromId)
-    .returningAll()
-    .execute();
-  await insertSaved(
-    db,
-    moved.map((entry) => ({ ...entry, entryId: intoId }))
-  );
-}
+export const moveSaved = (db, merge) =>
+  moveRows(db, 'savedEntries', 'entryId', merge);
 
 /** The last saved first. Without a `limit`, all of them. */
 export const listSaved = (db, userId, { type, ...page } = {}) =>

@@ -45,10 +45,6 @@ export async function findProfessor(db, id) {
 
 export const findCourse = survivorIn('courses', ['code', 'title']);
 
-export const findUniversity = one((db, { id }) =>
-  db.selectFrom('universities').selectAll().where('id', '=', id)
-);
-
 export const countCatalog = one((db, { id }) => {
   const countOf = (table) =>
     db
@@ -62,15 +58,6 @@ export const countCatalog = one((db, { id }) => {
     countOf('courses').where('mergedInto', 'is', null).as('courseCount'),
   ]);
 });
-
-export const listCoursesTaught = precompile((db, { id }) =>
-  db
-    .selectFrom('professorCourses')
-    .innerJoin('courses', 'courses.id', 'courseId')
-    .select(['id', 'code', 'title'])
-    .where('professorId', '=', id)
-    .orderBy('codeKey')
-);
 
 /**
  * All that a cached page depends on, in one round trip. `isPersonal` says that
@@ -90,6 +77,7 @@ export const readPageState = precompile((db, { targetId, viewerId }) => {
     .selectFrom('catalogState')
     .select([
       'revision',
+      'edits',
       db
         .selectFrom('reviewVersions')
         .select('version')

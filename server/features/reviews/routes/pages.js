@@ -1,8 +1,9 @@
 import { clearable, id } from '#domain/fields.js';
+import { findUniversity } from '#server/features/catalog/universities/queries.js';
 import { serializerFor } from '#server/plugins/schemas.js';
 import { found } from '#server/support/errors.js';
 import { idParams } from '#server/support/schemas.js';
-import { findProfessor, findUniversity } from '../queries/targets.js';
+import { findProfessor } from '../queries/targets.js';
 import {
   coursePage,
   professorPage,
@@ -29,6 +30,7 @@ const TARGETS = [
       'A professor with ratings and the first reviews; `courseId` narrows both',
     querystring: reviewListQuery.extend({ courseId: clearable(id) }),
     response: professorPage,
+    follows: 'edits',
     find: findProfessor,
     read: readProfessorPage,
   },
@@ -38,6 +40,8 @@ const TARGETS = [
     summary: 'A university with ratings and the first reviews',
     querystring: reviewListQuery,
     response: universityPage,
+    // It counts its professors and courses, so every addition shows.
+    follows: 'revision',
     find: findUniversity,
     read: readUniversityPage,
   },
@@ -50,10 +54,11 @@ export function pageRoutes(app, context) {
     summary,
     querystring,
     response,
+    follows,
     find,
     read,
   } of TARGETS) {
-    const page = { kind, read, serialize: serializerFor(response) };
+    const page = { kind, follows, read, serialize: serializerFor(response) };
 
     app.get(path, {
       schema: {

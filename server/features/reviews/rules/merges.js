@@ -1,3 +1,4 @@
+import { listCoursesOf } from '#server/features/catalog/links/queries.js';
 import { moveMarks } from '../queries/marks.js';
 import {
   deleteReview,
@@ -6,7 +7,6 @@ import {
   updateReview,
 } from '../queries/reviews.js';
 import { moveSaved } from '../queries/saved.js';
-import { listCoursesTaught } from '../queries/targets.js';
 import { claim, listTotals, WHOLE } from '../queries/totals.js';
 import { settleLink } from './changes.js';
 import { recount } from './totals.js';
@@ -28,7 +28,7 @@ async function retireDoubles(db, reviews, column) {
 }
 
 async function settleLinks(tx, targetId) {
-  const linked = await listCoursesTaught(tx.db, { id: targetId });
+  const linked = await listCoursesOf(tx.db, targetId);
   const counts = new Map(linked.map(({ id }) => [id, 0]));
   for (const { courseId, reviewCount } of await listTotals(tx.db, {
     targetId,

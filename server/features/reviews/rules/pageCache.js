@@ -19,20 +19,24 @@ export const createPageCache = () =>
  * A page's JSON, from `read(context, viewer, id, query)` or from the cache.
  * The cache holds only the page that viewers with no trace on it share, and
  * serves it only under the versions that the database gives for this request.
+ * `follows` names the catalogue's counter that outdates this kind of page.
  */
 export async function readThroughCache(
   context,
-  { kind, read, serialize },
+  { kind, follows, read, serialize },
   user,
   id,
   query
 ) {
   const { db, pageCache } = context;
   // Read before the page: a page newer than its versions is merely rebuilt.
-  const [{ revision, version, isPersonal }] = await readPageState(db, {
-    targetId: id,
-    viewerId: user.id,
-  });
+  const [{ version, isPersonal, [follows]: revision }] = await readPageState(
+    db,
+    {
+      targetId: id,
+      viewerId: user.id,
+    }
+  );
   if (isPersonal) return serialize(await read(context, user, id, query));
 
   const key = `${kind} ${id} ${query.sort} ${query.limit} ${query.courseId ?? ''}`;

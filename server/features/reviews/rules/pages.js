@@ -1,4 +1,7 @@
 import { briefRating, fullRating } from '#domain/ratings.js';
+import { countOnce } from '#server/features/catalog/counts.js';
+import { listCoursesOf } from '#server/features/catalog/links/queries.js';
+import { findUniversity } from '#server/features/catalog/universities/queries.js';
 import { found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
 import {
@@ -8,13 +11,7 @@ import {
   listUnrated,
 } from '../queries/courses.js';
 import { isSaved } from '../queries/saved.js';
-import {
-  countCatalog,
-  findCourse,
-  findProfessor,
-  findUniversity,
-  listCoursesTaught,
-} from '../queries/targets.js';
+import { countCatalog, findCourse, findProfessor } from '../queries/targets.js';
 import { listTotals, WHOLE } from '../queries/totals.js';
 import { ANYONE, listReviews } from './reading.js';
 
@@ -32,7 +29,7 @@ async function totalsByCourse(db, targetId) {
 export async function readProfessorPage(context, viewer, id, query) {
   const { db } = context;
   const professor = found(await findProfessor(db, id));
-  const courses = await listCoursesTaught(db, professor);
+  const courses = await listCoursesOf(db, professor.id);
   const totals = await totalsByCourse(db, professor.id);
   for (const course of courses) {
     Object.assign(course, briefRating('professor', totals.get(course.id)));
@@ -58,7 +55,7 @@ export async function readUniversityPage(context, viewer, id, query) {
   const totals = await totalsByCourse(db, id);
   return {
     ...university,
-    ...(await countCatalog(db, id)),
+    ...(await countOnce(context, ['entries', id], () => countCatalog(db, id))),
     ...fullRating('university', totals.get(WHOLE)),
     reviews: await listReviews(context, viewer, university, query),
   };

@@ -6,16 +6,13 @@ import {
   found,
   notFound,
 } from '#server/support/errors.js';
+import { findUniversity } from '#server/features/catalog/universities/queries.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
 import { listOwnOfTarget } from '../queries/lists.js';
 import { deleteVotes } from '../queries/marks.js';
 import { isBarred, listByAuthorAndTarget } from '../queries/reviews.js';
-import {
-  findCourse,
-  findProfessor,
-  findUniversity,
-} from '../queries/targets.js';
+import { findCourse, findProfessor } from '../queries/targets.js';
 import { claim } from '../queries/totals.js';
 import {
   actAs,

@@ -38,27 +38,26 @@ async function markFor({ db }, viewer, targetId, reviews) {
   }
 }
 
-async function listPinned(context, viewer, targetId, courseId) {
-  const rows = await listOwnOfTarget(context.db, {
-    viewerId: viewer.id,
-    targetId,
-  });
-  return rows
-    .filter(({ scopeId }) => !courseId || scopeId === courseId)
-    .map((row) => presentOwnReview(context, row));
+async function listPinned({ db }, viewer, targetId, courseId) {
+  const rows = await listOwnOfTarget(db, { viewerId: viewer.id, targetId });
+  return rows.filter(({ scopeId }) => !courseId || scopeId === courseId);
 }
 
-/** A page of a target's reviews. The viewer's own, in any status, lead the first. */
+/**
+ * A page of a target's reviews. The viewer's own, in any status, come first. A page
+ * that ends among those has a cursor of `{ ownShown }` instead of a position.
+ */
 export async function listReviews(context, viewer, { id: targetId }, query) {
-  const { sort, courseId, cursor } = query;
+  const { sort, courseId, limit } = query;
   const isPersonal = viewer !== ANYONE;
-  const after = openCursor(context, sort, cursor);
-  const pinned =
+  const cursor = openCursor(context, sort, query.cursor) ?? { ownShown: 0 };
+  const after = 'ownShown' in cursor ? undefined : cursor;
+  const own =
     isPersonal && !after
       ? await listPinned(context, viewer, targetId, courseId)
       : [];
-  const limit = Math.max(1, query.limit - pinned.length);
-  const rows = await listOthers(context.db, {
+  const pinned = own.slice(cursor.ownShown);
+  const others = await listOthers(context.db, {
     targetId,
     viewerId: viewer.id,
     courseId,
@@ -66,14 +65,18 @@ export async function listReviews(context, viewer, { id: targetId }, query) {
     after,
     count: limit + 1,
   });
+  const placeOf = (row) =>
+    own.includes(row)
+      ? { ownShown: own.indexOf(row) + 1 }
+      : positionOf(sort, row);
   const page = toPage(
-    rows,
+    [...pinned, ...others],
     limit,
-    (row) => sealCursor(context, sort, positionOf(sort, row)),
-    (row) => presentReview(context, row)
+    (row) => sealCursor(context, sort, placeOf(row)),
+    (row) =>
+      (own.includes(row) ? presentOwnReview : presentReview)(context, row)
   );
   if (isPersonal) await markFor(context, viewer, targetId, page.items);
-  page.items.unshift(...pinned);
   return page;
 }
 
