@@ -1,9 +1,6 @@
 import { addCourse } from '../server/test/support/catalog.js';
-import {
-  addClass,
-  signUpMany,
-  universityReview,
-} from '../server/test/support/reviews.js';
+import { signUpMany } from '../server/test/support/client.js';
+import { addClass, universityReview } from '../server/test/support/reviews.js';
 import { button, image } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 

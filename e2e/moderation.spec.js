@@ -1,8 +1,5 @@
-import {
-  addClass,
-  reportBy,
-  signUpMany,
-} from '../server/test/support/reviews.js';
+import { signUpMany } from '../server/test/support/client.js';
+import { addClass, reportBy } from '../server/test/support/reviews.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 
 // A server of its own, so that the queue holds only what this file reports.

@@ -1,10 +1,10 @@
 import { addCourse, addProfessor } from '../server/test/support/catalog.js';
+import { signUpMany } from '../server/test/support/client.js';
 import {
   addClass,
   CIVIL_TEXT,
   professorReview,
   reportBy,
-  signUpMany,
 } from '../server/test/support/reviews.js';
 import { button, image, signIn } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';

@@ -1,9 +1,6 @@
 import { addCourse, addProfessor } from '../server/test/support/catalog.js';
-import {
-  addClass,
-  CIVIL_TEXT,
-  signUpMany,
-} from '../server/test/support/reviews.js';
+import { signUpMany } from '../server/test/support/client.js';
+import { addClass, CIVIL_TEXT } from '../server/test/support/reviews.js';
 import { button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 import {

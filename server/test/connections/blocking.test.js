@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { befriend, recordPushes } from '../messaging/support.js';
 import { addCourse } from '../support/catalog.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, signUpMany } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
 import { connect } from '../support/socket.js';
 import { useServer } from '../support/useServer.js';
-import { idsOf, search, signUpMany } from './support.js';
+import { search } from './support.js';
 
 const notifier = recordPushes();
 const server = await useServer({ notifier });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { befriend, recordPushes } from '../messaging/support.js';
-import { assertRefused, PASSWORD } from '../support/client.js';
+import { assertRefused, PASSWORD, signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { connect } from '../support/socket.js';
 import { useServer } from '../support/useServer.js';
-import { idsOf, readAll, signUpMany } from './support.js';
 
 const notifier = recordPushes();
 const server = await useServer({ notifier });
@@ -62,7 +62,7 @@ test('two who ask at the same moment get one connection', async () => {
     ]);
     assert.deepEqual(idsOf(await b.ok.get('/connections')), [a.id]);
   }
-  const listed = idsOf(await readAll(a, '/connections?state=connected'));
+  const listed = idsOf(await readAll(a, '/connections?state=connected', 2));
   assert.deepEqual(listed.sort(), others.map(({ id }) => id).sort());
 });
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { signUpMany } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
-import { idsOf, signUpMany } from './support.js';
 
 const server = await useServer({ env: { RATE_LIMITS: 'off' } });
 const users = await signUpMany(server, 3);

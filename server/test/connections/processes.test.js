@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { spawnServer } from '../support/cli.js';
+import { idsOf } from '../support/lists.js';
 import { connect } from '../support/socket.js';
 import { createStorage } from '../support/storage.js';
-import { idsOf, search } from './support.js';
+import { search } from './support.js';
 
 const skip = !process.env.TEST_DATABASE_URL && 'needs PostgreSQL';
 

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { befriend } from '../messaging/support.js';
 import { addCourse } from '../support/catalog.js';
+import { signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
-import { idsOf, readAll, search, signUpMany } from './support.js';
+import { search } from './support.js';
 
 const server = await useServer();
 
@@ -70,7 +72,7 @@ test('classmates page to the end', async () => {
     courseIds,
     findable: true,
   });
-  const listed = await readAll(me, `/courses/${courseIds[0]}/classmates?`);
+  const listed = await readAll(me, `/courses/${courseIds[0]}/classmates`, 2);
   assert.deepEqual(idsOf(listed), others.map(({ id }) => id).sort());
 });
 

@@ -1,16 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { befriend, startChat } from '../messaging/support.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
-import { idsOf, readAll, search, signUpMany } from './support.js';
+import { search } from './support.js';
 
 const server = await useServer();
 const admin = await server.signUpAdmin();
 const reason = 'Harassment';
 
 const reportsOf = async ({ id }) =>
-  (await readAll(admin, '/admin/user-reports?')).items.filter(
+  (await readAll(admin, '/admin/user-reports', 2)).filter(
     ({ user }) => user.id === id
   );
 

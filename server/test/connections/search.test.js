@@ -9,8 +9,9 @@ import {
 import { newId } from '#server/support/ids.js';
 import { befriend } from '../messaging/support.js';
 import { assertRefused, PASSWORD } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
-import { idsOf, namesOf, readAll, search } from './support.js';
+import { namesOf, search } from './support.js';
 
 const SHARJAH = 'aus';
 const AJMAN = 'ajman-university';
@@ -105,7 +106,7 @@ test('a university lists all its students once, after people of that name', asyn
     displayName: 'Lina Ajman',
     universityId: AJMAN,
   });
-  const ids = idsOf(await readAll(me, '/users?q=ajman'));
+  const ids = idsOf(await readAll(me, '/users?q=ajman', 2));
   assert.equal(ids[0], namesake.id);
   assert.deepEqual([ids.length, new Set(ids).size], [301, 301]);
   assert.equal((await search(me, 'جامعة عجمان')).items[0].universityId, AJMAN);

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createRandom } from '#server/demo/random.js';
 import { historyOf } from '../messaging/support.js';
 import { createClient, signUp } from '../support/client.js';
-import { readAll } from '../support/reviews.js';
+import { readAll } from '../support/lists.js';
 import { WRITES } from './writes.js';
 
 async function addCampus(site) {

@@ -1,3 +1,4 @@
+import { readAll } from '../support/lists.js';
 import { connect } from '../support/socket.js';
 
 /** A new student with an open socket as `live`. */
@@ -22,18 +23,8 @@ export async function befriend(a, b) {
 }
 
 /** All the messages that a user can see, oldest first. */
-export async function historyOf(user, id) {
-  const messages = [];
-  let query = '';
-  while (query !== null) {
-    const { items, nextCursor } = await user.ok.get(
-      `/conversations/${id}/messages?limit=50${query}`
-    );
-    messages.push(...items);
-    query = nextCursor && `&cursor=${nextCursor}`;
-  }
-  return messages.reverse();
-}
+export const historyOf = async (user, id) =>
+  (await readAll(user, `/conversations/${id}/messages`, 50)).reverse();
 
 export const textsOf = async (user, id) =>
   (await historyOf(user, id)).map(({ text }) => text);

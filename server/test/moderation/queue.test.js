@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused, PASSWORD } from '../support/client.js';
-import {
-  addClass,
-  CIVIL_TEXT,
-  idsOf,
-  readAll,
-  reportBy,
-  rule,
-  signUpMany,
-} from '../support/reviews.js';
+import { assertRefused, PASSWORD, signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
+import { addClass, CIVIL_TEXT, reportBy, rule } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer({ env: { RATE_LIMITS: 'off' } });

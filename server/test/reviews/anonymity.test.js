@@ -3,13 +3,12 @@ import { test } from 'node:test';
 import { MINUTE } from '#domain/time.js';
 import { changeUser } from '#server/features/accounts/rules/profile.js';
 import { addCourse } from '../support/catalog.js';
-import { UNIVERSITY } from '../support/client.js';
+import { signUpMany, UNIVERSITY } from '../support/client.js';
 import {
   addClass,
   professorReview,
   reportBy,
   rule,
-  signUpMany,
   universityReview,
 } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';

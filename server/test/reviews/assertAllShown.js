@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { idsOf, readAll } from '../support/reviews.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { recount } from './model.js';
 
 function assertNumbers(shown, kind, reviews) {

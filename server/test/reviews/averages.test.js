@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { highlightIndex, rankingScore } from '#domain/ratings.js';
 import { addCourse } from '../support/catalog.js';
-import { PASSWORD } from '../support/client.js';
-import { addClass, reportBy, rule, signUpMany } from '../support/reviews.js';
+import { PASSWORD, signUpMany } from '../support/client.js';
+import { addClass, reportBy, rule } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer({ env: { RATE_LIMITS: 'off' } });

@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCourse } from '../support/catalog.js';
-import { assertRefused, PASSWORD } from '../support/client.js';
-import {
-  addClass,
-  idsOf,
-  readAll,
-  signUpMany,
-  universityReview,
-} from '../support/reviews.js';
+import { assertRefused, PASSWORD, signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
+import { addClass, universityReview } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer({ env: { RATE_LIMITS: 'off' } });

@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCourse } from '../support/catalog.js';
-import {
-  addClass,
-  idsOf,
-  merge,
-  readAll,
-  reportBy,
-  rule,
-  signUpMany,
-} from '../support/reviews.js';
+import { signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
+import { addClass, merge, reportBy, rule } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer({ env: { RATE_LIMITS: 'off' } });

@@ -2,16 +2,14 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { rebuildTotals } from '#server/features/reviews/rules/totals.js';
 import { addCourse, addProfessor } from '../support/catalog.js';
-import { PASSWORD } from '../support/client.js';
+import { PASSWORD, signUpMany } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
 import {
   CIVIL_TEXT,
-  idsOf,
   merge,
   professorReview,
-  readAll,
   reportBy,
   rule,
-  signUpMany,
   universityReview,
 } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';

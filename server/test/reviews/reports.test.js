@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { publishReview } from '#server/features/reviews/rules/publish.js';
-import { assertRefused, PASSWORD, UNIVERSITY } from '../support/client.js';
+import {
+  assertRefused,
+  PASSWORD,
+  signUpMany,
+  UNIVERSITY,
+} from '../support/client.js';
 import {
   addClass,
   CIVIL_TEXT,
   reportBy,
   rule,
-  signUpMany,
   universityReview,
 } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';

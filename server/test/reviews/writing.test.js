@@ -2,14 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#domain/time.js';
 import { addCourse } from '../support/catalog.js';
-import { assertRefused, UNIVERSITY } from '../support/client.js';
-import {
-  addClass,
-  CIVIL_TEXT,
-  idsOf,
-  signUpMany,
-  universityReview,
-} from '../support/reviews.js';
+import { assertRefused, signUpMany, UNIVERSITY } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
+import { addClass, CIVIL_TEXT, universityReview } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer();

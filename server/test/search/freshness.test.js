@@ -4,10 +4,11 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { addCourse, addProfessor } from '../support/catalog.js';
 import { runCli } from '../support/cli.js';
-import { UNIVERSITY } from '../support/client.js';
-import { addClass, signUpMany } from '../support/reviews.js';
+import { signUpMany, UNIVERSITY } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
+import { addClass } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
-import { find, idsOf } from './support.js';
+import { find } from './support.js';
 
 const server = await useServer({ env: { RATE_LIMITS: 'off' } });
 const student = await server.signUp();

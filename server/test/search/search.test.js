@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCourse, addProfessor } from '../support/catalog.js';
 import { assertRefused, UNIVERSITY } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
-import { find, idsOf, searchPath } from './support.js';
+import { find, searchPath } from './support.js';
 
 const server = await useServer();
 const student = await server.signUp();

@@ -3,5 +3,3 @@ export const searchPath = (q, filters) =>
 
 export const find = async (client, q, filters) =>
   (await client.ok.get(searchPath(q, filters))).items;
-
-export const idsOf = (rows) => rows.map(({ id }) => id);

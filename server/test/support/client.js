@@ -67,6 +67,9 @@ export async function signUp(
   return { ...client, sessionId, id: user.id, email: user.email, user };
 }
 
+export const signUpMany = (server, count, profile) =>
+  Promise.all(Array.from({ length: count }, () => server.signUp(profile)));
+
 export function formWith(bytes, name = 'file', fields = {}) {
   const form = new FormData();
   for (const [field, value] of Object.entries(fields))

@@ -1,4 +1,5 @@
 import { addCourse, addProfessor } from './catalog.js';
+import { idsOf } from './lists.js';
 
 export const CIVIL_TEXT =
   'Clear lectures, and the feedback came back within a week.';
@@ -58,9 +59,6 @@ export async function addClass(server, { course: shared, ...entry } = {}) {
   };
 }
 
-export const signUpMany = (server, count) =>
-  Promise.all(Array.from({ length: count }, () => server.signUp()));
-
 export async function reportBy(
   students,
   { id },
@@ -72,20 +70,6 @@ export async function reportBy(
 
 export const rule = (admin, decision, ...reviews) =>
   admin.ok.post('/admin/review-rulings', { decision, ids: idsOf(reviews) });
-
-export const idsOf = (items) => items.map(({ id }) => id);
-
-/** Every item of a list, read `limit` at a time. */
-export async function readAll(client, path, limit = 200) {
-  const url = `${path}${path.includes('?') ? '&' : '?'}limit=${limit}`;
-  let page = await client.ok.get(url);
-  const items = [...page.items];
-  while (page.nextCursor) {
-    page = await client.ok.get(`${url}&cursor=${page.nextCursor}`);
-    items.push(...page.items);
-  }
-  return items;
-}
 
 /** Merges two `professors` or two `courses`. */
 export const merge = (admin, entries, from, into) =>

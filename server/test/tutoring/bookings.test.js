@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '#domain/time.js';
 import { settleDueBookings } from '#server/features/tutoring/rules/endings.js';
-import { idsOf, signUpMany } from '../connections/support.js';
 import { historyOf, recordPushes } from '../messaging/support.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, signUpMany } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
 import { connect } from '../support/socket.js';
 import { useServer } from '../support/useServer.js';
 import {

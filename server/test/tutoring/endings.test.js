@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#domain/time.js';
-import { idsOf, signUpMany } from '../connections/support.js';
-import { assertRefused, PASSWORD } from '../support/client.js';
+import { assertRefused, PASSWORD, signUpMany } from '../support/client.js';
+import { idsOf } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
 import { addLesson, addSlot, addTutor, openSlotIds } from './support.js';
 

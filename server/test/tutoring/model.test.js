@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { HOUR } from '#domain/time.js';
 import { settleDueBookings } from '#server/features/tutoring/rules/endings.js';
-import { signUpMany } from '../connections/support.js';
+import { signUpMany } from '../support/client.js';
 import { useServer } from '../support/useServer.js';
 import { addSlot, addTutor, openSlotIds } from './support.js';
 

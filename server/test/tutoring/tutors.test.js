@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { runHook } from '#server/support/hooks.js';
-import { idsOf, readAll } from '../connections/support.js';
 import { recordPushes } from '../messaging/support.js';
 import { addCourse } from '../support/catalog.js';
 import { assertRefused } from '../support/client.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
 import {
   addApplicant,
@@ -114,7 +114,7 @@ test('the list filters by course and price, cheapest first, and follows a merge'
     subjects: [twin.id],
   });
   const list = async (query) =>
-    idsOf(await readAll(student, `/tutors?${query}`));
+    idsOf(await readAll(student, `/tutors?${query}`, 2));
 
   assert.deepEqual(await list(`courseId=${course.id}`), ids);
   assert.deepEqual(
@@ -163,19 +163,15 @@ test('tutors of my own university lead the list, also after one of them moves', 
   const moving = await addTutor(server, { hourlyRateAed: 850 });
   await moving.ok.patch('/me', { universityId });
 
-  const { items } = await readAll(viewer, '/tutors?maxRate=1000');
+  const items = await readAll(viewer, '/tutors?maxRate=1000', 2);
   const rates = items.slice(3).map(({ hourlyRateAed }) => hourlyRateAed);
-  assert.deepEqual(idsOf({ items }).slice(0, 3), [
-    cheap.id,
-    moving.id,
-    dear.id,
-  ]);
+  assert.deepEqual(idsOf(items).slice(0, 3), [cheap.id, moving.id, dear.id]);
   assert.deepEqual(
     rates,
     rates.toSorted((a, b) => a - b)
   );
   assert.deepEqual(
-    idsOf({ items }).sort(),
+    idsOf(items).sort(),
     idsOf(await student.ok.get('/tutors?limit=200')).sort()
   );
 });
