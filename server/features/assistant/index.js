@@ -1,11 +1,11 @@
-import { HOUR } from '#domain/time.js';
+import { HOUR, MINUTE } from '#domain/time.js';
 import { movePlans } from './queries/plans.js';
 import { moveThreads } from './queries/threads.js';
 import { allowanceRoutes } from './routes/allowance.js';
 import { planRoutes } from './routes/plans.js';
 import { reportRoutes } from './routes/reports.js';
 import { threadRoutes } from './routes/threads.js';
-import { dropPastUsage } from './rules/allowance.js';
+import { dropPastUsage, refundAbandoned } from './rules/allowance.js';
 import { createModel } from './rules/model/client.js';
 import { ModelCalls } from './rules/model/ModelCalls.js';
 import { dropUnsavedPlans, exportPlans } from './rules/plans.js';
@@ -24,6 +24,7 @@ export default {
     }),
   },
   jobs: [
+    { every: MINUTE, run: refundAbandoned },
     { every: HOUR, run: dropPastUsage },
     { every: HOUR, run: dropUnsavedPlans },
   ],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '#domain/time.js';
+import { refundAbandoned } from '#server/features/assistant/rules/allowance.js';
 import { grantTier } from '#server/features/billing/rules.js';
 import { spawnServer } from '../support/cli.js';
 import { assertRefused, createClient } from '../support/client.js';
@@ -92,4 +93,29 @@ test('a server that stops in the middle of an answer refunds it', async () => {
   await server.restart();
   await asking;
   assert.equal(await remainingOf(student), 10);
+});
+
+test('the message that a killed server left unanswered is refunded, once', async () => {
+  const other = await spawnServer(server.env);
+  const { token } = await other.signUp();
+  const thread = await openThread(createClient(other, token));
+  await thread.ask();
+  const held = model.hold();
+  const asked = assert.rejects(thread.ask());
+  await held;
+  await other.stop('SIGKILL');
+  await asked;
+
+  // The other process went by the real clock.
+  const student = createClient(server, token);
+  const killedAt = Date.now();
+  const remainingAfter = async (wait) => {
+    const clock = { now: () => killedAt + wait };
+    await refundAbandoned({ ...server.context, clock });
+    return remainingOf(student);
+  };
+  server.clock.freeze(new Date(killedAt).toISOString());
+  assert.equal(await remainingAfter(0), 8);
+  assert.equal(await remainingAfter(10 * MINUTE), 9);
+  assert.equal(await remainingAfter(20 * MINUTE), 9);
 });

@@ -38,3 +38,14 @@ export const readUsed = async (db, today) =>
 
 export const deleteUsageBefore = (db, day) =>
   db.deleteFrom('aiUsage').where('day', '<', day).execute();
+
+export const insertHold = (db, hold) =>
+  db.insertInto('aiHolds').values(hold).execute();
+
+/** Deletes the holds that meet a condition and gives them, so only one caller has each. */
+export const takeHolds = (db, ...condition) =>
+  db
+    .deleteFrom('aiHolds')
+    .where(...condition)
+    .returning(['userId', 'day'])
+    .execute();

@@ -1,13 +1,21 @@
 import { currentTier } from '#domain/accounts.js';
+import { MODEL_TIMEOUT } from '#domain/assistant.js';
 import { DAILY_MESSAGES } from '#domain/tiers.js';
 import { DAY, startOfGulfDay, toIso } from '#domain/time.js';
+import { transaction } from '#server/db/transaction.js';
 import { ApiError } from '#server/support/errors.js';
+import { newId } from '#server/support/ids.js';
 import {
   countMessage,
   deleteUsageBefore,
+  insertHold,
   readUsed,
+  takeHolds,
   uncountMessage,
 } from '../queries/allowance.js';
+
+// No live call lasts this long, even one that asks the model a second time.
+const ABANDONED_AFTER = 3 * MODEL_TIMEOUT;
 
 const limitOf = ({ clock }, user) =>
   DAILY_MESSAGES[currentTier(user, clock.now())];
@@ -30,21 +38,35 @@ export async function readAllowance(context, user) {
   };
 }
 
-/** Takes one of today's messages or answers 402. Gives a function that refunds it. */
+const refundHolds = (context, ...condition) =>
+  transaction(context, async ({ db }) => {
+    for (const hold of await takeHolds(db, ...condition))
+      await uncountMessage(db, hold);
+  });
+
+/** Takes one of today's messages or answers 402. The caller must `keep` or `refund` it. */
 export async function reserveMessage(context, user) {
   const today = todayOf(context, user);
-  if (!(await countMessage(context.db, today, limitOf(context, user)))) {
-    throw new ApiError(
-      402,
-      'allowance_spent',
-      'You have used today’s messages to Hakeem.',
-      {
-        resetsAt: toIso(today.day + DAY),
-      }
-    );
-  }
-  return () => uncountMessage(context.db, today);
+  const id = newId();
+  await transaction(context, async ({ db, clock }) => {
+    if (!(await countMessage(db, today, limitOf(context, user)))) {
+      throw new ApiError(
+        402,
+        'allowance_spent',
+        'You have used today’s messages to Hakeem.',
+        { resetsAt: toIso(today.day + DAY) }
+      );
+    }
+    await insertHold(db, { id, ...today, createdAt: clock.now() });
+  });
+  return {
+    keep: () => takeHolds(context.db, 'id', '=', id),
+    refund: () => refundHolds(context, 'id', '=', id),
+  };
 }
+
+export const refundAbandoned = (context) =>
+  refundHolds(context, 'createdAt', '<', context.clock.now() - ABANDONED_AFTER);
 
 export const dropPastUsage = ({ db, clock }) =>
   deleteUsageBefore(db, startOfGulfDay(clock.now()) - DAY);

@@ -27,12 +27,15 @@ async function complete({ model, log }, request) {
  */
 export const consultModel = (context, user, work) =>
   context.modelCalls.run(async ({ signal }) => {
-    const refund = await reserveMessage(context, user);
+    const { keep, refund } = await reserveMessage(context, user);
+    let settle = keep;
     try {
       return await work((request) => complete(context, { ...request, signal }));
     } catch (error) {
       // Deleting the thread while the model answers must not make the answer free.
-      if (error.status !== 404) await refund();
+      if (error.status !== 404) settle = refund;
       throw error;
+    } finally {
+      await settle();
     }
   });
