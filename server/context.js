@@ -27,6 +27,7 @@ export async function openContext(config, parts = {}) {
     log,
     db: database.db,
     bulk: database.bulk,
+    lendTurn: database.lendTurn,
     clock: { now: Date.now },
     mailer: createMailer(config),
     ...parts,

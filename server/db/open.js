@@ -1,7 +1,10 @@
 import path from 'node:path';
 import { OperatorError } from '#server/support/errors.js';
 
-/** Gives `{ db, bulk, openChannel }`. Nothing above this folder knows which kind it is. */
+/**
+ * Gives `{ db, bulk, lendTurn, openChannel }`. Nothing above this folder knows which
+ * kind it is. A thread that opens the database too must write inside `lendTurn(work)`.
+ */
 export async function openDatabase({ databaseUrl, dataDir }, log) {
   try {
     if (databaseUrl?.startsWith('postgres')) {

@@ -63,6 +63,7 @@ export async function openPostgres(connectionString, log) {
   return {
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
     bulk: postgresBulk,
+    lendTurn: (work) => work(),
     openChannel: (listeners) => openPostgresChannel(settings, listeners, log),
   };
 }

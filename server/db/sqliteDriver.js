@@ -6,9 +6,10 @@ import { SqliteWriter } from './sqliteWriter.js';
  * alone. Here reads use a second connection while a transaction is open.
  */
 export class SqliteDriver {
-  constructor(writing, reading) {
+  constructor(writing, reading, checkpoints) {
     this.handles = { writing, reading };
-    this.writer = new SqliteWriter(writing);
+    this.checkpoints = checkpoints;
+    this.writer = new SqliteWriter(writing, checkpoints);
     this.onWriter = cacheStatements(writing);
     this.onReader = cacheStatements(reading);
   }
@@ -70,8 +71,10 @@ export class SqliteDriver {
   async releaseConnection() {}
 
   async destroy() {
-    await this.writer.close();
+    await this.writer.flush();
+    await this.checkpoints?.stop();
     this.handles.reading.close();
     this.handles.writing.close();
+    this.checkpoints?.releaseFile();
   }
 }

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#domain/time.js';
-import { Checkpoints } from './sqliteCheckpoints.js';
 
 const LOCK_PATIENCE = 30 * SECOND;
 
@@ -16,9 +15,9 @@ export class SqliteWriter {
   // The `{ resolve, reject }` of each transaction that waits for the commit.
   #waiting = [];
 
-  constructor(handle) {
+  constructor(handle, checkpoints) {
     this.#handle = handle;
-    this.#checkpoints = new Checkpoints(handle);
+    this.#checkpoints = checkpoints;
   }
 
   async #takeTurn() {
@@ -78,7 +77,7 @@ export class SqliteWriter {
   async commit(turn) {
     if (turn.readOnly) return this.rollback(turn);
     this.run(() => turn.joined && this.#handle.exec('release member'));
-    if (!turn.joined) setImmediate(() => this.#flush());
+    if (!turn.joined) setImmediate(() => this.flush());
     const stored = new Promise((resolve, reject) =>
       this.#waiting.push({ resolve, reject })
     );
@@ -99,13 +98,20 @@ export class SqliteWriter {
     }
   }
 
-  async close() {
-    await this.#flush();
-    await this.#checkpoints.close();
+  /** Keeps a turn for `work`, in which another thread commits on its own connection. */
+  async lendTurn(work) {
+    const end = await this.#takeTurn();
+    try {
+      this.#commitAll();
+      return await work();
+    } finally {
+      end();
+      this.#checkpoints?.afterCommit();
+    }
   }
 
   /** Commits once the transactions that have begun are through. */
-  async #flush() {
+  async flush() {
     const end = await this.#takeTurn();
     try {
       this.#commitAll();
@@ -119,7 +125,7 @@ export class SqliteWriter {
     try {
       this.#handle.exec('commit');
       this.#settle();
-      this.#checkpoints.afterCommit();
+      this.#checkpoints?.afterCommit();
     } catch (error) {
       this.#settle(error);
       if (this.#handle.inTransaction) this.#handle.exec('rollback');

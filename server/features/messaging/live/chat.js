@@ -77,7 +77,7 @@ export function startChat(context) {
     await Promise.all(
       peers.all().map((peer) => peer.close(CLOSE_CODES.goingAway))
     );
-    await Promise.all([writer.idle(), peers.idle(), presence.flush()]);
+    await Promise.all([writer.close(), peers.idle(), presence.flush()]);
   }
 
   /** Answers a frame, but never ahead of the acknowledgements of earlier ones. */

@@ -7,10 +7,10 @@ import { attachQuotes, findMessages } from '../queries/messages.js';
 import * as responses from '../responses.js';
 import {
   isVisibleTo,
+  presentAlert,
   presentConversation,
   presentMessage,
 } from '../rules/present.js';
-import { alertFor } from '../rules/sending.js';
 import { createBatcher } from './batcher.js';
 
 const MAX_BATCH = 400;
@@ -84,7 +84,7 @@ export function createDelivery({ db, log }, peers) {
       frames.push(`{"type":"unread","total":${totals.get(userId) ?? 0}}`);
     }
     if (userId === change.alertId && message?.text) {
-      const alert = alertFor(member, message.text);
+      const alert = presentAlert(message.text, member);
       frames.push(JSON.stringify({ type: 'notification', ...alert }));
     }
     return frames;

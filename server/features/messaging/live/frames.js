@@ -5,15 +5,13 @@ import { ApiError, found, invalidInput } from '#server/support/errors.js';
 import { findMember } from '../queries/members.js';
 import { sendToUser } from '../rules/live.js';
 import { canReachPartner } from '../rules/present.js';
-import { readWrite } from '../rules/reading.js';
-import { sendWrite } from '../rules/sending.js';
 
 const HANDLERS = {
-  send: ({ chat }, { userId }, frame) =>
-    chat.writer.submit(sendWrite(userId, frame)),
+  send: ({ chat }, { userId }, fields) =>
+    chat.writer.submit({ type: 'send', userId, fields }),
 
-  read: ({ chat }, { userId }, frame) =>
-    chat.writer.submit(readWrite(userId, frame)),
+  read: ({ chat }, { userId }, fields) =>
+    chat.writer.submit({ type: 'read', userId, fields }),
 
   async typing(context, { userId }, { conversationId }) {
     const me = found(await findMember(context.db, conversationId, userId));

@@ -1,33 +1,55 @@
-import { isDuplicate } from '#server/db/failures.js';
-import { applyWrites } from '../rules/writeBatch.js';
+import { ApiError } from '#server/support/errors.js';
+import { push } from '../rules/notify.js';
+import { presentAlert } from '../rules/present.js';
 import { createBatcher } from './batcher.js';
+import { createStore } from './store.js';
 
 const MAX_BATCH = 200;
 
-/** Group commit: the writes that arrive during one commit share the next. */
+const toError = ({ status, code, message }) =>
+  new ApiError(status, code, message);
+
+/** Someone who is looking at the conversation gets no push and no banner. */
+function alertRecipient(context, change, { message, members }) {
+  const { alertId, conversationId } = change;
+  if (context.viewers.isViewing(alertId, conversationId)) {
+    change.alertId = undefined;
+    return;
+  }
+  const recipient = members.find(({ userId }) => userId === alertId);
+  const { title, body, link } = presentAlert(message.text, recipient);
+  push(context, alertId, title, body, { link });
+}
+
+/** Group commit: the frames that arrive during one commit share the next. */
 export function createWriter(context) {
-  async function commit(entries, mayRepeat = true) {
+  const store = createStore(context);
+
+  async function commit(entries) {
     try {
-      const refusals = await applyWrites(
-        context,
-        entries.map(({ write }) => write)
+      const { refusals, events } = await store.commit(
+        entries.map(({ frame }) => frame)
       );
-      entries.forEach(({ settle }, index) => settle(refusals[index]));
+      for (const [topic, change, rows] of events) {
+        if (change.alertId) alertRecipient(context, change, rows);
+        context.bus.publish(topic, change, rows);
+      }
+      entries.forEach(({ resolve, reject }, index) =>
+        refusals[index] ? reject(toError(refusals[index])) : resolve()
+      );
     } catch (error) {
-      // Another process took one clientId meanwhile; a second try sees that.
-      if (mayRepeat && isDuplicate(error)) return commit(entries, false);
-      entries.forEach(({ settle }) => settle(error));
+      entries.forEach(({ reject }) => reject(error));
     }
   }
 
   const batcher = createBatcher(commit, MAX_BATCH);
   return {
-    /** Resolves once the write is stored and announced. */
-    submit: (write) =>
-      new Promise((resolve, reject) => {
-        const settle = (error) => (error ? reject(error) : resolve());
-        batcher.add({ write, settle });
-      }),
-    idle: batcher.idle,
+    /** Resolves once the frame is stored and announced. */
+    submit: (frame) =>
+      new Promise((resolve, reject) => batcher.add({ frame, resolve, reject })),
+    async close() {
+      await batcher.idle();
+      await store.close();
+    },
   };
 }

@@ -1,3 +1,5 @@
+import { insertIfNew } from '#server/db/insertIfNew.js';
+
 export const pairKey = (userId, otherId) => [userId, otherId].sort().join(' ');
 
 export async function findConversationId(db, userId, otherId) {
@@ -11,12 +13,8 @@ export async function findConversationId(db, userId, otherId) {
 
 /** False if the pair already has one. */
 export async function insertConversation(db, conversation, userId, otherId) {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('conversations')
-    .values({ ...conversation, pair: pairKey(userId, otherId) })
-    .onConflict((conflict) => conflict.column('pair').doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows === 0n) return false;
+  const row = { ...conversation, pair: pairKey(userId, otherId) };
+  if (!(await insertIfNew(db, 'conversations', row))) return false;
 
   const conversationId = conversation.id;
   await db

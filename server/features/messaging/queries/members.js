@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { inJson, lockingRows, precompileInsert } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 import {
   connected,
   hasBlocked,
@@ -111,23 +112,14 @@ export const saveMembers = precompileInsert('members', KEYED_STATE, (query) =>
   )
 );
 
-const selectListed = precompile((db, { userId, activeAt, id, limit }) =>
-  selectWithPreview(db)
-    .where('members.userId', '=', userId)
-    .where(
-      sql`(members."activeAt", members."conversationId") < (${activeAt}, ${id})`
-    )
-    .orderBy('members.activeAt', 'desc')
-    .orderBy('members.conversationId', 'desc')
-    .limit(limit)
+export const listMembers = precompilePage(
+  ['members.activeAt', 'members.conversationId'],
+  'desc',
+  (db, { userId }) =>
+    selectWithPreview(db)
+      .where('members.userId', '=', userId)
+      .where('members.activeAt', 'is not', null)
 );
-
-export const listMembers = (
-  db,
-  userId,
-  limit,
-  [activeAt, id] = [Number.MAX_SAFE_INTEGER, '']
-) => selectListed(db, { userId, activeAt, id, limit });
 
 const selectUnreadTotals = precompile((db, { ids }) =>
   db

@@ -63,7 +63,7 @@ export async function openConversation(context, userId, otherId) {
 }
 
 export async function listConversations({ db }, userId, { limit, cursor }) {
-  const rows = await listMembers(db, userId, limit + 1, cursor);
+  const rows = await listMembers(db, { userId, limit, cursor });
   const totals = await sumUnread(db, [userId]);
   return {
     ...toPage(

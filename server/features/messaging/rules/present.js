@@ -38,6 +38,13 @@ export const presentMessage = (message, member) => ({
   createdAt: toIso(message.createdAt),
 });
 
+/** What a push and a banner say about a message to `recipient`. */
+export const presentAlert = (text, recipient) => ({
+  title: recipient.partnerName,
+  body: excerptOf(text),
+  link: `/conversations/${recipient.conversationId}`,
+});
+
 const presentPartner = (member) => ({
   id: member.partnerId,
   displayName: member.partnerName,

@@ -1,9 +1,7 @@
 import { hash } from 'node:crypto';
-import { excerptOf } from '#domain/messaging.js';
 import { ApiError, notFound } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { announce } from './live.js';
-import { push } from './notify.js';
 import { canReachPartner } from './present.js';
 
 const MAX_UNANSWERED = 20;
@@ -102,28 +100,19 @@ export function sendWrite(userId, frame) {
     const stored = batch.messages.get(id);
     if (stored) return announceAgain(batch, me, stored);
 
-    const { tx } = batch;
-    checkMayWrite(tx, me);
+    checkMayWrite(batch.tx, me);
     const quoted = batch.messages.get(replyToId);
     if (replyToId && quoted?.conversationId !== conversationId)
       throw notFound();
 
-    const isPushed =
-      me.partnerWantsPushes &&
-      !partner.muted &&
-      !tx.viewers.isViewing(partner.userId, conversationId);
+    const wantsAlert = me.partnerWantsPushes && !partner.muted;
     append(
       batch,
       me,
       partner,
       { id, clientId, text, replyToId, quoted },
-      { alertId: isPushed ? partner.userId : undefined }
+      { alertId: wantsAlert ? partner.userId : undefined }
     );
-    if (!isPushed) return;
-    const { title, body, link } = alertFor(partner, text);
-    tx.afterCommit(() => {
-      push(tx, partner.userId, title, body, { link });
-    });
   }
 
   return {
@@ -133,10 +122,3 @@ export function sendWrite(userId, frame) {
     apply,
   };
 }
-
-/** What a push and a banner say about a message to `recipient`. */
-export const alertFor = (recipient, text) => ({
-  title: recipient.partnerName,
-  body: excerptOf(text),
-  link: `/conversations/${recipient.conversationId}`,
-});
