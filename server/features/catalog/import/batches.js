@@ -36,28 +36,39 @@ function* inBatches(items, size) {
  * Plans a batch without the write lock, and takes the lock only if there is
  * something to write. If another writer came between, it plans again inside.
  */
-async function settle(context, step, batch, dryRun) {
+async function settle(context, step, batch, { dryRun, progress }) {
   const seen = await currentRevision(context.db);
-  let plan = await step.plan(context.db, batch);
+  const isAlone = seen === progress.revision;
+  let plan = await step.plan(context.db, batch, { isAlone });
   if (dryRun || !step.hasChanges(plan)) return { plan, lockMs: 0 };
 
   let lockedAt;
-  await changeCatalog(context, async ({ db }, revision) => {
+  const written = await changeCatalog(context, async ({ db }, revision) => {
     lockedAt = performance.now();
-    if (revision !== seen + 1) plan = await step.plan(db, batch);
+    if (revision !== seen + 1)
+      plan = await step.plan(db, batch, { isAlone: false });
     await step.write(db, plan, revision);
+    return revision;
   });
+  if (written === progress.revision + 1) progress.revision = written;
   return { plan, lockMs: performance.now() - lockedAt };
 }
 
 /**
  * Commits `items` in short transactions, each complete in itself. A step is
  * `{ plan(db, batch), hasChanges(plan), write(db, plan, revision), record(plan) }`.
+ * `progress.revision` keeps up with the catalogue's for as long as nobody else changes it,
+ * and until then a plan is told that it `isAlone`.
  */
-export async function runInBatches(context, step, items, { dryRun, onBatch }) {
+export async function runInBatches(
+  context,
+  step,
+  items,
+  { onBatch, ...options }
+) {
   let size = SIZES[1];
   for (const batch of inBatches(items, () => size)) {
-    const { plan, lockMs } = await settle(context, step, batch, dryRun);
+    const { plan, lockMs } = await settle(context, step, batch, options);
     step.record(plan);
     onBatch(batch.length, lockMs);
 

@@ -1,3 +1,4 @@
+import { currentRevision } from '../queries.js';
 import { listAllUniversities } from '../universities/queries.js';
 import { addMissingUniversities } from '../universities/rules.js';
 import { runInBatches } from './batches.js';
@@ -66,8 +67,9 @@ export async function importFile(context, bytes, options) {
   let done = 0;
   const onBatch = (count, lockMs) =>
     onProgress?.((done += count) / total, lockMs);
+  const progress = { revision: await currentRevision(context.db) };
   const commit = (step, items) =>
-    runInBatches(context, step(run), items, { dryRun, onBatch });
+    runInBatches(context, step(run), items, { dryRun, progress, onBatch });
   await commit(courseStep, unpack(courses));
   await commit(professorStep, unpack(names));
   await commit(linkStep, run.links);

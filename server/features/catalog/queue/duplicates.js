@@ -53,7 +53,12 @@ export async function findLookAlikes(context, professors) {
 /** For each professor, the pairs that they bring. Where two find each other, only one does. */
 async function findPairs(context, professors) {
   const lookAlikes = await findLookAlikes(context, professors);
-  const inReturn = await findTwinIds(context, [...lookAlikes.values()].flat());
+  const inReturn = await findTwinIds(
+    context,
+    [...lookAlikes].flatMap(([id, others]) =>
+      others.filter((other) => other.id < id)
+    )
+  );
   const paired = [...lookAlikes.keys()].filter(
     (id) => lookAlikes.get(id).length > 0
   );

@@ -23,9 +23,14 @@ async function followMerges(db, links) {
 
 /** Links professors to courses, and makes a link that reviews made a lasting one. */
 export const linkStep = (run) => ({
-  async plan(db, batch) {
-    const links = await followMerges(db, batch);
-    const stored = await listLinks(db, distinct(links, 'professorId'));
+  async plan(db, batch, { isAlone }) {
+    const links = isAlone ? batch : await followMerges(db, batch);
+    // Only someone else could have linked a professor whom this import added.
+    const unsure = links.filter(({ isNew }) => !(isAlone && isNew));
+    const stored =
+      unsure.length > 0
+        ? await listLinks(db, distinct(unsure, 'professorId'))
+        : [];
     const origins = new Map(stored.map((link) => [pairOf(link), link.origin]));
 
     const plan = { added: [], confirmed: [], total: links.length };

@@ -114,13 +114,15 @@ export const professorStep = (run) => ({
         run.report.skipped.push({ ...place, reason, value });
     }
     const courseIds = run.courseIds.get(universityId);
+    const addedIds = new Set([...added].map(({ id }) => id));
     for (const [professorId, rows] of taught) {
+      const isNew = addedIds.has(professorId);
       const linked = new Set();
       for (const [place, key] of rows) {
         const courseId = key && courseIds.get(key);
         if (!courseId || linked.has(courseId)) continue;
         linked.add(courseId);
-        run.links.push({ professorId, courseId, place });
+        run.links.push({ professorId, courseId, place, isNew });
       }
     }
   },
