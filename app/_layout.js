@@ -1,3 +1,4 @@
+import { AppearanceProvider } from '@/components/shell/AppearanceProvider';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { RootStack } from '@/components/shell/RootStack';
 import { SignedInHosts } from '@/components/shell/SignedInHosts';
@@ -12,9 +13,11 @@ export default function RootLayout() {
   if (!isReady) return null;
 
   return (
-    <AppProviders>
-      <RootStack />
-      {userId && <SignedInHosts key={userId} />}
-    </AppProviders>
+    <AppearanceProvider>
+      <AppProviders>
+        <RootStack />
+        {userId && <SignedInHosts key={userId} />}
+      </AppProviders>
+    </AppearanceProvider>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { revokeLeftSessions } from '@/lib/accounts/signOut';
 import { allowOfflineLaunch } from '@/lib/device/offlineLaunch';
 import { i18n } from '@/lib/i18n';
+import { watchKeys } from '@/lib/keyboard/watchKeys';
 import {
   onConnectivityChange,
   watchConnectivity,
@@ -33,6 +34,7 @@ export function useLaunch() {
       useSettings.subscribe(followLanguage),
       watchConnectivity(),
       onConnectivityChange((isOnline) => isOnline && revokeLeftSessions()),
+      watchKeys(),
       keepQueriesSaved(),
     ];
     // Unreadable storage still leaves an app that can sign in again.

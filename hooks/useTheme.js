@@ -1,12 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { PALETTES } from '@/constants/colors';
-import { useSettings } from '@/stores/settings';
+import { StyleSheet } from 'react-native';
+import { useAppearance } from './useAppearance';
 
-export function useColors() {
-  const system = useColorScheme();
-  const theme = useSettings((settings) => settings.theme);
-  return PALETTES[theme === 'system' ? system : theme] ?? PALETTES.light;
-}
+export const useColors = () => useAppearance().colors;
 
 /** Turns `(colors) => styles` into a hook. Each sheet is built once a scheme. */
 export function createStyles(describe) {
@@ -18,3 +13,17 @@ export function createStyles(describe) {
     return sheetFor(useColors());
   };
 }
+
+const eachColorAs =
+  (property) =>
+  ({ scheme: _scheme, ...colors }) =>
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [
+        name,
+        { [property]: color },
+      ])
+    );
+
+/** A ready style for each palette name, which costs less to draw than one made in place. */
+export const useInks = createStyles(eachColorAs('color'));
+export const useGrounds = createStyles(eachColorAs('backgroundColor'));

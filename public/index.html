@@ -24,6 +24,17 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, so its lists are not measured twice more. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
+      /* A mouse that drags a row swipes it, and does not carry off its link. */
+      a {
+        -webkit-user-drag: none;
+      }
       /* Focus rings are drawn inside, where no scrolling parent clips them. */
       :focus-visible {
         outline-offset: -2px;

@@ -31,7 +31,7 @@ test('a professor page speaks its numbers, and dates a review by month', async (
     await screen.findByLabelText('Teaching quality: 4.7 out of 5')
   ).toBeTruthy();
   expect(screen.getByText('67%')).toBeTruthy();
-  expect(screen.getByText('March 2026')).toBeTruthy();
+  expect(await screen.findByText('March 2026')).toBeTruthy();
   expect(screen.getByText('Verified student')).toBeTruthy();
 });
 
@@ -69,7 +69,7 @@ test('a university page counts its catalogue and invites the first review', asyn
 
   expect(await screen.findByLabelText('WiFi: 4.0 out of 5')).toBeTruthy();
   expect(screen.getByText('1,200')).toBeTruthy();
-  expect(screen.getByText('Write the first review')).toBeTruthy();
+  expect(await screen.findByText('Write the first review')).toBeTruthy();
 });
 
 test('a course page leads to its professor, narrowed to that course', async () => {

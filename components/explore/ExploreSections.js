@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   IconButton,
@@ -8,9 +9,21 @@ import {
 import { setSearchText, useExplore } from '@/stores/explore';
 import { rememberSearch } from '@/stores/recentSearches';
 
+const SETTLING_TIME = 500;
+
+// A route's modules first run when it opens, which would else be during the tap on a result.
+function preloadProfessorPage() {
+  const timer = setTimeout(
+    () => require('@/components/pages/ProfessorScreen'),
+    SETTLING_TIME
+  );
+  return () => clearTimeout(timer);
+}
+
 /** One search field over the three top tabs. */
 export function ExploreSections() {
   const { t } = useTranslation();
+  useEffect(() => preloadProfessorPage(), []);
 
   return (
     <>

@@ -18,9 +18,10 @@ export function PageHeader({ type, entry, isScrolled }) {
   const kind = t(`pages.types.${type}`);
   if (!entry) return <ScreenHeader title={kind} headerTitle={kind} />;
 
+  // A header that is set again redraws the navigator, so it depends on no more than it shows.
+  const { id, saved } = entry;
   const name = entry.code ?? localName(entry.name, entry.nameAr);
-  const open = (path) => () =>
-    router.push(withParams(path, { type, id: entry.id }));
+  const open = (path) => () => router.push(withParams(path, { type, id }));
 
   return (
     <>
@@ -29,8 +30,10 @@ export function PageHeader({ type, entry, isScrolled }) {
         headerTitle={isScrolled ? name : kind}
         actions={
           <>
-            {type !== 'university' && <SaveButton type={type} entry={entry} />}
-            <ShareButton title={name} path={pageHref(type, entry.id)} />
+            {type !== 'university' && (
+              <SaveButton type={type} id={id} saved={saved} />
+            )}
+            <ShareButton title={name} path={pageHref(type, id)} />
             <IconButton
               icon="more-vert"
               label={t('common.more')}
@@ -60,7 +63,7 @@ export function PageHeader({ type, entry, isScrolled }) {
   );
 }
 
-function SaveButton({ type, entry: { id, saved } }) {
+function SaveButton({ type, id, saved }) {
   const { t } = useTranslation();
   const setSaved = useSetSaved();
   const announce = () =>

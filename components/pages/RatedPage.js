@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewList } from '@/components/reviews/ReviewList';
@@ -8,6 +7,7 @@ import { SPACE } from '@/constants/layout';
 import { REVIEW_SORTS } from '@/domain/reviews';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useOnline } from '@/hooks/useOnline';
 import { formHref } from '@/lib/navigation/links';
 import { PageHeader } from './PageHeader';
@@ -27,15 +27,18 @@ export function RatedPage({ type, id, courseId, Overview }) {
   const query = useTargetPage(type, id, { courseId, sort });
   const [isScrolled, onScroll] = useScrolledPast();
   // The scores fill the first screen, so they are painted before the list and the bars are built.
-  const isPainted = useDeferredValue(Boolean(query.data), false);
+  const isPainted = useAfterPaint(Boolean(query.data));
+  const hasHeader = useAfterPaint();
 
   return (
     <>
-      <PageHeader
-        type={type}
-        entry={isPainted && query.data}
-        isScrolled={isScrolled}
-      />
+      {hasHeader && (
+        <PageHeader
+          type={type}
+          entry={isPainted && query.data}
+          isScrolled={isScrolled}
+        />
+      )}
       <QueryState query={query} skeleton={<PageSkeleton />}>
         {(page) =>
           !isPainted ? (

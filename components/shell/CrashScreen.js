@@ -3,8 +3,18 @@ import { EmptyState } from '@/components/ui';
 import { Directed } from '@/components/ui/Directed';
 import { createStyles } from '@/hooks/useTheme';
 import { queryClient } from '@/lib/query/client';
+import { AppearanceProvider } from './AppearanceProvider';
 
+/** Stands in for the whole app, providers included. */
 export function CrashScreen({ retry }) {
+  return (
+    <AppearanceProvider>
+      <Apology retry={retry} />
+    </AppearanceProvider>
+  );
+}
+
+function Apology({ retry }) {
   const { t } = useTranslation();
   const styles = useStyles();
 

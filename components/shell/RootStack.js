@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { backButtonOptions } from './backButtonOptions';
+import { FocusKeeper } from './FocusKeeper';
 import { RouteGuard } from './RouteGuard';
 import { StatusStrips } from './StatusStrips';
 import { useHeaderOptions } from './useHeaderOptions';
@@ -11,6 +12,7 @@ const screenLayout = ({ route, children }) => (
   <RouteGuard route={route.name}>
     {route.name !== TABS_ROUTE && <StatusStrips />}
     {children}
+    <FocusKeeper />
   </RouteGuard>
 );
 

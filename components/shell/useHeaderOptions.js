@@ -8,9 +8,6 @@ export function useHeaderOptions() {
   return {
     headerTintColor: colors.brand,
     headerTitleStyle: { fontSize, fontWeight },
-    // In a browser a long title would otherwise run under the header's buttons.
-    headerTitleContainerStyle: { flexShrink: 1 },
-    headerRightContainerStyle: { flexBasis: 'auto' },
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
   };

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createStyles } from '@/hooks/useTheme';
 import { absoluteUrl } from '@/lib/api/urls';
 import { initialsOf } from '@/lib/initials';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** A photo over initials, or over `icon` when there is no name. `square` suits a logo. */
@@ -27,8 +28,8 @@ export function Avatar({
   const fontSize = size * Math.min(0.38, 1.1 / initials.length);
 
   return (
-    <View style={shape}>
-      <View aria-hidden style={[styles.face, shape]}>
+    <Box style={shape}>
+      <Box aria-hidden style={[styles.face, shape]}>
         {initials ? (
           <Text
             variant="heading"
@@ -50,16 +51,16 @@ export function Avatar({
             style={[StyleSheet.absoluteFill, square && styles.logo]}
           />
         ) : null}
-      </View>
+      </Box>
       {online && (
-        <View
+        <Box
           accessible
           role="img"
           aria-label={t('ui.online')}
           style={styles.dot}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

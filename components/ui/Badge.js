@@ -1,27 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TONES } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useColors } from '@/hooks/useTheme';
+import { useGrounds } from '@/hooks/useTheme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** A short status or count. `spoken` is read out in place of a bare number. */
 export function Badge({ label, icon, tone = 'neutral', spoken, style }) {
-  const colors = useColors();
+  const grounds = useGrounds();
   const { ink, ground } = TONES[tone];
 
   return (
-    <View
+    <Box
       accessible
       role={spoken ? 'img' : undefined}
       aria-label={spoken}
-      style={[styles.badge, { backgroundColor: colors[ground] }, style]}
+      style={[styles.badge, grounds[ground], style]}
     >
       {icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant="caption" color={ink} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

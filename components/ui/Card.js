@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { Box } from './primitives';
 import { Touchable } from './Touchable';
 
 /** Pressable with `href` or `onPress`. `flush` drops the padding, for rows. */
 export function Card({ flush, style, ...props }) {
   const styles = useStyles();
-  const Surface = props.href || props.onPress ? Touchable : View;
+  const Surface = props.href || props.onPress ? Touchable : Box;
   return (
     <Surface style={[styles.card, !flush && styles.padded, style]} {...props} />
   );

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Shelf } from './Shelf';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
   const styles = useStyles();
   const isPressable = props.href || props.onPress;
-  const Surface = isPressable ? Touchable : View;
+  const Surface = isPressable ? Touchable : Box;
   const ink = selected ? 'brand' : 'text';
 
   return (
@@ -19,7 +19,7 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
       style={[styles.chip, isPressable && styles.target, style]}
       {...props}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <Box style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text
           variant="label"
@@ -30,7 +30,7 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
-      </View>
+      </Box>
     </Surface>
   );
 }

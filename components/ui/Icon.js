@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDirection } from '@/hooks/useLocale';
 import { useColors } from '@/hooks/useTheme';
 import { Glyph } from './Glyph';
+import { Box } from './primitives';
 
 const DIRECTIONAL =
   /^(chevron-|arrow-(back|forward)|send|reply|undo|log(in|out)|open-in-new)/;
@@ -12,7 +13,7 @@ export function Icon({ name, size = 22, color = 'text', style }) {
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL.test(name);
 
   return (
-    <View
+    <Box
       aria-hidden
       style={[
         styles.box,
@@ -22,7 +23,7 @@ export function Icon({ name, size = 22, color = 'text', style }) {
       ]}
     >
       <Glyph name={name} size={size} color={colors[color]} />
-    </View>
+    </Box>
   );
 }
 

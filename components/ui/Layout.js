@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { Box } from './primitives';
 
 /** Children side by side. `gap` is a key of `SPACE`. */
 export function Row({
@@ -14,10 +15,10 @@ export function Row({
 }) {
   const styles = useStyles();
   return (
-    <View
+    <Box
       style={[
         styles.row,
-        { gap: SPACE[gap] },
+        GAPS[gap],
         wrap && styles.wrap,
         between && styles.between,
         grow && styles.grow,
@@ -33,13 +34,8 @@ export function Row({
 export function Column({ gap = 'sm', grow, padded, style, ...props }) {
   const styles = useStyles();
   return (
-    <View
-      style={[
-        { gap: SPACE[gap] },
-        grow && styles.grow,
-        padded && styles.padded,
-        style,
-      ]}
+    <Box
+      style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]}
       {...props}
     />
   );
@@ -47,8 +43,14 @@ export function Column({ gap = 'sm', grow, padded, style, ...props }) {
 
 export function Divider({ inset }) {
   const styles = useStyles();
-  return <View style={[styles.divider, inset && styles.inset]} />;
+  return <Box style={[styles.divider, inset && styles.inset]} />;
 }
+
+const GAPS = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACE).map(([name, gap]) => [name, { gap }])
+  )
+);
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

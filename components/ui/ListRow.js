@@ -1,6 +1,7 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,7 +23,7 @@ export function ListRow({
   style,
   ...props
 }) {
-  const Surface = props.href || props.onPress ? Touchable : View;
+  const Surface = props.href || props.onPress ? Touchable : Box;
   const hasChevron = Boolean(props.href) && !trailing && !actions;
   // Larger text needs more lines to say as much.
   const shownLines = Math.round(lines * PixelRatio.getFontScale());
@@ -41,7 +42,7 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View style={styles.texts}>
+      <Box style={styles.texts}>
         <Text
           variant={icon || !subtitle ? 'body' : 'heading'}
           color={destructive ? 'danger' : 'text'}
@@ -55,7 +56,7 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
-      </View>
+      </Box>
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
     </Surface>
@@ -64,17 +65,17 @@ export function ListRow({
   if (!actions) return row;
   if (actionsBelow) {
     return (
-      <View>
+      <Box>
         {row}
-        <View style={[styles.withActions, styles.below]}>{actions}</View>
-      </View>
+        <Box style={[styles.withActions, styles.below]}>{actions}</Box>
+      </Box>
     );
   }
   return (
-    <View style={styles.withActions}>
+    <Box style={styles.withActions}>
       {row}
       {actions}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Button } from './Button';
+import { Box } from './primitives';
 import { QueryState } from './QueryState';
+import { RecyclingList } from './RecyclingList';
 import { SkeletonRows } from './Skeleton';
 
+const NO_ROWS = [];
 const keyOf = (item) => item.id;
 // A new first row must be seen, not scrolled past.
 const FROM_THE_TOP = { disabled: true };
@@ -18,19 +20,19 @@ const FROM_THE_TOP = { disabled: true };
  */
 export function PagedList({
   query,
-  items = query.data?.items,
+  items,
   renderItem,
   header,
   footer,
   empty,
   skeleton,
   cards,
-  onRefresh = query.refetch,
-  as: List = FlashList,
+  onRefresh,
+  as: List = RecyclingList,
   ...props
 }) {
   const insets = useSafeAreaInsets();
-  const refresh = usePullToRefresh(onRefresh);
+  const refresh = usePullToRefresh(onRefresh ?? query.refetch);
 
   function loadMore() {
     if (
@@ -43,18 +45,18 @@ export function PagedList({
 
   function renderRow({ item, index }) {
     const row = renderItem(item, index);
-    return cards ? <View style={styles.card}>{row}</View> : row;
+    return cards ? <Box style={styles.card}>{row}</Box> : row;
   }
 
   return (
     <List
-      data={items ?? []}
+      data={items ?? query.data?.items ?? NO_ROWS}
       renderItem={renderRow}
       keyExtractor={keyOf}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={
-        List === FlashList ? FROM_THE_TOP : undefined
+        List === RecyclingList ? FROM_THE_TOP : undefined
       }
       refreshControl={<RefreshControl {...refresh} />}
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
-import { createStyles, useColors } from '@/hooks/useTheme';
+import { createStyles, useGrounds } from '@/hooks/useTheme';
+import { Box } from './primitives';
 
 /** A bar filled to `value`, from 0 to 1. Without a `label` it is decoration. */
 export function ProgressBar({ value, label, color = 'brand', style }) {
   const styles = useStyles();
-  const colors = useColors();
+  const grounds = useGrounds();
   const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   const spoken = label
     ? {
@@ -19,14 +19,9 @@ export function ProgressBar({ value, label, color = 'brand', style }) {
     : { 'aria-hidden': true };
 
   return (
-    <View style={[styles.track, style]} {...spoken}>
-      <View
-        style={[
-          styles.bar,
-          { width: `${percent}%`, backgroundColor: colors[color] },
-        ]}
-      />
-    </View>
+    <Box style={[styles.track, style]} {...spoken}>
+      <Box style={[styles.bar, grounds[color], { width: `${percent}%` }]} />
+    </Box>
   );
 }
 

@@ -4,6 +4,7 @@ import { EmptyState } from './EmptyState';
 import { NotFound } from './NotFound';
 import { SkeletonRows } from './Skeleton';
 
+const ROWS = <SkeletonRows />;
 const hasNoItems = (data) => (data?.items ?? data)?.length === 0;
 
 /**
@@ -12,7 +13,7 @@ const hasNoItems = (data) => (data?.items ?? data)?.length === 0;
  */
 export function QueryState({
   query,
-  skeleton = <SkeletonRows />,
+  skeleton = ROWS,
   empty,
   isEmpty = hasNoItems,
   children,

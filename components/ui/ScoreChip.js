@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TONES } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
-import { useColors } from '@/hooks/useTheme';
+import { useGrounds } from '@/hooks/useTheme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 function toneOf(score) {
@@ -14,22 +15,17 @@ function toneOf(score) {
 /** A score out of five, or a dash for null. `neutral` is for difficulty and workload. */
 export function ScoreChip({ value, large, neutral, style }) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const grounds = useGrounds();
   const format = useFormat();
   const score = value == null ? null : format.score(value);
   const { ink, ground } = score && !neutral ? toneOf(value) : TONES.neutral;
 
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={score ? t('ui.outOfFive', { score }) : t('ui.noScore')}
-      style={[
-        styles.chip,
-        large && styles.large,
-        { backgroundColor: colors[ground] },
-        style,
-      ]}
+      style={[styles.chip, large && styles.large, grounds[ground], style]}
     >
       <Text
         variant={large ? 'display' : 'heading'}
@@ -38,7 +34,7 @@ export function ScoreChip({ value, large, neutral, style }) {
       >
         {score ?? '–'}
       </Text>
-    </View>
+    </Box>
   );
 }
 

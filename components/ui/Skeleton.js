@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/useTheme';
 import { Column, Row } from './Layout';
+import { Box } from './primitives';
 
 /** A grey block where something is still loading. */
 export function Skeleton({
@@ -13,7 +14,7 @@ export function Skeleton({
 }) {
   const colors = useColors();
   return (
-    <View
+    <Box
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.fill },
         style,
@@ -26,7 +27,7 @@ export function SkeletonRows({ count = 7 }) {
   const { t } = useTranslation();
 
   return (
-    <View accessible role="progressbar" aria-label={t('ui.loading')}>
+    <Box accessible role="progressbar" aria-label={t('ui.loading')}>
       {Array.from({ length: count }, (_, index) => (
         <Row key={index} gap="md" style={styles.row}>
           <Skeleton width={44} height={44} radius={RADIUS.full} />
@@ -36,7 +37,7 @@ export function SkeletonRows({ count = 7 }) {
           </Column>
         </Row>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TYPE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
 import { useDirection } from '@/hooks/useLocale';
-import { createStyles, useColors } from '@/hooks/useTheme';
+import { useInks } from '@/hooks/useTheme';
 import { labelDirection } from '@/lib/i18n/direction';
 import { textFlow } from '@/lib/i18n/textFlow';
+import { BareText } from './primitives';
 
 /** `variant` is a key of `TYPE` and `color` a palette name. */
 export function Text({
@@ -15,8 +16,7 @@ export function Text({
   style,
   ...props
 }) {
-  const styles = useStyles();
-  const colors = useColors();
+  const inks = useInks();
   const interfaceDirection = useDirection();
   const flow = textFlow(
     direction ?? labelDirection(interfaceDirection, props.children),
@@ -24,12 +24,12 @@ export function Text({
   );
 
   return (
-    <NativeText
+    <BareText
       {...flow}
       style={[
         styles[variant],
         flow.style,
-        { color: colors[color] },
+        inks[color],
         center && styles.center,
         style,
       ]}
@@ -47,7 +47,7 @@ export function UserText({ children, ...props }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   ...TYPE,
   center: { textAlign: 'center' },
-}));
+});

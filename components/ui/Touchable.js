@@ -1,35 +1,32 @@
 import { router } from 'expo-router';
 import { Pressable, StyleSheet } from 'react-native';
+import { pressing } from './pressing';
 
-// The key that each role answers in a browser, where only buttons do so by themselves.
-const KEYS = { link: 'Enter', checkbox: ' ', radio: ' ', switch: ' ' };
-
-/** Anything that can be pressed: it dims, has a role, and opens `href` if given. */
+/**
+ * Anything that can be pressed: it dims, has a role, and opens `href` if given,
+ * unless `onPress` calls `preventDefault`.
+ */
 export function Touchable({
   href,
   onPress,
-  role = href ? 'link' : 'button',
+  onPressIn,
+  role: givenRole,
   disabled,
   style,
   ...props
 }) {
+  const role = givenRole ?? (href ? 'link' : 'button');
+
   function press(event) {
     onPress?.(event);
-    if (href) router.push(href);
-  }
-
-  function pressOnKey(event) {
-    if (event.key !== KEYS[role] || disabled) return;
-    event.preventDefault();
-    press(event);
+    if (href && !event?.defaultPrevented) router.push(href);
   }
 
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={press}
-      onKeyDown={role in KEYS ? pressOnKey : undefined}
+      {...pressing({ href, role, disabled, onPressIn, onPress: press })}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -1,4 +1,4 @@
-const PROFESSOR_CRITERIA = [
+export const PROFESSOR_CRITERIA = [
   'Teaching quality',
   'Grading fairness',
   'Communication',
@@ -36,15 +36,5 @@ export async function fillProfessorReview(page, text, stars = [5, 4, 3, 2, 1]) {
   await reviewText(page).fill(text);
 }
 
-/** The reviews from the top down. A recycling list keeps no order in the page. */
 export const reviewsInOrder = (page) =>
-  page
-    .getByRole('article')
-    .evaluateAll((rows) =>
-      rows
-        .sort(
-          (a, b) =>
-            a.getBoundingClientRect().top - b.getBoundingClientRect().top
-        )
-        .map((row) => row.textContent)
-    );
+  page.getByRole('article').allTextContents();

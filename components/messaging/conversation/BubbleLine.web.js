@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
+import { GROUP_MEMBER } from '@/lib/keyboard/groups';
 
 /** Places a bubble on its side, with a menu button for the mouse and the keyboard. */
 export function BubbleLine({ isMine, onMenu, children }) {
@@ -19,6 +20,7 @@ export function BubbleLine({ isMine, onMenu, children }) {
         icon="more-vert"
         color="muted"
         label={t('chat.messageOptions')}
+        {...GROUP_MEMBER}
         onPress={onMenu}
         onFocus={() => setPointedAt(true)}
         onBlur={() => setPointedAt(false)}

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Badge, Button, IconButton, Skeleton } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { UPWARD_GROUP } from '@/lib/keyboard/groups';
 import { MessageRow } from './MessageRow';
 import { useListScroll } from './useListScroll';
 
@@ -64,6 +65,7 @@ export function MessageList({
     <>
       <FlatList
         inverted
+        {...UPWARD_GROUP}
         data={newestFirst}
         renderItem={renderRow}
         initialNumToRender={20}

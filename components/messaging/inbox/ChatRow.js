@@ -1,5 +1,4 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -33,8 +32,8 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
 
   const draw = (isSwiped) => (
     <Touchable
-      role="link"
-      onPress={() => !isSwiped && router.push(`/conversations/${id}`)}
+      href={`/conversations/${id}`}
+      onPress={(event) => isSwiped && event.preventDefault()}
       {...menuGestures(() => !isSwiped && onMenu(id), t('common.more'))}
       style={styles.row}
     >

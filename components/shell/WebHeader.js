@@ -1,0 +1,43 @@
+import { Column, Row, Text } from '@/components/ui';
+import { GUTTER, SPACE } from '@/constants/layout';
+import { createStyles } from '@/hooks/useTheme';
+
+/**
+ * A stack's header in a browser. The navigator's own is seven animated views that
+ * measure their title and draw twice, in the middle of every tap on a link.
+ */
+export function WebHeader({ options }) {
+  const styles = useStyles();
+  const { title, headerTitle, headerLeft, headerRight, headerShadowVisible } =
+    options;
+  const back = headerLeft?.();
+
+  return (
+    <Row gap="none" style={[styles.bar, headerShadowVisible && styles.ruled]}>
+      {back}
+      <Column grow style={back ? styles.afterButton : styles.alone}>
+        {typeof headerTitle === 'function' ? (
+          headerTitle()
+        ) : (
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            color="brand"
+            numberOfLines={1}
+          >
+            {headerTitle ?? title}
+          </Text>
+        )}
+      </Column>
+      {headerRight?.()}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { minHeight: 64, backgroundColor: colors.background },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  afterButton: { marginStart: SPACE.xs },
+  alone: { marginHorizontal: GUTTER },
+}));

@@ -1,0 +1,5 @@
+import { WebHeader } from './WebHeader';
+
+const OPTIONS = { header: ({ options }) => <WebHeader options={options} /> };
+
+export const useHeaderOptions = () => OPTIONS;

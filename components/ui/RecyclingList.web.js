@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '@/constants/layout';
+import { sortChildren } from '@/lib/device/sortChildren';
+import { Button } from './Button';
+
+const MANY_ROWS = 10;
+// Drawing a row and moving it each take much of a frame, so they get one each.
+const AFTER_DRAWING = 30;
+
+const indexOf = (row) => Number(row.dataset.index);
+
+/** A FlashList that Tab and screen readers go through from the top down, or past. */
+export function RecyclingList({ ListHeaderComponent: header, ...list }) {
+  const end = useRef(null);
+  const isLong = list.data.length >= MANY_ROWS;
+
+  return (
+    <>
+      <FlashList
+        {...list}
+        CellRendererComponent={Cell}
+        ListHeaderComponent={
+          <>
+            {header}
+            {isLong && <SkipButton onPress={() => end.current.focus()} />}
+          </>
+        }
+        ListHeaderComponentStyle={styles.aboveRows}
+      />
+      <View ref={end} tabIndex={-1} style={styles.end} />
+    </>
+  );
+}
+
+// A recycled row is drawn at its new place, but would keep its old one in the page.
+function Cell({ index, ref, ...view }) {
+  useEffect(() => {
+    const rows = ref.current.parentNode;
+    const timer = setTimeout(() => sortChildren(rows, indexOf), AFTER_DRAWING);
+    return () => clearTimeout(timer);
+  }, [index, ref]);
+
+  return <View ref={ref} dataSet={{ index }} {...view} />;
+}
+
+// Tab alone never leaves a list that loads more as it scrolls.
+function SkipButton({ onPress }) {
+  const { t } = useTranslation();
+  const [isFocused, setFocused] = useState(false);
+
+  return (
+    <Button
+      compact
+      label={t('ui.skipList')}
+      onPress={onPress}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[styles.skip, !isFocused && styles.unseen]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveRows: { zIndex: 1 },
+  skip: { position: 'absolute', top: '100%', start: GUTTER },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+  end: { position: 'absolute', bottom: 0 },
+});

@@ -1,0 +1,36 @@
+// The key that each role answers, where only buttons and anchors do so by themselves.
+const KEYS = { link: 'Enter', checkbox: ' ', radio: ' ', switch: ' ' };
+
+const wantsNewTab = ({ ctrlKey, metaKey, shiftKey }) =>
+  ctrlKey || metaKey || shiftKey;
+
+// The library ignores such a press, and then warns that its release had no start.
+function leaveToBrowser(event) {
+  if (event.ctrlKey || event.button !== 0) event.stopPropagation();
+}
+
+/** The props by which a pressable acts. A link is an anchor, for the browser's own menu. */
+export function pressing({ href, role, disabled, onPress, onPressIn }) {
+  if (disabled) return {};
+  const anchor = role === 'link' ? href || undefined : undefined;
+
+  function press(event) {
+    if (anchor && wantsNewTab(event)) return;
+    onPress(event);
+    // Else this anchor, or one around the pressable, would load the app anew.
+    event.preventDefault();
+  }
+
+  function pressOnKey(event) {
+    if (event.key === KEYS[role]) press(event);
+  }
+
+  return {
+    href: anchor,
+    onPress: press,
+    onMouseUp: leaveToBrowser,
+    onKeyDown: anchor ? undefined : pressOnKey,
+    // The library's own `onPressIn` waits 50 ms, which a quick tap does not last.
+    onPointerDown: onPressIn,
+  };
+}

@@ -1,0 +1,1 @@
+export { View as Box, Text as BareText } from 'react-native';

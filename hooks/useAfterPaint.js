@@ -1,0 +1,19 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Turns true once a frame was painted with `isReady` true. What it then reveals never blocks input. */
+export function useAfterPaint(isReady = true) {
+  const [isPainted, setPainted] = useState(false);
+
+  useEffect(() => {
+    if (!isReady) return;
+    // A frame's callbacks run before its paint, so the second frame is the first after it.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() =>
+        startTransition(() => setPainted(true))
+      );
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [isReady]);
+
+  return isPainted;
+}

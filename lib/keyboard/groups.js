@@ -1,0 +1,58 @@
+const GROUP = '[role=radiogroup], [role=tablist], [data-keys=upwards]';
+const MEMBER = '[role=radio], [role=tab], [data-keys=member]';
+const CHOSEN = '[aria-checked=true], [aria-selected=true]';
+
+/** Props for an inverted list, and for the control in each row that the arrow keys visit. */
+export const UPWARD_GROUP = { dataSet: { keys: 'upwards' } };
+export const GROUP_MEMBER = { dataSet: { keys: 'member' } };
+
+const membersOf = (group) =>
+  [...group.querySelectorAll(MEMBER)].filter(
+    (member) => !member.matches('[aria-disabled=true]')
+  );
+
+/** Tab enters a group at its chosen member, and then leaves it. */
+export function leaveOneStopPerGroup(page) {
+  for (const group of page.querySelectorAll(GROUP)) {
+    const members = membersOf(group);
+    const stop =
+      members.find((member) => member === page.activeElement) ??
+      members.find((member) => member.matches(CHOSEN)) ??
+      members[0];
+    for (const member of members) member.tabIndex = member === stop ? 0 : -1;
+  }
+}
+
+function memberFor(key, group, current) {
+  const members = membersOf(group);
+  const place = members.indexOf(current);
+  if (group.dataset.keys === 'upwards')
+    return members[{ ArrowUp: place + 1, ArrowDown: place - 1, End: 0 }[key]];
+
+  const rightwards = getComputedStyle(group).direction === 'rtl' ? -1 : 1;
+  const wanted = {
+    ArrowDown: place + 1,
+    ArrowUp: place - 1,
+    ArrowRight: place + rightwards,
+    ArrowLeft: place - rightwards,
+    Home: 0,
+    End: -1,
+  }[key];
+  return wanted === undefined ? null : members.at(wanted % members.length);
+}
+
+/** Arrows choose among radios. Tabs, and options that close their sheet, wait for Enter or Space. */
+export function moveInGroup(event) {
+  const { key, target } = event;
+  if (!target.matches(MEMBER)) return;
+  if (key === ' ' && target.matches('[role=tab]')) {
+    event.preventDefault();
+    return target.click();
+  }
+  const group = target.closest(`${GROUP}, [role=dialog]`);
+  const member = group && memberFor(key, group, target);
+  if (!member) return;
+  event.preventDefault();
+  member.focus();
+  if (group.matches('[role=radiogroup]')) member.click();
+}
