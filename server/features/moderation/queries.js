@@ -6,13 +6,24 @@ import {
   withTarget,
 } from '#server/features/reviews/queries/lists.js';
 
-/** `reported` sorts before `visible`, so hidden reviews lead; then the longest waiting. */
+// `reported` sorts before `visible`, so hidden reviews lead; then the longest waiting.
+const QUEUE_ORDER = ['reviews.status', 'queuedAt', 'reviews.id'];
+
+/** The page's ids come first: taking the queue to be empty, PostgreSQL would join all of it. */
 export const listQueued = (db, page) =>
   withTarget(selectShown(db))
     .leftJoin('reviewBars', 'reviewBars.reviewId', 'reviews.id')
     .select(['standing', 'edition', 'queuedAt', 'reviewBars.reviewId as barId'])
-    .where('queuedAt', 'is not', null)
-    .$call(pageBy(['reviews.status', 'queuedAt', 'reviews.id'], page))
+    .where(
+      'reviews.id',
+      'in',
+      db
+        .selectFrom('reviews')
+        .select('id')
+        .where('queuedAt', 'is not', null)
+        .$call(pageBy(QUEUE_ORDER, page))
+    )
+    .$call(pageBy(QUEUE_ORDER, {}))
     .execute();
 
 export async function countQueued(db) {

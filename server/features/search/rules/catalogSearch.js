@@ -35,9 +35,7 @@ export class CatalogSearch {
     await this.catchUp();
     const { q, type, emirate, universityId, prefer, limit } = query;
     const key = [type, emirate, universityId, prefer, limit, q].join('\n');
-    const hits = this.#recent.get(key) ?? this.#index.find(query);
-    this.#recent.set(key, hits);
-    return hits;
+    return this.#remembering(key, () => this.#index.find(query));
   }
 
   /** Professors of one university who may be `name`, as `{ id, closeness }`. */
@@ -49,7 +47,17 @@ export class CatalogSearch {
   /** For each of these professors, the ids of colleagues who are likely the same person. */
   async twinsOf(professors) {
     await this.catchUp();
-    return professors.map((professor) => this.#index.twinsOf(professor));
+    return professors.map((professor) =>
+      this.#remembering(`${professor.id} ${professor.name}`, () =>
+        this.#index.twinsOf(professor)
+      )
+    );
+  }
+
+  #remembering(key, find) {
+    const hits = this.#recent.get(key) ?? find();
+    this.#recent.set(key, hits);
+    return hits;
   }
 
   async catchUp() {
