@@ -1,12 +1,12 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { importFile } from '#server/features/catalog/import/importFile.js';
+import { importFile } from '#server/features/catalog/rules/import/importFile.js';
 import {
   ImportRefusal,
   LIMITS,
-} from '#server/features/catalog/import/problems.js';
-import { reportLines } from '#server/features/catalog/import/reportText.js';
+} from '#server/features/catalog/rules/import/problems.js';
+import { reportLines } from '#server/features/catalog/rules/import/reportText.js';
 import { withContext } from '#server/support/commands.js';
 
 // One byte past the limit is enough to refuse a file of any size.

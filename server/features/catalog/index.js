@@ -1,13 +1,13 @@
-import { createCountCache } from './counts.js';
-import { courseAdminRoutes } from './courses/adminRoutes.js';
-import { courseRoutes } from './courses/routes.js';
-import { importRoutes } from './import/routes.js';
-import { professorAdminRoutes } from './professors/adminRoutes.js';
-import { professorRoutes } from './professors/routes.js';
-import { queueRoutes } from './queue/routes.js';
-import { universityAdminRoutes } from './universities/adminRoutes.js';
-import { addBundledUniversities } from './universities/bundled.js';
-import { universityRoutes } from './universities/routes.js';
+import { courseAdminRoutes } from './routes/courseAdmin.js';
+import { courseRoutes } from './routes/courses.js';
+import { importRoutes } from './routes/import.js';
+import { professorAdminRoutes } from './routes/professorAdmin.js';
+import { professorRoutes } from './routes/professors.js';
+import { queueRoutes } from './routes/queue.js';
+import { universityRoutes } from './routes/universities.js';
+import { universityAdminRoutes } from './routes/universityAdmin.js';
+import { addBundledUniversities } from './rules/bundled.js';
+import { createCountCache } from './rules/counts.js';
 
 export default {
   routes: [

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { indexUniversityNames } from '#server/features/catalog/import/universityNames.js';
-import { currentRevision } from '#server/features/catalog/queries.js';
-import { listAllUniversities } from '#server/features/catalog/universities/queries.js';
+import { currentRevision } from '#server/features/catalog/queries/entries.js';
+import { listAllUniversities } from '#server/features/catalog/queries/universities.js';
+import { indexUniversityNames } from '#server/features/catalog/rules/import/universityNames.js';
 import { assertRefused } from '../support/client.js';
 import { useServer } from '../support/useServer.js';
 import { addedBy, fixture, rosterOf, skipsOf, upload } from './importing.js';

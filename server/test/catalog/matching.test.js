@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { importFile } from '#server/features/catalog/import/importFile.js';
-import { currentRevision } from '#server/features/catalog/queries.js';
+import { currentRevision } from '#server/features/catalog/queries/entries.js';
+import { importFile } from '#server/features/catalog/rules/import/importFile.js';
 import { useServer } from '../support/useServer.js';
 import { addedBy, rosterOf } from './importing.js';
 import { toCsv } from './rosters.js';

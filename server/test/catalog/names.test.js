@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { professorKey } from '#domain/catalog.js';
 import { cleanName } from '#domain/personName.js';
-import { readNameCell } from '#server/features/catalog/import/cells.js';
-import { readCourse } from '#server/features/catalog/import/courseCells.js';
+import { readNameCell } from '#server/features/catalog/rules/import/cells.js';
+import { readCourse } from '#server/features/catalog/rules/import/courseCells.js';
 
 const peopleIn = (cell) =>
   readNameCell(cell).map(({ name, reason }) => name ?? reason);

@@ -1,5 +1,5 @@
-import { createCollector } from '#server/features/catalog/import/collector.js';
-import { readFile } from '#server/features/catalog/import/readers/index.js';
+import { createCollector } from '#server/features/catalog/rules/import/collector.js';
+import { readFile } from '#server/features/catalog/rules/import/readers/index.js';
 
 export const options = {
   university: 'zu',

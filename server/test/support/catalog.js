@@ -1,9 +1,9 @@
 import { transaction } from '#server/db/transaction.js';
-import { nextRevision } from '#server/features/catalog/queries.js';
 import {
   courseColumns,
   professorColumns,
-} from '#server/features/catalog/rows.js';
+} from '#server/features/catalog/queries/columns.js';
+import { nextRevision } from '#server/features/catalog/queries/entries.js';
 import { newId } from '#server/support/ids.js';
 import { UNIVERSITY } from './client.js';
 

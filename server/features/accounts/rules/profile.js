@@ -1,9 +1,9 @@
 import { currentTier } from '#domain/accounts.js';
 import { toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
-import { claimCourses } from '#server/features/catalog/courses/requireCourse.js';
-import { findUniversity } from '#server/features/catalog/universities/queries.js';
-import { requireUniversity } from '#server/features/catalog/universities/rules.js';
+import { findUniversity } from '#server/features/catalog/queries/universities.js';
+import { claimCourses } from '#server/features/catalog/rules/requireCourse.js';
+import { requireUniversity } from '#server/features/catalog/rules/universities.js';
 import { found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import {

@@ -1,6 +1,6 @@
 import { HOUR } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
-import { requireUniversity } from '#server/features/catalog/universities/rules.js';
+import { requireUniversity } from '#server/features/catalog/rules/universities.js';
 import { ApiError, fieldError } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import { digest, newId } from '#server/support/ids.js';

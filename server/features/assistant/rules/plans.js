@@ -4,7 +4,7 @@ import {
   layOutWeeks,
 } from '#domain/studyPlans.js';
 import { DAY } from '#domain/time.js';
-import { requireCourse } from '#server/features/catalog/courses/requireCourse.js';
+import { requireCourse } from '#server/features/catalog/rules/requireCourse.js';
 import { fieldError, found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';

@@ -1,6 +1,6 @@
 import { DAY } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
-import { audit } from '#server/features/moderation/audit.js';
+import { audit } from '#server/features/moderation/rules/audit.js';
 import { found } from '#server/support/errors.js';
 import { spend } from '#server/support/limits.js';
 import { toPage } from '#server/support/paging.js';

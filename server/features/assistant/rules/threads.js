@@ -1,5 +1,5 @@
 import { DAY } from '#domain/time.js';
-import { requireCourse } from '#server/features/catalog/courses/requireCourse.js';
+import { requireCourse } from '#server/features/catalog/rules/requireCourse.js';
 import { found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';

@@ -1,7 +1,7 @@
 import { DAY, toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { readMessageFor } from '#server/features/messaging/rules/messages.js';
-import { audit } from '#server/features/moderation/audit.js';
+import { audit } from '#server/features/moderation/rules/audit.js';
 import { ApiError, found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';

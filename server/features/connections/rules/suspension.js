@@ -2,7 +2,7 @@ import { toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { lockUser } from '#server/features/accounts/queries/users.js';
 import { changeUser } from '#server/features/accounts/rules/profile.js';
-import { audit } from '#server/features/moderation/audit.js';
+import { audit } from '#server/features/moderation/rules/audit.js';
 import { ApiError, found } from '#server/support/errors.js';
 import { runHook } from '#server/support/hooks.js';
 import { toPage } from '#server/support/paging.js';

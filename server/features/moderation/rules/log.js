@@ -1,8 +1,8 @@
 import { truncate } from '#domain/text.js';
 import { toIso } from '#domain/time.js';
 import { toPage } from '#server/support/paging.js';
-import { audit } from '../audit.js';
 import { findWithTarget, listAuditEntries } from '../queries.js';
+import { audit } from './audit.js';
 
 const EXCERPT_LENGTH = 140;
 

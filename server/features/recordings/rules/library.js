@@ -1,7 +1,7 @@
 import { transaction } from '#server/db/transaction.js';
-import { requireCourse } from '#server/features/catalog/courses/requireCourse.js';
-import { findProfessor } from '#server/features/catalog/professors/queries.js';
-import { audit } from '#server/features/moderation/audit.js';
+import { findProfessor } from '#server/features/catalog/queries/professors.js';
+import { requireCourse } from '#server/features/catalog/rules/requireCourse.js';
+import { audit } from '#server/features/moderation/rules/audit.js';
 import { fieldError, found } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
 import { removeMedia } from '#server/support/media.js';

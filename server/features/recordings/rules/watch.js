@@ -1,6 +1,6 @@
 import { currentTier } from '#domain/accounts.js';
 import { toIso } from '#domain/time.js';
-import { findCourse } from '#server/features/catalog/courses/queries.js';
+import { findCourse } from '#server/features/catalog/queries/courses.js';
 import { ApiError, found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
 import {

@@ -1,5 +1,5 @@
 import { clearable, id } from '#domain/fields.js';
-import { findUniversity } from '#server/features/catalog/universities/queries.js';
+import { findUniversity } from '#server/features/catalog/queries/universities.js';
 import { serializerFor } from '#server/plugins/schemas.js';
 import { found } from '#server/support/errors.js';
 import { idParams } from '#server/support/schemas.js';

@@ -3,7 +3,7 @@ import { lockUser } from '#server/features/accounts/queries/users.js';
 import {
   addReviewLink,
   endReviewLink,
-} from '#server/features/catalog/queries.js';
+} from '#server/features/catalog/queries/entries.js';
 import { found } from '#server/support/errors.js';
 import {
   deleteReview,

@@ -1,4 +1,4 @@
-import { listCoursesOf } from '#server/features/catalog/links/queries.js';
+import { listCoursesOf } from '#server/features/catalog/queries/links.js';
 import { moveMarks } from '../queries/marks.js';
 import {
   deleteReview,

@@ -1,7 +1,7 @@
 import { briefRating, fullRating } from '#domain/ratings.js';
-import { countOnce } from '#server/features/catalog/counts.js';
-import { listCoursesOf } from '#server/features/catalog/links/queries.js';
-import { findUniversity } from '#server/features/catalog/universities/queries.js';
+import { listCoursesOf } from '#server/features/catalog/queries/links.js';
+import { findUniversity } from '#server/features/catalog/queries/universities.js';
+import { countOnce } from '#server/features/catalog/rules/counts.js';
 import { found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
 import {

@@ -1,12 +1,12 @@
 import { DAILY_REVIEWS, MAX_COURSES_PER_PROFESSOR } from '#domain/reviews.js';
 import { DAY } from '#domain/time.js';
+import { findUniversity } from '#server/features/catalog/queries/universities.js';
 import {
   ApiError,
   fieldError,
   found,
   notFound,
 } from '#server/support/errors.js';
-import { findUniversity } from '#server/features/catalog/universities/queries.js';
 import { newId } from '#server/support/ids.js';
 import { spend } from '#server/support/limits.js';
 import { listOwnOfTarget } from '../queries/lists.js';

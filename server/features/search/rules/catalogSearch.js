@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
-import { currentRevision } from '#server/features/catalog/queries.js';
+import { currentRevision } from '#server/features/catalog/queries/entries.js';
 import {
   changedCourses,
   changedProfessors,
