@@ -1,4 +1,4 @@
-# Untested: no Docker engine has built this file.
+# Untested: no Docker engine has built this file. Its steps have run by hand.
 FROM node:22-bookworm AS build
 WORKDIR /app
 COPY . .

@@ -1,4 +1,4 @@
-# Untested: no Docker engine has run this file.
+# Untested: `docker compose config` accepts this file, but no engine has run it.
 # Put POSTGRES_PASSWORD (letters and digits) and any other settings in .env.
 services:
   server:
