@@ -1,5 +1,6 @@
-const selectPeople = (query, universityId) =>
-  query
+const selectPeople = (db, universityId) =>
+  db
+    .selectFrom('professors')
     .leftJoin('professorAliases as past', 'past.professorId', 'professors.id')
     .where('professors.universityId', '=', universityId)
     .where('professors.status', '!=', 'merged')
@@ -12,24 +13,35 @@ const selectPeople = (query, universityId) =>
       'past.departmentKey as pastDepartment',
     ]);
 
+// In two steps: joined, PostgreSQL may start from all of the university's professors.
+async function findByAlias(db, universityId, nameKeys) {
+  const aliases = await db
+    .selectFrom('professorAliases')
+    .select(['professorId', 'nameKey'])
+    .where('nameKey', 'in', nameKeys)
+    .execute();
+  if (aliases.length === 0) return [];
+  const ids = aliases.map(({ professorId }) => professorId);
+  const rows = await selectPeople(db, universityId)
+    .where('professors.id', 'in', ids)
+    .execute();
+  return aliases.flatMap(({ professorId, nameKey }) =>
+    rows
+      .filter(({ id }) => id === professorId)
+      .map((row) => ({ ...row, nameKey }))
+  );
+}
+
 /**
  * Maps each name key to the university's professors who have or had that name.
  * `ownDepartments` holds the key of every department that was one's own.
  */
 export async function findNamesakes(db, universityId, nameKeys) {
-  const byName = await selectPeople(db.selectFrom('professors'), universityId)
+  const byName = await selectPeople(db, universityId)
     .select('professors.nameKey')
     .where('professors.nameKey', 'in', nameKeys)
     .execute();
-  // The cross join makes SQLite start from the few aliases.
-  const byAlias = await selectPeople(
-    db.selectFrom('professorAliases as alias').crossJoin('professors'),
-    universityId
-  )
-    .select('alias.nameKey')
-    .whereRef('professors.id', '=', 'alias.professorId')
-    .where('alias.nameKey', 'in', nameKeys)
-    .execute();
+  const byAlias = await findByAlias(db, universityId, nameKeys);
 
   const people = new Map();
   const namesakes = new Map();
