@@ -5,6 +5,9 @@ import { newId } from '#server/support/ids.js';
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 const GOODBYE_TIME = SECOND;
 
+const corked = [];
+const uncorkAll = () => corked.splice(0).forEach((stream) => stream.uncork());
+
 /** One open socket of a signed-in user. */
 export class Peer {
   id = newId();
@@ -29,7 +32,7 @@ export class Peer {
     if (stream.writableCorked === 0) {
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
       stream.cork();
-      process.nextTick(() => stream.uncork());
+      if (corked.push(stream) === 1) process.nextTick(uncorkAll);
     }
     socket.send(json);
   }

@@ -1,8 +1,9 @@
 /**
  * Hands `work` everything that arrived during its last run, up to `max` items, one
- * run at a time and in order. `work` must not reject.
+ * run at a time and in order. `work` must not reject. Other tasks get a turn between
+ * two runs, unless `isEager`, which suits work that mostly waits.
  */
-export function createBatcher(work, max) {
+export function createBatcher(work, max, { isEager = false } = {}) {
   const queue = [];
   let running = null;
   const waiters = [];
@@ -10,13 +11,14 @@ export function createBatcher(work, max) {
   let done = 0;
 
   async function drain() {
-    do {
-      await new Promise(setImmediate);
+    await new Promise(setImmediate);
+    while (queue.length > 0) {
       const items = queue.splice(0, max);
       await work(items);
       done += items.length;
       while (waiters[0]?.upTo <= done) waiters.shift().resolve();
-    } while (queue.length > 0);
+      if (!isEager && queue.length > 0) await new Promise(setImmediate);
+    }
     running = null;
   }
 

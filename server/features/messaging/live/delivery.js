@@ -1,5 +1,4 @@
 import { LRUCache } from 'lru-cache';
-import * as z from 'zod';
 import { CLOSE_CODES } from '#domain/messaging.js';
 import { serializerFor } from '#server/plugins/schemas.js';
 import { findMembers, sumUnread } from '../queries/members.js';
@@ -17,8 +16,8 @@ const MAX_BATCH = 400;
 const REMEMBERED_MESSAGES = 50_000;
 
 function frameWriter(type, schema) {
-  const write = serializerFor(z.object({ type: z.string(), [type]: schema }));
-  return (value) => write({ type, [type]: value });
+  const write = serializerFor(schema);
+  return (value) => `{"type":"${type}","${type}":${write(value)}}`;
 }
 
 const messageFrame = frameWriter('message', responses.message);
@@ -131,7 +130,7 @@ export function createDelivery({ db, log }, peers) {
 
   return {
     add(change, rows) {
-      if (change.userIds.some(peers.has)) batcher.add({ ...change, rows });
+      if (change.userIds.some(peers.has)) batcher.add({ rows, ...change });
     },
     caughtUp: batcher.caughtUp,
     idle: batcher.idle,

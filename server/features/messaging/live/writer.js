@@ -42,7 +42,8 @@ export function createWriter(context) {
     }
   }
 
-  const batcher = createBatcher(commit, MAX_BATCH);
+  // The next commit starts before this one's frames are sent, so the two overlap.
+  const batcher = createBatcher(commit, MAX_BATCH, { isEager: true });
   return {
     /** Resolves once the frame is stored and announced. */
     submit: (frame) =>

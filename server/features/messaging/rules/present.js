@@ -65,10 +65,16 @@ const presentPreview = (member) => ({
   createdAt: toIso(member.previewCreatedAt),
 });
 
+// By hand, since `sort` sets aside a kilobyte for each call.
+function listMemberIds({ userId, partnerId }) {
+  if (!partnerId) return [userId];
+  return userId < partnerId ? [userId, partnerId] : [partnerId, userId];
+}
+
 export const presentConversation = (member) => ({
   id: member.conversationId,
   revision: member.revision,
-  memberIds: [member.userId, member.partnerId].filter(Boolean).sort(),
+  memberIds: listMemberIds(member),
   partner: member.partnerName === null ? null : presentPartner(member),
   lastMessage: member.previewId ? presentPreview(member) : null,
   lastMessageAt: toIso(member.activeAt),
