@@ -3,7 +3,7 @@ import { closeSync, openSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
 
 const THREAD = new URL('sqliteCheckpointThread.js', import.meta.url);
-const COMMITS_BEFORE_THREAD = 200;
+const COMMITS_BEFORE_THREAD = 20;
 const PAUSE = 10;
 
 /**
