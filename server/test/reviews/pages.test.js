@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCourse } from '../support/catalog.js';
 import { UNIVERSITY } from '../support/client.js';
-import { addClass, idsOf, professorReview } from '../support/reviews.js';
+import { idsOf } from '../support/lists.js';
+import { addClass, professorReview } from '../support/reviews.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer();
