@@ -31,6 +31,10 @@
           content-visibility: hidden;
         }
       }
+      /* As flex items, all of a chat's messages would be laid out for each one added. */
+      [data-keys='upwards'] > div {
+        display: block;
+      }
       /* A mouse that drags a row swipes it, and does not carry off its link. */
       a {
         -webkit-user-drag: none;

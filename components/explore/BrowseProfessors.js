@@ -17,7 +17,7 @@ import { Section } from './Section';
 const BEST_SHOWN = 5;
 
 const rowOf = (professor) => (
-  <ProfessorRow key={professor.id} professor={professor} hideUniversity />
+  <ProfessorRow professor={professor} hideUniversity />
 );
 
 /** Who teaches my courses, the best rated, then everyone at the university. */
@@ -28,7 +28,6 @@ export function BrowseProfessors() {
   const myCourses = useMyCourses();
   const ranking = useRankings('professor', { universityId });
   const professors = useProfessorsAt(universityId);
-  const best = ranking.data?.items.slice(0, BEST_SHOWN) ?? [];
   const isEmpty = professors.data?.items.length === 0;
   const hasProfessors = professors.data?.items.length > 0;
 
@@ -48,21 +47,11 @@ export function BrowseProfessors() {
           {university.isMine && !isEmpty && (
             <MyCourseCards courses={myCourses.data?.items} />
           )}
-          {best.length > 0 && (
-            <Section
-              title={t('explore.bestRated')}
-              note={university.name}
-              action={{
-                label: t('common.seeAll'),
-                href: withParams('/rankings', {
-                  type: 'professor',
-                  universityId,
-                }),
-              }}
-            >
-              {best.map(rowOf)}
-            </Section>
-          )}
+          <BestRated
+            universityId={universityId}
+            note={university.name}
+            professors={ranking.data?.items}
+          />
           {hasProfessors && (
             <Section
               title={t('explore.allProfessors')}
@@ -84,5 +73,23 @@ export function BrowseProfessors() {
       }}
       footer={hasProfessors && <AddEntry type="professor" asRow />}
     />
+  );
+}
+
+function BestRated({ universityId, note, professors }) {
+  const { t } = useTranslation();
+  if (!professors?.length) return null;
+  const href = withParams('/rankings', { type: 'professor', universityId });
+
+  return (
+    <Section
+      title={t('explore.bestRated')}
+      note={note}
+      action={{ label: t('common.seeAll'), href }}
+    >
+      {professors.slice(0, BEST_SHOWN).map((professor) => (
+        <ProfessorRow key={professor.id} professor={professor} hideUniversity />
+      ))}
+    </Section>
   );
 }

@@ -39,7 +39,11 @@ export function RecyclingList({ ListHeaderComponent: header, ...list }) {
 function Cell({ index, ref, ...view }) {
   useEffect(() => {
     const rows = ref.current.parentNode;
-    const timer = setTimeout(() => sortChildren(rows, indexOf), AFTER_DRAWING);
+    const timer = setTimeout(() => {
+      sortChildren(rows, indexOf);
+      // Lays the moved row out now, apart from the next frame's own work.
+      rows.getBoundingClientRect();
+    }, AFTER_DRAWING);
     return () => clearTimeout(timer);
   }, [index, ref]);
 

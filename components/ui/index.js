@@ -24,6 +24,7 @@ export { MessageInput } from './MessageInput';
 export { Notice } from './Notice';
 export { OptionRow } from './OptionRow';
 export { PagedList } from './PagedList';
+export { Box } from './primitives';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';
 export { RadioGroup } from './RadioGroup';

@@ -1,7 +1,7 @@
 import { Link } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Row, Text } from '@/components/ui';
+import { Pressable } from 'react-native';
+import { Box, Icon, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
 import { useFormat } from '@/hooks/useLocale';
@@ -27,6 +27,7 @@ export function Bubble({
   const { text, replyTo, deletedForAll, createdAt } = message;
   const { page, parts } = readLinks(text);
   const words = parts.filter(({ href }) => !href).map((part) => part.text);
+  const isPlain = parts.length === 1 && words.length === 1;
 
   // A screen reader must still reach a quote or card inside the bubble.
   return (
@@ -41,7 +42,7 @@ export function Bubble({
       ]}
     >
       {replyTo && (
-        <View style={styles.inset}>
+        <Box style={styles.inset}>
           <Quote
             message={replyTo}
             partner={partner}
@@ -49,14 +50,14 @@ export function Bubble({
             onPress={() => onSeek(replyTo.seq)}
             onLongPress={onMenu}
           />
-        </View>
+        </Box>
       )}
       {page && (
-        <View style={styles.inset}>
+        <Box style={styles.inset}>
           <PageCard page={page} onLongPress={onMenu} />
-        </View>
+        </Box>
       )}
-      <View style={styles.body}>
+      <Box style={styles.body}>
         {deletedForAll ? (
           <Row gap="xs">
             <Icon name="block" size={16} color="muted" />
@@ -67,22 +68,24 @@ export function Bubble({
             direction={textDirection(words.join('')) ?? 'ltr'}
             style={styles.text}
           >
-            {parts.map((part, index) =>
-              part.href ? (
-                <Link
-                  key={index}
-                  href={part.href}
-                  target={part.page ? undefined : '_blank'}
-                  rel="noreferrer"
-                  onLongPress={onMenu}
-                  style={styles.link}
-                >
-                  {part.text}
-                </Link>
-              ) : (
-                part.text
-              )
-            )}
+            {isPlain
+              ? words[0]
+              : parts.map((part, index) =>
+                  part.href ? (
+                    <Link
+                      key={index}
+                      href={part.href}
+                      target={part.page ? undefined : '_blank'}
+                      rel="noreferrer"
+                      onLongPress={onMenu}
+                      style={styles.link}
+                    >
+                      {part.text}
+                    </Link>
+                  ) : (
+                    part.text
+                  )
+                )}
           </Text>
         )}
         <Row gap="xs" style={styles.stamp}>
@@ -91,7 +94,7 @@ export function Bubble({
           </Text>
           {status && !deletedForAll && <DeliveryMark status={status} />}
         </Row>
-      </View>
+      </Box>
     </Pressable>
   );
 }

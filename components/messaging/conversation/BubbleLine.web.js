@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui';
+import { Icon, Touchable } from '@/components/ui';
+import { RADIUS, TARGET } from '@/constants/layout';
 import { GROUP_MEMBER } from '@/lib/keyboard/groups';
 
 /** Places a bubble on its side, with a menu button for the mouse and the keyboard. */
@@ -16,16 +17,16 @@ export function BubbleLine({ isMine, onMenu, children }) {
       onPointerLeave={() => setPointedAt(false)}
     >
       {children}
-      <IconButton
-        icon="more-vert"
-        color="muted"
-        label={t('chat.messageOptions')}
+      <Touchable
+        aria-label={t('chat.messageOptions')}
         {...GROUP_MEMBER}
         onPress={onMenu}
         onFocus={() => setPointedAt(true)}
         onBlur={() => setPointedAt(false)}
-        style={[styles.button, !isPointedAt && styles.unseen]}
-      />
+        style={styles.button}
+      >
+        {isPointedAt && <Icon name="more-vert" size={24} color="muted" />}
+      </Touchable>
     </View>
   );
 }
@@ -33,6 +34,12 @@ export function BubbleLine({ isMine, onMenu, children }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   mine: { flexDirection: 'row-reverse' },
-  button: { marginVertical: -4 },
-  unseen: { opacity: 0 },
+  button: {
+    width: TARGET,
+    height: TARGET,
+    marginVertical: -4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
 });

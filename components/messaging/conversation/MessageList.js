@@ -69,7 +69,10 @@ export function MessageList({
         data={newestFirst}
         renderItem={renderRow}
         initialNumToRender={20}
-        maxToRenderPerBatch={20}
+        // Few rows at a time and few screens of them, so that no frame is long.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
+        windowSize={5}
         onEndReached={loadOlder}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={KEEP_PLACE}

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, Text } from '@/components/ui';
+import { Badge, Box, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
@@ -33,7 +32,7 @@ export const MessageRow = memo(function MessageRow({
   const canReply = onReply && message.id && !message.deletedForAll;
 
   return (
-    <View style={startsRun ? styles.startsRun : styles.inRun}>
+    <Box style={startsRun ? styles.startsRun : styles.inRun}>
       {startsDay && (
         <Badge label={format.day(message.createdAt)} style={styles.day} />
       )}
@@ -42,7 +41,7 @@ export const MessageRow = memo(function MessageRow({
           {t('chat.unread', { count: unreadCount })}
         </Text>
       )}
-      <View style={[styles.line, isMarked && styles.marked]}>
+      <Box style={[styles.line, isMarked && styles.marked]}>
         {message.bookingId ? (
           <LessonLine message={message} />
         ) : (
@@ -65,8 +64,8 @@ export const MessageRow = memo(function MessageRow({
         {(status === 'stuck' || status === 'refused') && (
           <NotSent message={message} />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 
