@@ -1,4 +1,5 @@
 import { Worker } from 'node:worker_threads';
+import { MINUTE } from '#domain/time.js';
 import { storeFrames } from '../rules/storeFrames.js';
 
 const THREAD = new URL('storeThread.js', import.meta.url);
@@ -13,6 +14,7 @@ export function createStore(context) {
   let thread = null;
   let isReady = false;
   let onAnswer = null;
+  let mayStartAt = 0;
 
   function startThread() {
     thread = new Worker(THREAD, {
@@ -27,6 +29,7 @@ export function createStore(context) {
     thread.on('exit', () => {
       thread = null;
       isReady = false;
+      mayStartAt = clock.now() + MINUTE;
       onAnswer?.(ENDED);
     });
   }
@@ -47,7 +50,8 @@ export function createStore(context) {
   return {
     commit(frames) {
       if (isReady) return context.lendTurn(() => commitInThread(frames));
-      if (context.lendTurn && !thread) startThread();
+      if (context.lendTurn && !thread && clock.now() >= mayStartAt)
+        startThread();
       return storeFrames(context, { frames, now: clock.now() });
     },
     close: () => ask('close'),
