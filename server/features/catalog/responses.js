@@ -38,10 +38,8 @@ export const professorSummary = entry.extend({
   ...briefRatingFields,
 });
 
-export const presentProfessor = (row) => ({
-  ...row,
-  ...briefRating('professor', row),
-});
+export const presentProfessor = (row) =>
+  Object.assign(row, briefRating('professor', row));
 
 export const courseSummary = entry.extend({
   code: z.string(),

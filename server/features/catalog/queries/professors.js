@@ -5,17 +5,26 @@ import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
 
+// prettier-ignore
+const SUMMARY = [
+  'professors.id', 'professors.universityId', 'professors.name', 'nameKey',
+  'department', 'status', 'addedByStudent',
+];
+
+/** What a list shows of each professor. */
 const selectProfessors = (db) =>
   withRating(db.selectFrom('professors'), 'professors.id')
     .innerJoin('universities', 'universities.id', 'professors.universityId')
-    .selectAll('professors')
+    .select(SUMMARY)
     .select([
       'universities.name as universityName',
       'universities.nameAr as universityNameAr',
     ]);
 
 const selectById = precompile((db, { id }) =>
-  selectProfessors(db).where('professors.id', '=', id)
+  selectProfessors(db)
+    .select(['departmentKey', 'departmentOrigin', 'mergedInto', 'source'])
+    .where('professors.id', '=', id)
 );
 
 export const findProfessor = async (db, id) =>

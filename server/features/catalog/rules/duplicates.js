@@ -52,23 +52,24 @@ export async function findLookAlikes(context, professors) {
 
 /** For each professor, the pairs that they bring. Where two find each other, only one does. */
 async function findPairs(context, professors) {
-  const lookAlikes = await findLookAlikes(context, professors);
-  const inReturn = await findTwinIds(
-    context,
-    [...lookAlikes].flatMap(([id, others]) =>
-      others.filter((other) => other.id < id)
-    )
+  const twinIds = await findTwinIds(context, professors);
+  const found = [...twinIds].flatMap(([id, others]) =>
+    others.map((other) => [id, other])
   );
-  const paired = [...lookAlikes.keys()].filter(
-    (id) => lookAlikes.get(id).length > 0
+  const listed = await mapListed(context.db, [...new Set(found.flat())]);
+  const live = found.filter((ids) => ids.every((id) => listed.has(id)));
+  const inReturn = await context.search.twinsOf(
+    live.map(([, other]) => listed.get(other))
   );
-  const listed = await mapListed(context.db, paired);
-  return professors.map(({ id }) =>
-    (listed.has(id) ? lookAlikes.get(id) : [])
-      .filter((other) => id < other.id || !inReturn.get(other.id).includes(id))
-      .map((other) => ({
-        id: pairId(id, other.id),
-        professors: [listed.get(id), other],
+  const brought = live.filter(
+    ([id, other], index) => id < other || !inReturn[index].includes(id)
+  );
+  return professors.map((professor) =>
+    brought
+      .filter((ids) => ids[0] === professor.id)
+      .map((ids) => ({
+        id: pairId(...ids),
+        professors: ids.map((id) => listed.get(id)),
       }))
   );
 }
