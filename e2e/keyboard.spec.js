@@ -39,7 +39,9 @@ test('a student signs in, finds a professor and reviews them', async ({
   await typeIn(page, reviewText(page), CIVIL_TEXT);
   await pressOn(page, button(page, 'Publish'));
 
-  await expect(page).toHaveURL(new RegExp(`/professors/${professor.id}`));
+  await expect(page).toHaveURL(
+    new RegExp(`/professors/${professor.id}(\\?|$)`)
+  );
   await expect(shown(page, CIVIL_TEXT)).toBeVisible();
 });
 

@@ -9,9 +9,7 @@ import { Filters } from './Filters';
 import { RecentSearches } from './RecentSearches';
 import { Section } from './Section';
 
-const rowOf = (course) => (
-  <CourseRow key={course.id} course={course} hideUniversity />
-);
+const rowOf = (course) => <CourseRow course={course} hideUniversity />;
 
 /** My courses, then every course of the university. */
 export function BrowseCourses() {
@@ -34,7 +32,9 @@ export function BrowseCourses() {
               title={t('explore.myCourses')}
               action={{ label: t('common.edit'), href: '/me/edit' }}
             >
-              {me.courses.map(rowOf)}
+              {me.courses.map((course) => (
+                <CourseRow key={course.id} course={course} hideUniversity />
+              ))}
             </Section>
           )}
           {hasCourses && (

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/constants/layout';
 import { sortChildren } from '@/lib/device/sortChildren';
 import { Button } from './Button';
@@ -20,7 +20,11 @@ export function RecyclingList({ ListHeaderComponent: header, ...list }) {
   return (
     <>
       <FlashList
+        scrollEventThrottle={1}
         {...list}
+        // A browser needs no pull to refresh or animated scroller, which redraw for every row.
+        refreshControl={undefined}
+        renderScrollComponent={ScrollView}
         CellRendererComponent={Cell}
         ListHeaderComponent={
           <>

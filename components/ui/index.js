@@ -16,7 +16,6 @@ export { FormScreen } from './FormScreen';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile, TileGroup } from './IconTile';
-export { InputBox } from './InputBox';
 export { Column, Divider, Row } from './Layout';
 export { ListChoice } from './ListChoice';
 export { ListRow } from './ListRow';

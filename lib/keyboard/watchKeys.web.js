@@ -1,5 +1,5 @@
 import { leaveOneStopPerGroup, moveInGroup } from './groups';
-import { skipHiddenScreens, wrapInDialog } from './tabbing';
+import { leaveHiddenScreen, skipHiddenScreens, wrapInDialog } from './tabbing';
 
 function onKeyDown(event) {
   if (event.altKey || event.ctrlKey || event.metaKey) return;
@@ -15,5 +15,9 @@ function onKeyDown(event) {
  */
 export function watchKeys() {
   document.addEventListener('keydown', onKeyDown, true);
-  return () => document.removeEventListener('keydown', onKeyDown, true);
+  document.addEventListener('focusin', leaveHiddenScreen);
+  return () => {
+    document.removeEventListener('keydown', onKeyDown, true);
+    document.removeEventListener('focusin', leaveHiddenScreen);
+  };
 }
