@@ -88,7 +88,7 @@ test('a message is sent and deleted, and then its conversation', async ({
   open,
 }) => {
   const { amal, badr, id } = await pair(server);
-  await sayAs(server, badr, id, 'first', 'second');
+  await sayAs(server, badr, id, 'see https://example.com', 'second');
   const page = await open('/messages', { user: amal });
   const menus = button(page, 'Message options');
 

@@ -11,15 +11,26 @@ const membersOf = (group) =>
     (member) => !member.matches('[aria-disabled=true]')
   );
 
+// In a list, the links of a member's row come and go with it.
+function controlsOf(member) {
+  const row = member.closest('[data-keys=upwards] > * > *');
+  return row ? [...row.querySelectorAll('a, button')] : [member];
+}
+
 /** Tab enters a group at its chosen member, and then leaves it. */
 export function leaveOneStopPerGroup(page) {
   for (const group of page.querySelectorAll(GROUP)) {
     const members = membersOf(group);
     const stop =
-      members.find((member) => member === page.activeElement) ??
+      members.find((member) =>
+        controlsOf(member).includes(page.activeElement)
+      ) ??
       members.find((member) => member.matches(CHOSEN)) ??
       members[0];
-    for (const member of members) member.tabIndex = member === stop ? 0 : -1;
+    for (const member of members) {
+      for (const control of controlsOf(member))
+        control.tabIndex = member === stop ? 0 : -1;
+    }
   }
 }
 
