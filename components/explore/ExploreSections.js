@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PageRehearsal } from '@/components/pages/PageRehearsal';
 import {
   IconButton,
   ScreenHeader,
@@ -44,6 +45,7 @@ export function ExploreSections() {
           </>
         }
       />
+      <PageRehearsal />
       <QueryField />
       <SectionTabs
         tabs={[

@@ -1,0 +1,2 @@
+/** A phone runs bytecode, so it has nothing to compile ahead. */
+export const PageRehearsal = () => null;
