@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectTrigger } from '@/components/ui';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
+import { useSession } from '@/stores/session';
 import { UniversitySheet } from './UniversitySheet';
 
 /** An input whose value is a university's id. */
@@ -18,7 +19,10 @@ export function UniversityPicker({
   const { t } = useTranslation();
   const localName = useLocalName();
   const [isOpen, setOpen] = useState(false);
-  const chosen = useAllUniversities().data?.find(({ id }) => id === value);
+  // The user's own university has a name before the list has loaded.
+  const own = useSession(({ user }) => user?.university);
+  const known = useAllUniversities().data ?? (own ? [own] : []);
+  const chosen = known.find(({ id }) => id === value);
 
   return (
     <>

@@ -5,12 +5,15 @@ import {
   ScrollScreen,
   TileGroup,
 } from '@/components/ui';
+import { useWaiting } from '@/hooks/moderation/useWaiting';
 
 export function AdminHubScreen() {
   const { t } = useTranslation();
+  const waiting = useWaiting();
   const tile = (name, icon) => (
     <IconTile
       icon={icon}
+      count={waiting[name]}
       label={t(`adminHub.tiles.${name}`)}
       href={`/admin/${name}`}
     />

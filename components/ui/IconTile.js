@@ -20,7 +20,9 @@ export function IconTile({ icon, label, count, ...props }) {
         <Text variant="label" center>
           {label}
         </Text>
-        {count > 0 && <Badge label={count} tone="solid" style={styles.count} />}
+        {Boolean(count) && (
+          <Badge label={count} tone="solid" style={styles.count} />
+        )}
       </Card>
     </View>
   );

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +11,7 @@ import {
 import { toIso } from '@/domain/time';
 import { DURATIONS, slotSchema } from '@/domain/tutoring';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
-import { useAddSlot } from '@/hooks/tutoring/useTutors';
+import { useAddSlot, useOwnTutoring } from '@/hooks/tutoring/useTutors';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { serverNow } from '@/lib/api/clock';
 import { goBack } from '@/lib/navigation/goBack';
@@ -20,6 +21,7 @@ export function NewSlotScreen() {
   const { t } = useTranslation();
   const lesson = useLessonFormat();
   const add = useAddSlot();
+  const own = useOwnTutoring().data;
   const [now] = useState(serverNow);
   const days = plannableDays(now);
   const [day, setDay] = useState(days[0]);
@@ -38,6 +40,7 @@ export function NewSlotScreen() {
     setDay(newDay);
   }
 
+  if (own && !own.profile?.verified) return <Redirect href="/me/tutoring" />;
   return (
     <FormScreen form={form} submitLabel={t('tutoring.slots.add')}>
       <ScreenHeader title={t('tutoring.slots.new')} />
