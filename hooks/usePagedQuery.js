@@ -6,13 +6,13 @@ function flatten({ pages }) {
   const items = pages
     .flatMap((page) => page.items)
     .filter(({ id }) => id === undefined || (!seen.has(id) && seen.add(id)));
-  return { ...pages[0], items };
+  return { ...pages[0], items, firstPage: pages[0] };
 }
 
 /**
  * A list that the server pages as `{ items, nextCursor }`. `data` is the first
- * page's body with the items of all pages. `keepPrevious` keeps the last rows on
- * screen while a changed key loads.
+ * page's body with the items of all pages; its `firstPage` stays the same object
+ * as more arrive. `keepPrevious` keeps the last rows on screen while a changed key loads.
  */
 export function usePagedQuery({ fetchPage, keepPrevious, ...options }) {
   return useInfiniteQuery({

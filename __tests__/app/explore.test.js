@@ -115,6 +115,17 @@ describe('searching', () => {
     expect(screen.queryByText(/No match/)).toBeNull();
   });
 
+  test('the best match is loaded ahead once the typing has stopped', async () => {
+    const app = await open('/explore');
+    const loadsOfHuda = () =>
+      app.requests.filter(({ route }) => route === 'GET /professors/huda');
+    await type('huda');
+    expect(loadsOfHuda()).toHaveLength(0);
+    await waitFor(() => expect(loadsOfHuda()).toHaveLength(1), {
+      timeout: 3000,
+    });
+  });
+
   test('offers retry after a failure', async () => {
     await open('/explore', { 'GET /search': refusal(500, 'server_error') });
     await type('huda');

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ScoreChip, Text } from '@/components/ui';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useDetailLine } from '@/hooks/useDetailLine';
-import { useLocalName } from '@/hooks/useLocale';
+import { useLocalName, useT } from '@/hooks/useLocale';
 import { pageHref } from '@/lib/navigation/links';
 
 /** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */
 export function ProfessorRow({ professor, hideUniversity, ...row }) {
-  const { t } = useTranslation();
+  const t = useT();
   const localName = useLocalName();
   const detailLine = useDetailLine();
   const { id, name, department, reviewCount, overall } = professor;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, PagedList } from '@/components/ui';
+import { useLikelyProfessor } from '@/hooks/reviews/useTargetPage';
 import { useBetterMatches, useSearch } from '@/hooks/search/useSearch';
 import { clearFilters } from '@/stores/explore';
 import { AddEntry } from './AddEntry';
@@ -15,6 +16,8 @@ export function SearchResults({ search }) {
   const better = useBetterMatches(search);
   const hasOwn = results.data?.items.length > 0;
   const hasAny = hasOwn || better.length > 0;
+  const best = better[0] ?? results.data?.items[0];
+  useLikelyProfessor(best?.type === 'professor' ? best.id : null);
 
   const widen = Boolean(emirate || universityId) && (
     <Button

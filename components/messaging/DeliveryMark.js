@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui';
+import { Box, Icon } from '@/components/ui';
+import { useT } from '@/hooks/useLocale';
 
 const MARKS = {
   sending: { name: 'schedule', color: 'muted' },
@@ -11,10 +10,10 @@ const MARKS = {
 };
 
 export function DeliveryMark({ status }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
-    <View accessible role="img" aria-label={t(`chat.status.${status}`)}>
+    <Box accessible role="img" aria-label={t(`chat.status.${status}`)}>
       <Icon size={16} {...MARKS[status]} />
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -13,11 +12,12 @@ import {
   Text,
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useT } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { pageHref } from '@/lib/navigation/links';
 
 export function CourseFilter({ courses, courseId }) {
-  const { t } = useTranslation();
+  const t = useT();
   const isOnline = useOnline();
 
   const options = [{ id: null, code: t('pages.allCourses') }, ...courses];
@@ -39,7 +39,7 @@ export function CourseFilter({ courses, courseId }) {
 }
 
 export function CoursesTaught({ courses }) {
-  const { t } = useTranslation();
+  const t = useT();
   if (courses.length === 0) return null;
 
   return (

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Column, QueryState, Row, Select, Text } from '@/components/ui';
@@ -8,6 +7,7 @@ import { REVIEW_SORTS } from '@/domain/reviews';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useT } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { formHref } from '@/lib/navigation/links';
 import { PageHeader } from './PageHeader';
@@ -21,7 +21,7 @@ const forgetReveal = () => router.setParams({ reveal: undefined });
  * filters live in the URL, so that a reload and the back button keep them.
  */
 export function RatedPage({ type, id, courseId, Overview }) {
-  const { t } = useTranslation();
+  const t = useT();
   const params = useLocalSearchParams();
   const sort = REVIEW_SORTS.find((name) => name === params.sort);
   const query = useTargetPage(type, id, { courseId, sort });
@@ -35,12 +35,12 @@ export function RatedPage({ type, id, courseId, Overview }) {
       {hasHeader && (
         <PageHeader
           type={type}
-          entry={isPainted && query.data}
+          entry={isPainted && query.data?.firstPage}
           isScrolled={isScrolled}
         />
       )}
       <QueryState query={query} skeleton={<PageSkeleton />}>
-        {(page) =>
+        {({ firstPage: page }) =>
           !isPainted ? (
             <Column gap="lg" style={styles.header}>
               <Overview page={page} scoresOnly />
@@ -54,18 +54,12 @@ export function RatedPage({ type, id, courseId, Overview }) {
                 onRevealed={forgetReveal}
                 onScroll={onScroll}
                 header={
-                  <Column gap="lg" style={styles.header}>
-                    <Overview
-                      page={page}
-                      isOutdated={query.isPlaceholderData}
-                    />
-                    {page.items.length > 0 && (
-                      <ReviewsTitle
-                        sort={sort}
-                        canSort={page.items.length > 1}
-                      />
-                    )}
-                  </Column>
+                  <AboveReviews
+                    Overview={Overview}
+                    page={page}
+                    isOutdated={query.isPlaceholderData}
+                    sort={sort}
+                  />
                 }
                 empty={{
                   icon: 'rate-review',
@@ -91,8 +85,19 @@ export function RatedPage({ type, id, courseId, Overview }) {
   );
 }
 
+// It is given the first page alone, so later reviews do not redraw it.
+function AboveReviews({ Overview, page, isOutdated, sort }) {
+  const count = page.items.length;
+  return (
+    <Column gap="lg" style={styles.header}>
+      <Overview page={page} isOutdated={isOutdated} />
+      {count > 0 && <ReviewsTitle sort={sort} canSort={count > 1} />}
+    </Column>
+  );
+}
+
 function ReviewsTitle({ sort, canSort }) {
-  const { t } = useTranslation();
+  const t = useT();
   const isOnline = useOnline();
 
   return (

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
+import { useT } from '@/hooks/useLocale';
 import { goBack } from '@/lib/navigation/goBack';
 
 export function BackButton() {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <IconButton
       icon="arrow-back"

@@ -10,6 +10,8 @@ import { RecyclingList } from './RecyclingList';
 import { SkeletonRows } from './Skeleton';
 
 const NO_ROWS = [];
+// A page that came later would have several of its rows drawn at once.
+const SCREENS_AHEAD = 2;
 const keyOf = (item) => item.id;
 // A new first row must be seen, not scrolled past.
 const FROM_THE_TOP = { disabled: true };
@@ -54,7 +56,7 @@ export function PagedList({
       renderItem={renderRow}
       keyExtractor={keyOf}
       onEndReached={loadMore}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={SCREENS_AHEAD}
       maintainVisibleContentPosition={
         List === RecyclingList ? FROM_THE_TOP : undefined
       }

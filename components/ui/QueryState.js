@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useT } from '@/hooks/useLocale';
 import { errorMessage } from '@/lib/i18n/errors';
 import { EmptyState } from './EmptyState';
 import { NotFound } from './NotFound';
@@ -18,7 +18,7 @@ export function QueryState({
   isEmpty = hasNoItems,
   children,
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { data, error, isPaused, isFetching, refetch } = query;
 
   if (error?.status === 404) return <NotFound />;

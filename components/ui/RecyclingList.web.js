@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/constants/layout';
@@ -24,7 +24,7 @@ export function RecyclingList({ ListHeaderComponent: header, ...list }) {
         {...list}
         // A browser needs no pull to refresh or animated scroller, which redraw for every row.
         refreshControl={undefined}
-        renderScrollComponent={ScrollView}
+        renderScrollComponent={Scroller}
         CellRendererComponent={Cell}
         ListHeaderComponent={
           <>
@@ -36,6 +36,16 @@ export function RecyclingList({ ListHeaderComponent: header, ...list }) {
       />
       <View ref={end} tabIndex={-1} style={styles.end} />
     </>
+  );
+}
+
+// The rows that scrolling brings are drawn in slices, with frames and input between them.
+function Scroller({ onScroll, ...view }) {
+  return (
+    <ScrollView
+      {...view}
+      onScroll={(event) => startTransition(() => onScroll(event))}
+    />
   );
 }
 

@@ -39,12 +39,18 @@ export function Box(props) {
   );
 }
 
+function clampTo(lines) {
+  if (lines > 1) return [{ WebkitLineClamp: lines }, styles.someLines];
+  return lines === 1 && styles.oneLine;
+}
+
 export function BareText(props) {
   const isInText = use(TextAncestorContext);
   const {
     style,
     children,
     dir,
+    numberOfLines,
     allowFontScaling: _phonesOnly,
     ...others
   } = props;
@@ -52,7 +58,11 @@ export function BareText(props) {
     return <Text {...props} />;
   const Tag = isInText ? 'span' : 'div';
   const [className, inline] = StyleSheet(
-    [isInText ? styles.inner$raw : styles.words$raw, style],
+    [
+      isInText ? styles.inner$raw : styles.words$raw,
+      clampTo(numberOfLines),
+      style,
+    ],
     { writingDirection: dir }
   );
 
@@ -69,6 +79,7 @@ const BASE = {
   boxSizing: 'border-box',
   position: 'relative',
 };
+const CLAMPED = { maxWidth: '100%', textOverflow: 'ellipsis' };
 const styles = StyleSheet.create({
   box$raw: {
     ...BASE,
@@ -88,4 +99,16 @@ const styles = StyleSheet.create({
     wordWrap: 'break-word',
   },
   inner$raw: BASE,
+  oneLine: {
+    ...CLAMPED,
+    overflow: 'hidden',
+    whiteSpace: 'nowrap',
+    wordWrap: 'normal',
+  },
+  someLines: {
+    ...CLAMPED,
+    display: '-webkit-box',
+    overflow: 'clip',
+    WebkitBoxOrient: 'vertical',
+  },
 });

@@ -1,8 +1,11 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { queryClient } from '@/lib/query/client';
 import { REVIEW_KEYS } from '@/lib/reviews/cache';
 import { fetchEntry, fetchReviews } from '@/lib/reviews/service';
+
+const READING_TIME = 500;
 
 // A page comes with its first reviews, so one request draws the whole screen.
 function describePage(type, id, { courseId, sort = 'newest' } = {}) {
@@ -21,7 +24,7 @@ function describePage(type, id, { courseId, sort = 'newest' } = {}) {
 export const useTargetPage = (type, id, filters) =>
   usePagedQuery({ ...describePage(type, id, filters), keepPrevious: true });
 
-/** Starts loading a professor when a finger lands on their row. */
+/** Starts loading a professor ahead, as when a finger lands on their row. */
 export function prefetchProfessor(id, filters) {
   const { queryKey, fetchPage } = describePage('professor', id, filters);
   queryClient.prefetchInfiniteQuery({
@@ -29,6 +32,15 @@ export function prefetchProfessor(id, filters) {
     queryFn: () => fetchPage(),
     initialPageParam: null,
   });
+}
+
+/** Loads the professor who is likely to be opened next, once that has held for a moment. */
+export function useLikelyProfessor(id) {
+  useEffect(() => {
+    if (!id) return;
+    const timer = setTimeout(() => prefetchProfessor(id), READING_TIME);
+    return () => clearTimeout(timer);
+  }, [id]);
 }
 
 export const useCoursePage = (id) =>

@@ -1,9 +1,19 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { MINUTE } from '../../domain/time.js';
 
 const RUN_GAP = 5 * MINUTE;
 
-const timeOf = ({ createdAt }) => new Date(createdAt).getTime();
+// A thread is laid out again for every page and receipt, but each date is read once.
+const moments = new WeakMap();
+
+function momentOf(message) {
+  if (!moments.has(message)) {
+    const date = new Date(message.createdAt);
+    moments.set(message, { time: date.getTime(), day: date.toDateString() });
+  }
+  return moments.get(message);
+}
+
+const timeOf = (message) => momentOf(message).time;
 
 function pendingStatus({ refusal, isStuck }) {
   if (refusal) return 'refused';
@@ -12,6 +22,7 @@ function pendingStatus({ refusal, isStuck }) {
 
 /** The stored messages, then those in the outbox, whatever the phone's clock says. */
 function withPending(messages, pending, userId) {
+  if (pending.length === 0) return messages;
   const stored = new Set(messages.map(({ clientId }) => clientId));
   const notBefore = messages.length > 0 ? timeOf(messages.at(-1)) : 0;
   const quoteOf = (id) =>
@@ -48,7 +59,7 @@ export function buildTimeline({
     const previous = all[index - 1];
     const isMine = message.senderId === userId;
     const startsDay =
-      !previous || !isSameDay(timeOf(previous), timeOf(message));
+      !previous || momentOf(previous).day !== momentOf(message).day;
     const stored = message.seq <= partnerReadSeq ? 'read' : 'sent';
     return {
       // A message keeps its row when it is acknowledged.

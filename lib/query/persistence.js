@@ -9,7 +9,7 @@ import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { DAY, SECOND } from '@/domain/time';
 import { onSessionEnd, useSession } from '@/stores/session';
 import { queryClient } from './client';
-import { serializeSnapshot } from './snapshot';
+import { changesSnapshot, serializeSnapshot } from './snapshot';
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
@@ -37,8 +37,8 @@ export const restoreQueries = () => persistQueryClientRestore(options());
  */
 export function keepQueriesSaved() {
   let timer = null;
-  const stopSaving = queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type !== 'updated' && type !== 'removed') return;
+  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    if (!changesSnapshot(event)) return;
     timer ??= setTimeout(() => {
       timer = null;
       persistQueryClientSave(options());

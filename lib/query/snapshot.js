@@ -11,6 +11,15 @@ function withFirstPages(query) {
   return { ...query, state: { ...query.state, data: { pages, pageParams } } };
 }
 
+/** Whether an event of the query cache alters what a snapshot holds. */
+export function changesSnapshot({ type, action, query }) {
+  if (type !== 'updated') return type === 'removed';
+  if (action.type !== 'success') return action.type === 'setState';
+  const { fetchMeta, data } = query.state;
+  const isNextPage = !action.manual && Boolean(fetchMeta?.fetchMore);
+  return !isNextPage || data.pages.length <= MAX_PAGES;
+}
+
 // What is restored may be out of date, so it is shown and then reloaded.
 const asStale = (query) => ({
   ...query,

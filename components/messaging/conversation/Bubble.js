@@ -1,10 +1,9 @@
 import { Link } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Box, Icon, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
-import { useFormat } from '@/hooks/useLocale';
+import { useFormat, useT } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { readLinks } from '@/lib/messaging/links';
 import { DeliveryMark } from '../DeliveryMark';
@@ -21,7 +20,7 @@ export function Bubble({
   onMenu,
   onSeek,
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const format = useFormat();
   const { text, replyTo, deletedForAll, createdAt } = message;

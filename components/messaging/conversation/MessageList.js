@@ -4,6 +4,7 @@ import { Badge, Button, IconButton, Skeleton } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
 import { UPWARD_GROUP } from '@/lib/keyboard/groups';
+import { MessageCell } from './MessageCell';
 import { MessageRow } from './MessageRow';
 import { useListScroll } from './useListScroll';
 
@@ -36,7 +37,8 @@ export function MessageList({
   unread,
   conversation,
   menuKey,
-  ...actions
+  onMenu,
+  onReply,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,15 +50,20 @@ export function MessageList({
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   }
 
-  const renderRow = ({ item: { key, startsUnread, ...row } }) => (
+  const renderRow = ({ item: row }) => (
     <MessageRow
-      {...row}
-      {...actions}
-      rowKey={key}
-      unreadCount={startsUnread ? unread.count : 0}
+      rowKey={row.key}
+      message={row.message}
+      isMine={row.isMine}
+      status={row.status}
+      startsDay={row.startsDay}
+      startsRun={row.startsRun}
+      unreadCount={row.startsUnread ? unread.count : 0}
       partnerId={partner?.id}
       partnerName={partner?.displayName}
-      isMarked={key === menuKey || row.message.seq === scroll.soughtSeq}
+      isMarked={row.key === menuKey || row.message.seq === scroll.soughtSeq}
+      onMenu={onMenu}
+      onReply={onReply}
       onSeek={scroll.seek}
     />
   );
@@ -68,6 +75,7 @@ export function MessageList({
         {...UPWARD_GROUP}
         data={newestFirst}
         renderItem={renderRow}
+        CellRendererComponent={MessageCell}
         initialNumToRender={20}
         // Few rows at a time and few screens of them, so that no frame is long.
         maxToRenderPerBatch={2}

@@ -1,8 +1,6 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Box, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { useFormat } from '@/hooks/useLocale';
+import { useFormat, useT } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { Bubble } from './Bubble';
 import { BubbleLine } from './BubbleLine';
@@ -10,7 +8,7 @@ import { LessonLine } from './LessonLine';
 import { NotSent } from './NotSent';
 
 /** One message, under the day or unread divider that it starts. */
-export const MessageRow = memo(function MessageRow({
+export function MessageRow({
   rowKey,
   message,
   isMine,
@@ -25,7 +23,7 @@ export const MessageRow = memo(function MessageRow({
   onReply,
   onSeek,
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const format = useFormat();
   const openMenu = () => onMenu(rowKey);
@@ -67,7 +65,7 @@ export const MessageRow = memo(function MessageRow({
       </Box>
     </Box>
   );
-});
+}
 
 const useStyles = createStyles((colors) => ({
   startsRun: { paddingTop: SPACE.sm },
