@@ -17,31 +17,25 @@ export const inJson = (db, column, json) =>
  * round trips, and would journal each page that a many-row statement touches.
  */
 export function precompileInsert(table, names, refine = (query) => query) {
-  const insertOne = precompile((db, row) =>
-    refine(
-      db
-        .insertInto(table)
-        .columns(names)
-        .expression(sql`values (${sql.join(names.map((name) => row[name]))})`)
-    )
-  );
+  const insert = (db, source) =>
+    refine(db.insertInto(table).columns(names).expression(source));
   const insertAll = precompile((db, { json }) =>
-    refine(
-      db
-        .insertInto(table)
-        .columns(names)
-        .expression(
-          sql`select ${sql.join(names.map((name) => sql.ref(name)))}
-            from json_populate_recordset(null::${sql.table(table)}, ${json})`
-        )
+    insert(
+      db,
+      sql`select ${sql.join(names.map((name) => sql.ref(name)))}
+        from json_populate_recordset(null::${sql.table(table)}, ${json})`
     )
   );
+  let insertOne;
 
   return async (db, rows) => {
     if (isPostgres(db)) {
       await insertAll(db, { json: JSON.stringify(rows, names) });
     } else {
-      for (const row of rows) await insertOne(db, row);
+      // The names only hold the parameters' places.
+      insertOne ??= insert(db, sql`values (${sql.join(names)})`).compile();
+      const runs = rows.map((row) => names.map((name) => row[name]));
+      await db.executeQuery({ runs, ...insertOne });
     }
   };
 }

@@ -27,8 +27,14 @@ export class SqliteDriver {
     return connection;
   }
 
-  #runInTransaction({ sql, parameters }) {
-    return this.writer.run(() => this.onWriter(sql).run(parameters));
+  /** A query with `runs` is run once for each of those lists of parameters. */
+  #runInTransaction({ sql, parameters, runs }) {
+    return this.writer.run(() => {
+      const statement = this.onWriter(sql);
+      if (!runs) return statement.run(parameters);
+      runs.forEach(statement.run);
+      return { rows: [] };
+    });
   }
 
   #runAlone(query) {
