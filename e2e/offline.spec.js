@@ -39,3 +39,16 @@ test('a page opened before is there offline after a restart', async ({
   await expect(shown(page, 'No connection')).toBeHidden();
   await expect(shown(page, 'Offline')).toBeHidden();
 });
+
+test('the page says that it is loading until the app has arrived', async ({
+  open,
+}) => {
+  const page = await open('/sign-in');
+  const spinner = page.getByRole('progressbar', { name: 'Loading' });
+  await expect(shown(page, 'Who should you take?')).toBeVisible();
+  await expect(spinner).toHaveCount(0);
+
+  await page.route('**/_expo/**', (route) => route.abort());
+  await page.reload();
+  await expect(spinner).toBeVisible();
+});

@@ -20,6 +20,42 @@
       #root {
         display: flex;
       }
+      /* Shown until the app first draws, and late enough that a quick start skips it. */
+      #launch {
+        width: 32px;
+        height: 32px;
+        margin: auto;
+        color: #00734d;
+        border: 4px solid;
+        border-top-color: transparent;
+        border-radius: 50%;
+        animation:
+          appear 0.3s 0.3s backwards,
+          turn 1s linear infinite;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background-color: #121514;
+        }
+        #launch {
+          color: #4cc79a;
+        }
+      }
+      @media (scripting: none) {
+        #launch {
+          display: none;
+        }
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
       /* A text area grows with its text, as on phones. */
       textarea {
         field-sizing: content;
@@ -50,6 +86,8 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="launch" role="progressbar" aria-label="Loading"></div>
+    </div>
   </body>
 </html>
