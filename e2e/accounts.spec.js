@@ -27,7 +27,7 @@ test('signing up with a university and two courses opens Home, and Profile lists
   });
   const page = await open('/');
 
-  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('link', { name: 'Create an account' }).click();
   await signUp(page, 'sara@example.test');
   await button(page, 'My courses').click();
   await page.getByRole('searchbox').fill('calculus');
@@ -84,7 +84,7 @@ test('an email in use is named beside its field, and the form keeps what was typ
   await expect(field(page, 'Name')).toHaveValue('Sara Marzan');
 });
 
-test('a link opens at its page after sign-in, survives a reload, and goes back to Home', async ({
+test('a link opens at its page after sign-in, survives a reload, and goes back to its parent', async ({
   server,
   open,
 }) => {
@@ -98,7 +98,7 @@ test('a link opens at its page after sign-in, survives a reload, and goes back t
   await expect(page).toHaveURL('/me/privacy?from=link');
   await page.reload();
   await button(page, 'Back').click();
-  await expect(page).toHaveURL('/explore');
+  await expect(page).toHaveURL('/profile');
 });
 
 test('after signing out offline, the next account finds nothing of the first', async ({

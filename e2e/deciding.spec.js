@@ -1,7 +1,7 @@
 import { addCourse } from '../server/test/support/catalog.js';
 import { signUpMany } from '../server/test/support/client.js';
 import { addClass, universityReview } from '../server/test/support/reviews.js';
-import { button, image } from './support/controls.js';
+import { button, image, link } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 
 test('Compare shows five criteria side by side, with the higher value highlighted', async ({
@@ -23,7 +23,7 @@ test('Compare shows five criteria side by side, with the higher value highlighte
   const page = await open('/universities/aus', { user: students[0] });
   await expectAccessible(page);
 
-  await button(page, 'Compare').click();
+  await link(page, 'Compare').click();
   await expect(shown(page, 'Add one more university')).toBeVisible();
   await button(page, 'Add a university').click();
   await page.getByRole('searchbox').fill('American University in Dubai');
@@ -78,7 +78,7 @@ test('a student chooses a professor for a course', async ({ server, open }) => {
   ]);
   await expectAccessible(page);
 
-  await button(page, 'Compare').click();
+  await link(page, 'Compare').click();
   await button(page, 'Remove Adel Marzan').click();
   await button(page, 'Add a professor').click();
   await page

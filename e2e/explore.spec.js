@@ -74,7 +74,7 @@ test('a missing professor is added from a search that found nobody', async ({
 }) => {
   const page = await open('/explore', { user: await server.signUp() });
   await field(page).fill('Petra Wolkowsky');
-  await page.getByRole('button', { name: 'Add this professor' }).click();
+  await link(page, 'Add this professor').click();
   await expect(page.getByLabel('Full name')).toHaveValue('Petra Wolkowsky');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Add professor' }).click();

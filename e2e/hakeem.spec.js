@@ -67,7 +67,7 @@ test('a question about a course is answered in Markdown, kept and reported', asy
   });
   await expect(shown(page, 'No threads yet')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Ask Hakeem' }).click();
+  await page.getByRole('link', { name: 'Ask Hakeem' }).click();
   await page.getByRole('button', { name: 'Course', exact: true }).click();
   await shown(page, 'Optics').click();
 

@@ -30,7 +30,7 @@ test('a student signs in, finds a professor and reviews them', async ({
   await typeIn(page, page.getByRole('searchbox'), 'widad');
   await expect(link(page, /By department/)).toBeHidden();
   await pressOn(page, link(page, /Widad Qasimi/));
-  await pressOn(page, button(page, 'Rate'));
+  await pressOn(page, link(page, /^Rate$/));
   for (const criterion of PROFESSOR_CRITERIA) {
     await pressOn(page, star(page, criterion, 1), 'End', 'ArrowLeft');
     await expect(star(page, criterion, 4)).toBeChecked();
@@ -138,6 +138,8 @@ test('the focus always shows, and never lands on a screen left behind', async ({
 
   await pressOn(page, tab(page, 'Professors'), 'End', 'Space');
   await expect(page).toHaveURL('/explore/courses');
+  // The tab slides in.
+  await expect(button(page, 'Emirate')).toBeInViewport({ ratio: 1 });
   await tabThrough(page, 25);
   await pressOn(page, tab(page, 'Explore'), 'End', 'Enter');
   await expect(page).toHaveURL('/profile');
@@ -213,4 +215,13 @@ test('a row is a link that opens in place, or in a new tab', async ({
   await row.click();
   await expect(page).toHaveURL(href);
   expect(await launchedAt()).toBe(launch);
+});
+
+test('a button that opens a page is a link', async ({ server, open }) => {
+  const page = await open('/universities/aus', { user: await server.signUp() });
+
+  await expect(link(page, /^Rate$/)).toHaveAttribute(
+    'href',
+    '/universities/aus/review'
+  );
 });

@@ -44,7 +44,7 @@ test('leaving an edited profile asks first, and a saved one shows in Profile', a
   open,
 }) => {
   const page = await open('/profile', { user: await server.signUp() });
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('link', { name: 'Edit profile' }).click();
   await field(page, 'Major').fill('Marine Biology');
   await button(page, 'Back').click();
   await expectAccessible(page);

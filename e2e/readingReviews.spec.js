@@ -6,7 +6,7 @@ import {
   professorReview,
   reportBy,
 } from '../server/test/support/reviews.js';
-import { button, image, signIn } from './support/controls.js';
+import { button, image, link, signIn } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 import { reviewsInOrder } from './support/reviewForm.js';
 
@@ -114,7 +114,8 @@ test('offline, a page opened before is shown and its writes are disabled', async
 
   await expect(shown(page, 'Offline')).toBeVisible();
   await expect(shown(page, CIVIL_TEXT)).toBeVisible();
-  for (const name of ['Rate', 'Save', 'Report review'])
+  await expect(link(page, 'Rate')).toBeDisabled();
+  for (const name of ['Save', 'Report review'])
     await expect(button(page, name)).toBeDisabled();
   await expect(page.getByRole('checkbox', { name: 'Helpful' })).toBeDisabled();
 });

@@ -1,5 +1,5 @@
 import { addClass } from '../server/test/support/reviews.js';
-import { button, signIn } from './support/controls.js';
+import { button, link, signIn } from './support/controls.js';
 import { expect, test } from './support/index.js';
 import {
   fillProfessorReview,
@@ -14,20 +14,20 @@ test('a draft survives leaving and a restart, until it is discarded', async ({
 }) => {
   const { path } = await addClass(server);
   const page = await open(path, { user: await server.signUp() });
-  await button(page, 'Rate').click();
+  await link(page, 'Rate').click();
   await star(page, 'Workload', 4).click();
   await reviewText(page).fill('Half a thought');
   await page.goBack();
   await page.reload();
 
-  await button(page, 'Finish draft').click();
+  await link(page, 'Finish draft').click();
   await expect(reviewText(page)).toHaveValue('Half a thought');
   await expect(star(page, 'Workload', 4)).toBeChecked();
 
   await button(page, 'Discard draft').click();
   await expect(reviewText(page)).toHaveValue('');
   await page.goBack();
-  await expect(button(page, 'Rate')).toBeVisible();
+  await expect(link(page, 'Rate')).toBeVisible();
 });
 
 test.describe('when the session expires under a half-written review', () => {

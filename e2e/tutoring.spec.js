@@ -41,7 +41,7 @@ test('a requested slot that the tutor accepts is confirmed, and opens a chat for
 
   for (const page of [learning, teaching]) {
     await expect(shown(page, 'Confirmed', { exact: true })).toBeVisible();
-    await page.getByRole('button', { name: 'Open chat' }).click();
+    await page.getByRole('link', { name: 'Open chat' }).click();
     await expect(shown(page, /Lesson confirmed/)).toBeVisible();
   }
   expect(learning.url()).toBe(teaching.url());
@@ -71,7 +71,7 @@ test('a student applies, is verified, and offers a slot', async ({
   await button(queue, 'Verify').click();
   await expect(shown(page, 'AED 80 / hour')).toBeVisible();
 
-  await page.getByRole('button', { name: 'New slot' }).click();
+  await page.getByRole('link', { name: 'New slot' }).click();
   await page.getByRole('button', { name: /^Day/ }).click();
   await page
     .getByRole('radio', { name: /^\w{3} \d/ })

@@ -1,7 +1,7 @@
 import { addCourse, addProfessor } from '../server/test/support/catalog.js';
 import { signUpMany } from '../server/test/support/client.js';
 import { addClass, CIVIL_TEXT } from '../server/test/support/reviews.js';
-import { button } from './support/controls.js';
+import { button, link } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 import {
   fillProfessorReview,
@@ -21,7 +21,7 @@ test('a first review appears first, and the page still says "Not enough ratings"
   const user = await server.signUp();
   const page = await open(path, { user });
 
-  await button(page, 'Rate').click();
+  await link(page, 'Rate').click();
   await fillProfessorReview(page, MY_TEXT);
   await expect(page.getByTestId('review-preview')).toContainText('Student');
   await expectAccessible(page);
@@ -56,7 +56,7 @@ test('rating again opens the form prefilled, and saving updates the review', asy
   await rateAll(await signUpMany(server, 2), () => [2, 2, 2]);
   const page = await open(path, { user });
 
-  await button(page, 'Rate').click();
+  await link(page, 'Rate').click();
   await expect(reviewText(page)).toHaveValue(CIVIL_TEXT);
   await expect(star(page, 'Teaching quality', 2)).toBeChecked();
   await star(page, 'Teaching quality', 5).click();
@@ -150,14 +150,14 @@ test('a university review is written, edited and deleted', async ({
   const page = await open('/universities/uaeu', {
     user: await server.signUp(),
   });
-  await button(page, 'Rate').click();
+  await link(page, 'Rate').click();
   await giveStars(page, UNIVERSITY_CRITERIA, [5, 4, 3, 2, 1]);
   await reviewText(page).fill(MY_TEXT);
   await button(page, 'Publish').click();
   await expect(page.getByRole('article')).toContainText(MY_TEXT);
 
   await page.goto('/me/reviews');
-  await button(page, 'Edit').click();
+  await link(page, 'Edit').click();
   await reviewText(page).fill(CIVIL_TEXT);
   await button(page, 'Update review').click();
   await expect(page).toHaveURL('/me/reviews');
@@ -167,4 +167,26 @@ test('a university review is written, edited and deleted', async ({
   await button(page, 'Delete').click();
   await button(page, 'Delete').last().click();
   await expect(shown(page, "You haven't written a review yet")).toBeVisible();
+});
+
+test('the list of universities counts a review that was just published', async ({
+  server,
+  open,
+}) => {
+  const page = await open('/explore/universities', {
+    user: await server.signUp({ universityId: 'aurak' }),
+  });
+  const mine = page
+    .getByRole('link', { name: /American University of Ras Al Khaimah/ })
+    .first();
+
+  await expect(mine).toContainText('No reviews yet');
+  await mine.click();
+  await link(page, 'Rate').click();
+  await giveStars(page, UNIVERSITY_CRITERIA, [4, 4, 4, 4, 4]);
+  await reviewText(page).fill(MY_TEXT);
+  await button(page, 'Publish').click();
+  await expect(page).toHaveURL('/universities/aurak');
+  await button(page, 'Back').click();
+  await expect(mine).toContainText('1 review');
 });

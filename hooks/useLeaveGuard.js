@@ -1,21 +1,29 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
 import { confirm } from '@/lib/feedback/confirm';
+import { i18n } from '@/lib/i18n';
+import { holdPage } from '@/lib/navigation/holdPage';
+
+const askToDiscard = () =>
+  confirm({
+    title: i18n.t('ui.discard.title'),
+    message: i18n.t('ui.discard.message'),
+    confirmLabel: i18n.t('ui.discard.confirm'),
+    cancelLabel: i18n.t('ui.discard.cancel'),
+    destructive: true,
+  });
 
 /** While `hasChanges`, asks before the screen is closed. */
 export function useLeaveGuard(hasChanges) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const agreed = await confirm({
-      title: t('ui.discard.title'),
-      message: t('ui.discard.message'),
-      confirmLabel: t('ui.discard.confirm'),
-      cancelLabel: t('ui.discard.cancel'),
-      destructive: true,
-    });
-    if (agreed) navigation.dispatch(data.action);
+    if (await askToDiscard()) navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (hasChanges && isFocused) return holdPage(askToDiscard);
+  }, [hasChanges, isFocused]);
 }

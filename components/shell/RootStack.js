@@ -25,6 +25,7 @@ export function RootStack() {
       screenOptions={({ route, navigation }) => ({
         ...header,
         ...backButtonOptions(
+          route,
           navigation.getState().routes[0]?.key === route.key
         ),
         title: '',

@@ -1,5 +1,5 @@
 import { BackButton } from './BackButton';
 
 /** The system draws no back button on a screen that a link opened first. */
-export const backButtonOptions = (isFirst) =>
-  isFirst ? { headerLeft: () => <BackButton /> } : {};
+export const backButtonOptions = (route, isFirst) =>
+  isFirst ? { headerLeft: () => <BackButton route={route} /> } : {};

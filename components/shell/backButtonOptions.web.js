@@ -1,3 +1,5 @@
 import { BackButton } from './BackButton';
 
-export const backButtonOptions = () => ({ headerLeft: () => <BackButton /> });
+export const backButtonOptions = (route) => ({
+  headerLeft: () => <BackButton route={route} />,
+});

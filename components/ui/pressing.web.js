@@ -9,10 +9,17 @@ function leaveToBrowser(event) {
   if (event.ctrlKey || event.button !== 0) event.stopPropagation();
 }
 
-/** The props by which a pressable acts. A link is an anchor, for the browser's own menu. */
-export function pressing({ href, role, disabled, onPress, onPressIn }) {
-  if (disabled) return {};
-  const anchor = role === 'link' ? href || undefined : undefined;
+/** The props by which a pressable acts. Whatever has an `href` is an anchor, for the browser's own menu. */
+export function pressing({
+  href,
+  role: givenRole,
+  disabled,
+  onPress,
+  onPressIn,
+}) {
+  const anchor = href || undefined;
+  const role = anchor ? 'link' : givenRole;
+  if (disabled) return { role };
 
   function press(event) {
     if (anchor && wantsNewTab(event)) return;
@@ -26,6 +33,7 @@ export function pressing({ href, role, disabled, onPress, onPressIn }) {
   }
 
   return {
+    role,
     href: anchor,
     onPress: press,
     onMouseUp: leaveToBrowser,

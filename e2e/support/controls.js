@@ -3,6 +3,9 @@ import { PASSWORD } from '../../server/test/support/client.js';
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true });
 
+export const link = (page, name) =>
+  page.getByRole('link', { name, exact: true });
+
 export const field = (page, name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
 

@@ -9,6 +9,7 @@ import {
   fetchSummary,
 } from '@/lib/catalog/service';
 import { queryClient } from '@/lib/query/client';
+import { REVIEW_KEYS } from '@/lib/reviews/cache';
 
 const courseNameKey = (id) => ['courseName', id];
 
@@ -48,4 +49,7 @@ export function rememberCourse({ id, code, title }) {
 }
 
 export const useAddCourse = () =>
-  useWrite({ mutationFn: addCourse, invalidates: [['courses'], ['search']] });
+  useWrite({
+    mutationFn: addCourse,
+    invalidates: [['courses'], ['search'], REVIEW_KEYS.pages],
+  });

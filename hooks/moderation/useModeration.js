@@ -10,10 +10,11 @@ import {
   setBar,
   undoRuling,
 } from '@/lib/moderation/service';
+import { RATED_KEYS } from '@/lib/reviews/cache';
 import { invalidate } from '@/lib/query/client';
 
 const MODERATION = ['moderation'];
-const AFTER_A_RULING = [MODERATION, ['reviews']];
+const AFTER_A_RULING = [MODERATION, ...RATED_KEYS];
 
 // Other moderators change these lists, and reported text stays off the disk.
 const useModerationList = (name, fetchPage) =>

@@ -18,6 +18,7 @@ export const RATED_KEYS = [
   REVIEW_KEYS.all,
   ['search'],
   ['catalog'],
+  ['universities'],
   ['tutoring'],
 ];
 
