@@ -10,3 +10,6 @@ export function initialsOf(name) {
     return letters[0] ?? '';
   return letters[0] + letters.at(-1);
 }
+
+/** The capitals that students know a university by, such as AUS. */
+export const capitalsOf = (name) => name.replace(/[^A-Z]/g, '');

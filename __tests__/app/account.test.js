@@ -150,3 +150,17 @@ test('a code sent to a university address earns the verified mark', async () => 
   await press('Confirm');
   expect(await screen.findByText('You are verified')).toBeOnTheScreen();
 });
+
+test.each([
+  ['without a mail server', { answers: { 'GET /meta': { mail: false } } }],
+  [
+    'without a known domain',
+    { user: { university: { ...university, emailDomains: [] } } },
+  ],
+])('verification is not offered %s', async (_case, options) => {
+  await openApp('/me/verify', options);
+  expect(
+    await screen.findByText('Verification isn’t available')
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('University email')).toBeNull();
+});

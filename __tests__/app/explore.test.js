@@ -1,3 +1,4 @@
+import { Skeleton } from '@/components/ui';
 import {
   act,
   fireEvent,
@@ -178,4 +179,14 @@ describe('adding a professor', () => {
     expect(await screen.findByText(/withdrawn/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Ines Drumlow')).toBeOnTheScreen();
   });
+});
+
+test('a course card stops loading when the network goes', async () => {
+  await open('/explore', { 'GET /me/courses': refusal(0) });
+  expect(screen.UNSAFE_queryAllByType(Skeleton)).not.toEqual([]);
+
+  await setOnline(false);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(screen.getByText(calculus.code)).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Skeleton)).toEqual([]);
 });

@@ -17,6 +17,7 @@ import { SPACE } from '@/constants/layout';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useAllowance } from '@/hooks/assistant/useAllowance';
 import { useDeleteThread, useThreads } from '@/hooks/assistant/useThreads';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
 import { confirm } from '@/lib/feedback/confirm';
 import { AllowanceText } from './AllowanceText';
@@ -86,6 +87,7 @@ function Welcome({ isSetUp, hasThreads }) {
 
 function ThreadRow({ thread }) {
   const { t } = useTranslation();
+  const detailLine = useDetailLine();
   const format = useFormat();
   const remove = useDeleteThread();
   const title = thread.title || t('hakeem.newThread');
@@ -104,9 +106,7 @@ function ThreadRow({ thread }) {
     <ListRow
       href={`/threads/${thread.id}`}
       title={title}
-      subtitle={[thread.courseCode, format.day(thread.updatedAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={detailLine(thread.courseCode, format.day(thread.updatedAt))}
       lines={1}
       actions={
         <IconButton

@@ -12,6 +12,7 @@ import {
 import { SPACE } from '@/constants/layout';
 import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
 import { NewCourseForm } from './NewCourseForm';
 
@@ -31,6 +32,7 @@ export function CourseChoices({
   children,
 }) {
   const { t } = useTranslation();
+  const detailLine = useDetailLine();
   const localName = useLocalName();
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
@@ -94,13 +96,11 @@ export function CourseChoices({
         renderItem={(course) => (
           <OptionRow
             title={course.code}
-            subtitle={[
+            subtitle={detailLine(
               course.title,
               !universityId &&
-                localName(course.universityName, course.universityNameAr),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+                localName(course.universityName, course.universityNameAr)
+            )}
             multiple={multiple}
             selected={ids.includes(course.id)}
             onPress={() => onPick(course)}

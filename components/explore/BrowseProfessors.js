@@ -45,7 +45,10 @@ export function BrowseProfessors() {
           <Filters />
           <RecentSearches />
           {university.isMine && !isEmpty && (
-            <MyCourseCards courses={myCourses.data?.items} />
+            <MyCourseCards
+              courses={myCourses.data?.items}
+              isLoading={myCourses.isLoading}
+            />
           )}
           <BestRated
             universityId={universityId}

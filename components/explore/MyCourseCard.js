@@ -15,9 +15,8 @@ import { pageHref, withParams } from '@/lib/navigation/links';
 const PROFESSORS_SHOWN = 3;
 
 /** A course and its best professors, each with their score for that course. */
-export function MyCourseCard({ course, universityId }) {
-  const { t } = useTranslation();
-  const { id: courseId, code, title, professors } = course;
+export function MyCourseCard({ course, universityId, isLoading }) {
+  const { id, code, title, professors } = course;
 
   return (
     <Card flush style={styles.card}>
@@ -25,37 +24,51 @@ export function MyCourseCard({ course, universityId }) {
         title={code}
         subtitle={title}
         lines={1}
-        href={pageHref('course', courseId)}
+        href={pageHref('course', id)}
       />
-      <Divider inset />
-      <Column gap="none" style={styles.professors}>
-        {professors?.slice(0, PROFESSORS_SHOWN).map(({ id, name, overall }) => (
-          <ListRow
-            key={id}
-            title={name}
-            lines={1}
-            trailing={<ScoreChip value={overall} />}
-            href={pageHref('professor', id, { courseId })}
-            onPressIn={() => prefetchProfessor(id, { courseId })}
-            style={styles.professor}
-          />
-        ))}
-        {professors?.length === 0 && (
-          <ListRow
-            icon="add"
-            title={t('explore.addTeacher')}
-            href={withParams('/professors/new', { universityId, courseId })}
-            style={styles.professor}
-          />
-        )}
-        {!professors && (
-          <Column padded gap="lg" style={styles.loading}>
-            <Skeleton height={28} />
-            <Skeleton height={28} />
-          </Column>
-        )}
-      </Column>
+      {(professors || isLoading) && <Divider inset />}
+      {professors && (
+        <BestProfessors
+          professors={professors}
+          courseId={id}
+          universityId={universityId}
+        />
+      )}
+      {isLoading && (
+        <Column padded gap="lg" style={styles.loading}>
+          <Skeleton height={28} />
+          <Skeleton height={28} />
+        </Column>
+      )}
     </Card>
+  );
+}
+
+function BestProfessors({ professors, courseId, universityId }) {
+  const { t } = useTranslation();
+
+  return (
+    <Column gap="none" style={styles.professors}>
+      {professors.slice(0, PROFESSORS_SHOWN).map(({ id, name, overall }) => (
+        <ListRow
+          key={id}
+          title={name}
+          lines={1}
+          trailing={<ScoreChip value={overall} />}
+          href={pageHref('professor', id, { courseId })}
+          onPressIn={() => prefetchProfessor(id, { courseId })}
+          style={styles.professor}
+        />
+      ))}
+      {professors.length === 0 && (
+        <ListRow
+          icon="add"
+          title={t('explore.addTeacher')}
+          href={withParams('/professors/new', { universityId, courseId })}
+          style={styles.professor}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -63,5 +76,5 @@ const styles = StyleSheet.create({
   card: { width: 280 },
   professors: { paddingVertical: SPACE.sm },
   professor: { minHeight: 44, paddingVertical: SPACE.xs },
-  loading: { paddingVertical: SPACE.sm },
+  loading: { paddingVertical: SPACE.lg },
 });

@@ -7,7 +7,7 @@ import { MyCourseCard } from './MyCourseCard';
 import { Section } from './Section';
 
 /** A card for each of my courses. Until `courses` load, the cards have no professors. */
-export function MyCourseCards({ courses }) {
+export function MyCourseCards({ courses, isLoading }) {
   const { t } = useTranslation();
   const me = useMe();
 
@@ -34,6 +34,7 @@ export function MyCourseCards({ courses }) {
             key={course.id}
             course={course}
             universityId={me.universityId}
+            isLoading={isLoading}
           />
         ))}
       </Shelf>

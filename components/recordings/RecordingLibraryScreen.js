@@ -5,10 +5,12 @@ import {
   useAllRecordings,
   useDeleteRecording,
 } from '@/hooks/recordings/useRecordings';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { confirm } from '@/lib/feedback/confirm';
 
 export function RecordingLibraryScreen() {
   const { t } = useTranslation();
+  const detailLine = useDetailLine();
   const recordings = useAllRecordings();
   const remove = useDeleteRecording();
   const add = {
@@ -43,11 +45,11 @@ export function RecordingLibraryScreen() {
           <ListRow
             href={`/courses/${recording.courseId}`}
             title={recording.title}
-            subtitle={[
+            subtitle={detailLine(
               recording.courseCode,
               toClockTime(recording.durationSec),
-              t(`billing.tiers.${recording.minTier}`),
-            ].join(' · ')}
+              t(`billing.tiers.${recording.minTier}`)
+            )}
             actions={
               <IconButton
                 icon="delete"

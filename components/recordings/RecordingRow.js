@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Badge, ListRow, ProgressBar } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { isWatched, toClockTime } from '@/domain/recordings';
+import { useDetailLine } from '@/hooks/useDetailLine';
 
 export function RecordingRow({ recording }) {
   const { t } = useTranslation();
+  const detailLine = useDetailLine();
   const {
     id,
     title,
@@ -24,13 +26,11 @@ export function RecordingRow({ recording }) {
       href={`/recordings/${id}`}
       leading={<Avatar icon={locked ? 'lock' : playIcon} size={40} square />}
       title={title}
-      subtitle={[
+      subtitle={detailLine(
         toClockTime(durationSec),
         isFinished && t('recordings.watched'),
-        professorName,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+        professorName
+      )}
       trailing={
         locked && (
           <Badge label={tier} spoken={t('recordings.locked', { tier })} />

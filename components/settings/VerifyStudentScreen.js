@@ -10,6 +10,7 @@ import {
 } from '@/components/ui';
 import { codeSchema, emailSchema } from '@/domain/accounts';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useMeta } from '@/hooks/accounts/useMeta';
 import {
   useConfirmVerification,
   useRequestVerificationCode,
@@ -19,27 +20,44 @@ import { goBack } from '@/lib/navigation/goBack';
 
 export function VerifyStudentScreen() {
   const { t } = useTranslation();
-  const { verified } = useMe();
-  const [email, setEmail] = useState(null);
-  const done = { label: t('common.done'), onPress: () => goBack('/profile') };
 
   return (
     <>
       <ScreenHeader title={t('verify.badge')} />
-      {verified && (
-        <EmptyState
-          icon="verified"
-          title={t('verify.done')}
-          message={t('verify.doneHint')}
-          action={done}
-        />
-      )}
-      {!verified && !email && <AddressForm onSent={setEmail} />}
-      {!verified && email && (
-        <CodeForm email={email} onRestart={() => setEmail(null)} />
-      )}
+      <CurrentStep />
     </>
   );
+}
+
+function CurrentStep() {
+  const { t } = useTranslation();
+  const { verified, university } = useMe();
+  const { mail } = useMeta();
+  const [email, setEmail] = useState(null);
+  const done = { label: t('common.done'), onPress: () => goBack('/profile') };
+
+  if (verified) {
+    return (
+      <EmptyState
+        icon="verified"
+        title={t('verify.done')}
+        message={t('verify.doneHint')}
+        action={done}
+      />
+    );
+  }
+  if (mail === false || university.emailDomains.length === 0) {
+    return (
+      <EmptyState
+        icon="mail-outline"
+        title={t('verify.unavailable')}
+        message={t(mail === false ? 'verify.noMail' : 'verify.noDomains')}
+        action={done}
+      />
+    );
+  }
+  if (!email) return <AddressForm onSent={setEmail} />;
+  return <CodeForm email={email} onRestart={() => setEmail(null)} />;
 }
 
 function AddressForm({ onSent }) {

@@ -11,7 +11,7 @@ export function TutorRating({ tutor: { ratingAvg, reviewCount } }) {
   if (ratingAvg === null) {
     return (
       <Text variant="detail" color="muted">
-        {t('tutoring.unrated')}
+        {t('ratings.notEnough')}
       </Text>
     );
   }

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TARGET } from '@/constants/layout';
+import { STARS } from '@/domain/ratings';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const STARS = [1, 2, 3, 4, 5];
 
 /** `words` names each of the five values. `neutral` is for scales where high is not good. */
 export function StarInput({

@@ -35,7 +35,4 @@ export const useApplications = (status) =>
   });
 
 export const useRuleOnTutor = () =>
-  useWrite({
-    mutationFn: ruleOnTutor,
-    invalidates: [...invalidates, ['admin']],
-  });
+  useWrite({ mutationFn: ruleOnTutor, invalidates });

@@ -1,6 +1,5 @@
 import { fold } from '@/domain/search/fold';
-
-const capitalsOf = (name) => name.replace(/[^A-Z]/g, '');
+import { capitalsOf } from '@/lib/initials';
 
 /** Those with every typed word in a name, an alias or the city; abbreviations first. */
 export function filterUniversities(universities, typed) {

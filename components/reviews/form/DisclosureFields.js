@@ -16,7 +16,7 @@ export function DisclosureFields({ form }) {
   }));
 
   return (
-    <Column>
+    <Column gap="lg">
       <Field
         form={form}
         name="grade"
