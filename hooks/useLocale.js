@@ -1,14 +1,10 @@
 import { directionOf } from '@/lib/i18n/direction';
 import { FORMATTERS } from '@/lib/i18n/format';
-import { TRANSLATORS } from '@/lib/i18n/translators';
 import { useAppearance } from './useAppearance';
 
 export const useLanguage = () => useAppearance().language;
 export const useDirection = () => directionOf(useLanguage());
 export const useFormat = () => FORMATTERS[useLanguage()];
-
-/** The `t` of `useTranslation` at a fraction of its cost, for parts that are drawn often. */
-export const useT = () => TRANSLATORS[useLanguage()];
 
 /** Gives a function that picks between a name and its Arabic form, if it has one. */
 export function useLocalName() {

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ScoreChip, Text } from '@/components/ui';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useDetailLine } from '@/hooks/useDetailLine';
-import { useLocalName, useT } from '@/hooks/useLocale';
+import { useLocalName } from '@/hooks/useLocale';
 import { pageHref } from '@/lib/navigation/links';
 
 /** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */
 export function ProfessorRow({ professor, hideUniversity, ...row }) {
-  const t = useT();
+  const { t } = useTranslation();
   const localName = useLocalName();
   const detailLine = useDetailLine();
   const { id, name, department, reviewCount, overall } = professor;

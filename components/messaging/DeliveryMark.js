@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { Box, Icon } from '@/components/ui';
-import { useT } from '@/hooks/useLocale';
 
 const MARKS = {
   sending: { name: 'schedule', color: 'muted' },
@@ -10,7 +10,7 @@ const MARKS = {
 };
 
 export function DeliveryMark({ status }) {
-  const t = useT();
+  const { t } = useTranslation();
   return (
     <Box accessible role="img" aria-label={t(`chat.status.${status}`)}>
       <Icon size={16} {...MARKS[status]} />

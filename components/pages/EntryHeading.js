@@ -1,13 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, Text, Touchable } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/layout';
-import { useLocalName, useT } from '@/hooks/useLocale';
+import { useLocalName } from '@/hooks/useLocale';
 import { pageHref } from '@/lib/navigation/links';
 import { EntryAvatar } from './EntryAvatar';
 
 /** Who or what a page is about. `compact` is for a form, and links nowhere. */
 export function EntryHeading({ type, entry, compact }) {
-  const t = useT();
+  const { t } = useTranslation();
   const localName = useLocalName();
   const { university } = entry;
   const detail = {

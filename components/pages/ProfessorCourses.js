@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -12,12 +13,11 @@ import {
   Text,
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { useT } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { pageHref } from '@/lib/navigation/links';
 
 export function CourseFilter({ courses, courseId }) {
-  const t = useT();
+  const { t } = useTranslation();
   const isOnline = useOnline();
 
   const options = [{ id: null, code: t('pages.allCourses') }, ...courses];
@@ -39,7 +39,7 @@ export function CourseFilter({ courses, courseId }) {
 }
 
 export function CoursesTaught({ courses }) {
-  const t = useT();
+  const { t } = useTranslation();
   if (courses.length === 0) return null;
 
   return (

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RatingSummary } from '@/components/ratings/RatingSummary';
 import { Column, Notice } from '@/components/ui';
-import { useT } from '@/hooks/useLocale';
 import { CourseFilter, CoursesTaught } from './ProfessorCourses';
 import { EntryHeading } from './EntryHeading';
 import { RatedPage } from './RatedPage';
@@ -22,7 +22,7 @@ export function ProfessorScreen() {
 
 /** `isOutdated` says that `page` is still the one from before the filter changed. */
 function ProfessorOverview({ page, isOutdated, scoresOnly }) {
-  const t = useT();
+  const { t } = useTranslation();
   const { courseId: wanted = null } = useLocalSearchParams();
   const courseId = isOutdated ? wanted : page.courseId;
   const canFilter =

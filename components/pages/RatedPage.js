@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Column, QueryState, Row, Select, Text } from '@/components/ui';
@@ -7,7 +8,6 @@ import { REVIEW_SORTS } from '@/domain/reviews';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { useT } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { formHref } from '@/lib/navigation/links';
 import { PageHeader } from './PageHeader';
@@ -21,7 +21,7 @@ const forgetReveal = () => router.setParams({ reveal: undefined });
  * filters live in the URL, so that a reload and the back button keep them.
  */
 export function RatedPage({ type, id, courseId, Overview }) {
-  const t = useT();
+  const { t } = useTranslation();
   const params = useLocalSearchParams();
   const sort = REVIEW_SORTS.find((name) => name === params.sort);
   const query = useTargetPage(type, id, { courseId, sort });
@@ -97,7 +97,7 @@ function AboveReviews({ Overview, page, isOutdated, sort }) {
 }
 
 function ReviewsTitle({ sort, canSort }) {
-  const t = useT();
+  const { t } = useTranslation();
   const isOnline = useOnline();
 
   return (

@@ -1,9 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, ProgressBar, Row, Text, useIsCramped } from '@/components/ui';
-import { useFormat, useT } from '@/hooks/useLocale';
+import { useFormat } from '@/hooks/useLocale';
 
 function useCriterion(name, value) {
-  const t = useT();
+  const { t } = useTranslation();
   const score = useFormat().score(value);
   const label = t(`criteria.${name}.label`);
   const spoken = `${label}: ${t('ui.outOfFive', { score })}`;
@@ -48,7 +49,7 @@ export function CriterionBar({ name, value }) {
 
 /** For a criterion where high is not good: grey, with both ends named. */
 export function NeutralScale({ name, value }) {
-  const t = useT();
+  const { t } = useTranslation();
   const { label, score, speech } = useCriterion(name, value);
 
   return (

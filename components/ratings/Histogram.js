@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, ProgressBar, Row, Text } from '@/components/ui';
-import { useT } from '@/hooks/useLocale';
 
 /** `counts` holds the reviews with one star, then two, up to five. */
 export function Histogram({ counts }) {
-  const t = useT();
+  const { t } = useTranslation();
   const tallest = Math.max(...counts);
   const bars = counts
     .map((count, index) => ({ stars: index + 1, count }))

@@ -1,12 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { Card, Column, Divider, Row, ScoreChip, Text } from '@/components/ui';
 import { CRITERIA, MIN_REVIEWS, NEUTRAL_CRITERIA } from '@/domain/ratings';
-import { useT } from '@/hooks/useLocale';
 import { CriterionBar, NeutralScale } from './CriterionBar';
 import { Histogram } from './Histogram';
 
 /** Every number of a professor or university. */
 export function RatingSummary({ type, rating }) {
-  const t = useT();
+  const { t } = useTranslation();
   const { overall, reviewCount, histogram, averages, wouldTakeAgainPct } =
     rating;
   if (overall === null) return <NotEnoughRatings reviewCount={reviewCount} />;
@@ -54,7 +54,7 @@ export function RatingSummary({ type, rating }) {
 }
 
 function NotEnoughRatings({ reviewCount }) {
-  const t = useT();
+  const { t } = useTranslation();
 
   return (
     <Card testID="rating-summary">

@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, Text, UserText } from '@/components/ui';
 import { CRITERIA } from '@/domain/ratings';
-import { useT } from '@/hooks/useLocale';
 
 /** What a review says: its course and facts, its text and its stars. */
 export function ReviewBody({ review }) {
-  const t = useT();
+  const { t } = useTranslation();
   const { kind, course, wouldTakeAgain, grade, text, ratings } = review;
 
   return (
@@ -32,7 +32,7 @@ export function ReviewBody({ review }) {
 
 // The first three criteria have a line of their own, so none is left hanging alone.
 function CriterionStars({ kind, ratings }) {
-  const t = useT();
+  const { t } = useTranslation();
   const separatorBefore = (index) => (index === 3 ? '\n' : ' · ');
 
   return (

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { Avatar, Column, Icon, Row, ScoreChip, Text } from '@/components/ui';
-import { useFormat, useT } from '@/hooks/useLocale';
+import { useFormat } from '@/hooks/useLocale';
 
 // Others' reviews are dated the first of a month in UTC, which is still the
 // month before on a phone west of Greenwich.
@@ -7,7 +8,7 @@ const midMonth = (iso) => `${iso.slice(0, 7)}-15T00:00:00Z`;
 
 /** Who wrote a review and when, beside its overall score. */
 export function ReviewByline({ review }) {
-  const t = useT();
+  const { t } = useTranslation();
   const format = useFormat();
   const { author, mine, verified, createdAt, overall } = review;
 

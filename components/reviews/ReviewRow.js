@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Chip, Column, IconButton, Row } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useToggleHelpful } from '@/hooks/reviews/useReviewWrites';
-import { useT } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { createStyles } from '@/hooks/useTheme';
 import { ReviewBody } from './ReviewBody';
@@ -10,7 +10,7 @@ import { ReviewByline } from './ReviewByline';
 
 /** Someone else's review. Rows are recycled, so the list holds the report sheet. */
 export function ReviewRow({ review, onReport }) {
-  const t = useT();
+  const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useOnline();
   const toggleHelpful = useToggleHelpful();

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
-import { useT } from '@/hooks/useLocale';
 import { goBack } from '@/lib/navigation/goBack';
 import { parentOf } from '@/lib/navigation/parentOf';
 
 export function BackButton({ route }) {
-  const t = useT();
+  const { t } = useTranslation();
   return (
     <IconButton
       icon="arrow-back"

@@ -1,15 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '@/components/ui';
 import { TONES } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import { useMeta } from '@/hooks/accounts/useMeta';
-import { useT } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { useColors } from '@/hooks/useTheme';
 
 /** The "Sample data" and "Offline" lines under every header. */
 export function StatusStrips() {
-  const t = useT();
+  const { t } = useTranslation();
   const { demo } = useMeta();
   const isOnline = useOnline();
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useT } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { absoluteUrl } from '@/lib/api/urls';
 import { initialsOf } from '@/lib/initials';
@@ -18,7 +18,7 @@ export function Avatar({
   square,
   online,
 }) {
-  const t = useT();
+  const { t } = useTranslation();
   const styles = useStyles();
   const shape = {
     width: size,

@@ -1,4 +1,4 @@
-import { useT } from '@/hooks/useLocale';
+import { useTranslation } from 'react-i18next';
 import { errorMessage } from '@/lib/i18n/errors';
 import { EmptyState } from './EmptyState';
 import { NotFound } from './NotFound';
@@ -18,7 +18,7 @@ export function QueryState({
   isEmpty = hasNoItems,
   children,
 }) {
-  const t = useT();
+  const { t } = useTranslation();
   const { data, error, isPaused, isFetching, refetch } = query;
 
   if (error?.status === 404) return <NotFound />;

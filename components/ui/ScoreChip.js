@@ -1,7 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TONES } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useFormat, useT } from '@/hooks/useLocale';
+import { useFormat } from '@/hooks/useLocale';
 import { useGrounds } from '@/hooks/useTheme';
 import { Box } from './primitives';
 import { Text } from './Text';
@@ -13,7 +14,7 @@ function toneOf(score) {
 
 /** A score out of five, or a dash for null. `neutral` is for difficulty and workload. */
 export function ScoreChip({ value, large, neutral, style }) {
-  const t = useT();
+  const { t } = useTranslation();
   const grounds = useGrounds();
   const format = useFormat();
   const score = value == null ? null : format.score(value);

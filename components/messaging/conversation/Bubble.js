@@ -1,9 +1,10 @@
 import { Link } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Box, Icon, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
-import { useFormat, useT } from '@/hooks/useLocale';
+import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { readLinks } from '@/lib/messaging/links';
 import { DeliveryMark } from '../DeliveryMark';
@@ -20,7 +21,7 @@ export function Bubble({
   onMenu,
   onSeek,
 }) {
-  const t = useT();
+  const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const { text, replyTo, deletedForAll, createdAt } = message;

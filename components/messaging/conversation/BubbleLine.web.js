@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '@/components/ui';
 import { RADIUS, TARGET } from '@/constants/layout';
-import { useT } from '@/hooks/useLocale';
 import { GROUP_MEMBER } from '@/lib/keyboard/groups';
 
 /** Places a bubble on its side, with a menu button for the mouse and the keyboard. */
 export function BubbleLine({ isMine, onMenu, children }) {
-  const t = useT();
+  const { t } = useTranslation();
   const [isPointedAt, setPointedAt] = useState(false);
 
   return (

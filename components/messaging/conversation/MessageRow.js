@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { Badge, Box, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
-import { useFormat, useT } from '@/hooks/useLocale';
+import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { Bubble } from './Bubble';
 import { BubbleLine } from './BubbleLine';
@@ -23,7 +24,7 @@ export function MessageRow({
   onReply,
   onSeek,
 }) {
-  const t = useT();
+  const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const openMenu = () => onMenu(rowKey);

@@ -1,13 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable, UserText } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { excerptOf } from '@/domain/messaging';
-import { useT } from '@/hooks/useLocale';
 import { createStyles, useColors } from '@/hooks/useTheme';
 
 /** The start of the message that a reply answers. It has no text once deleted. */
 export function Quote({ message, partner, ground, onPress, ...gestures }) {
-  const t = useT();
+  const { t } = useTranslation();
   const styles = useStyles();
   const style = [styles.quote, { backgroundColor: useColors()[ground] }];
 
