@@ -24,7 +24,7 @@ export function WebHeader({ options }) {
             aria-level={1}
             variant="title"
             color="brand"
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {headerTitle ?? title}
           </Text>

@@ -10,6 +10,7 @@ import { RecyclingList } from './RecyclingList';
 import { SkeletonRows } from './Skeleton';
 
 const NO_ROWS = [];
+const LOADING_ROWS = <SkeletonRows />;
 // A page that came later would have several of its rows drawn at once.
 const SCREENS_AHEAD = 2;
 const keyOf = (item) => item.id;
@@ -27,7 +28,7 @@ export function PagedList({
   header,
   footer,
   empty,
-  skeleton,
+  skeleton = LOADING_ROWS,
   cards,
   onRefresh,
   as: List = RecyclingList,

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { errorMessage } from '@/lib/i18n/errors';
 import { EmptyState } from './EmptyState';
 import { NotFound } from './NotFound';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonPage } from './Skeleton';
 
-const ROWS = <SkeletonRows />;
+const PAGE = <SkeletonPage />;
 const hasNoItems = (data) => (data?.items ?? data)?.length === 0;
 
 /**
@@ -13,7 +13,7 @@ const hasNoItems = (data) => (data?.items ?? data)?.length === 0;
  */
 export function QueryState({
   query,
-  skeleton = ROWS,
+  skeleton = PAGE,
   empty,
   isEmpty = hasNoItems,
   children,

@@ -23,11 +23,21 @@ export function Skeleton({
   );
 }
 
-export function SkeletonRows({ count = 7 }) {
+function Loading(props) {
   const { t } = useTranslation();
-
   return (
-    <Box accessible role="progressbar" aria-label={t('ui.loading')}>
+    <Box
+      accessible
+      role="progressbar"
+      aria-label={t('ui.loading')}
+      {...props}
+    />
+  );
+}
+
+export function SkeletonRows({ count = 7 }) {
+  return (
+    <Loading>
       {Array.from({ length: count }, (_, index) => (
         <Row key={index} gap="md" style={styles.row}>
           <Skeleton width={44} height={44} radius={RADIUS.full} />
@@ -37,10 +47,38 @@ export function SkeletonRows({ count = 7 }) {
           </Column>
         </Row>
       ))}
-    </Box>
+    </Loading>
+  );
+}
+
+/** A heading over cards. */
+export function SkeletonPage() {
+  return (
+    <Loading style={styles.page}>
+      <Column>
+        <Skeleton width="65%" height={24} />
+        <Skeleton width="45%" />
+      </Column>
+      <Skeleton height={200} radius={RADIUS.md} />
+      <Skeleton height={120} radius={RADIUS.md} />
+    </Loading>
+  );
+}
+
+export function SkeletonForm() {
+  return (
+    <Loading style={styles.page}>
+      {[48, 48, 120].map((height, place) => (
+        <Column key={place}>
+          <Skeleton width="30%" height={14} />
+          <Skeleton height={height} radius={RADIUS.md} />
+        </Column>
+      ))}
+    </Loading>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  page: { padding: GUTTER, gap: SPACE.xl },
 });

@@ -19,7 +19,8 @@ export function Touchable({
 
   function press(event) {
     onPress?.(event);
-    if (href && !event?.defaultPrevented) router.push(href);
+    // `push` would open the page twice for a double tap.
+    if (href && !event?.defaultPrevented) router.navigate(href);
   }
 
   return (
