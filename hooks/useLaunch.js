@@ -8,6 +8,7 @@ import {
   watchConnectivity,
 } from '@/lib/query/connectivity';
 import { keepQueriesSaved, restoreQueries } from '@/lib/query/persistence';
+import { followOtherTabs } from '@/stores/otherTabs';
 import { restoreSavedStores } from '@/stores/savedStore';
 import { restoreSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
@@ -36,6 +37,7 @@ export function useLaunch() {
       onConnectivityChange((isOnline) => isOnline && revokeLeftSessions()),
       watchKeys(),
       keepQueriesSaved(),
+      followOtherTabs(),
     ];
     // Unreadable storage still leaves an app that can sign in again.
     restore()

@@ -18,6 +18,12 @@ export async function restoreSavedStores() {
   for (const store of stores.values()) store.persist.rehydrate();
 }
 
+/** Takes over what another copy of the app has saved under `key`. */
+export function adoptSavedState(key, value) {
+  savedState.noteItem(key, value);
+  stores.get(key)?.persist.rehydrate();
+}
+
 /** Also erases stores whose module no screen has loaded since the launch. */
 export function eraseSavedStores(prefix) {
   for (const [key, store] of stores) {

@@ -31,7 +31,10 @@ export async function restoreSession() {
   const token = await tokenVault.read().catch(() => null);
   const { user } = useSession.getState();
   // The iOS keychain outlives an uninstall, and a backup holds no keychain.
-  useSession.setState(token && user ? { token } : { token: null, user: null });
+  if (token && user) return useSession.setState({ token });
+  useSession.setState({ token: null, user: null });
+  // Another tab may have saved its lists while this one was signing out.
+  eraseSavedStores(STORAGE_KEYS.sessionData);
 }
 
 export async function beginSession({ token, sessionId, user }) {

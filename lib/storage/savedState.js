@@ -28,6 +28,9 @@ export const savedState = {
     values.delete(key);
     AsyncStorage.removeItem(key).catch(ignore);
   },
+  /** For a value that is on the disk already. */
+  noteItem: (key, value) =>
+    value ? values.set(key, value) : values.delete(key),
   keysUnder: (prefix) =>
     [...values.keys()].filter((key) => key.startsWith(prefix)),
 };
