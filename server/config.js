@@ -10,7 +10,12 @@ const PORT_ERROR = { error: 'must be a whole number from 0 to 65535' };
 const trustProxy = z.union(
   [
     z.stringbool({ truthy: ['true'], falsy: ['false'] }),
-    z.coerce.number().int().min(0),
+    // Given a number, Fastify itself would trust no proxy at all.
+    z.coerce
+      .number()
+      .int()
+      .min(0)
+      .transform((count) => (_address, hop) => hop < count),
     z
       .string()
       .transform((list) => list.split(',').map((entry) => entry.trim()))
