@@ -15,9 +15,12 @@ const MAX_CELL_LENGTH = 2000;
 const BETWEEN_PEOPLE =
   /[;؛|&\r\n]|(?<!(?:^|[\s./;])[ansdدأ]|\([^()]{0,40})\/|\s(?:and|و|\+)\s|\sو(?=د[./])/iu;
 // "And" is written onto the next word, but Walid and Wafa start with that letter too.
-// So it parts two names of several words only before a common given name.
+// Between two names of several words, it surely parts them before a title, a hamza or
+// a common given name, and surely does not where it starts a known name.
 const ATTACHED_AND =
-  /(?<=\S \S+) و(?=(?:عبد\S*|محمد|محمود|مصطفى|[أا]حمد|[إا]براهيم|علي|عمر|خالد|حسن|حسين|يوسف|سعيد|سالم|طارق|فاطمة|مريم|عائشة|سارة|نورة|ليلى|هدى|منى|زينب) \S)/u;
+  /(?<=\S \S+) و(?=(?:[أإآ]\S*|[ام][./]|(?:ال)?(?:دكتور|[أا]ستاذ|مهندس|بروفيسور)\S*|عبد\S*|محمد|محمود|مصطفى|احمد|ابراهيم|علي|عمر|خالد|حسن|حسين|يوسف|سعيد|سالم|طارق|فاطمة|مريم|عائشة|سارة|نورة|ليلى|هدى|منى|زينب) \S)/u;
+const PERHAPS_AND =
+  /\S \S+ و(?!(?:ليد|ا[ئي]ل|سيم|سام|فاء|فيق|افي|حيد|ديع|جيه|جدي|هيب|هب[ةهي]?|ضاح|داد|صفي|اصف|اصل|اثق|لي|لاء|ردة?|ئام|جدان|صال|ليام|ليم|يليام) )\S{2,} \S/u;
 // What is left of "Lina Haddar - Physics", or of two titled people with nothing between.
 const MORE_THAN_A_NAME = /\S \S+(?<!\b[ae]l) [-–] | (?:dr|prof)\. /i;
 const NAME = /^[\p{L}\p{M} .,'’‘`´ʼ()‐‑–-]+$/u;
@@ -51,7 +54,7 @@ function readPeople(text) {
   const { meaning, parts } = readCommas(text);
   const unclear = { reason: 'several_names', value: text.trim() };
   if (meaning === 'people') return parts.map(readName);
-  if (meaning === 'jumble') return [unclear];
+  if (meaning === 'jumble' || PERHAPS_AND.test(text)) return [unclear];
   if (meaning === 'unclear') return [{ ...unclear, asOne: readName(text) }];
   const person = readName(text);
   person.isSurnameFirst = meaning === 'surname';

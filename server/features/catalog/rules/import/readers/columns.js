@@ -1,3 +1,6 @@
+import { isAcademicTitle } from '#domain/personName.js';
+import { toWesternDigits } from '#domain/text.js';
+import { tidy } from '../cells.js';
 import { ImportRefusal } from '../problems.js';
 import { recogniseHeader } from './headers.js';
 
@@ -5,6 +8,7 @@ export const HEADER_SEARCH_ROWS = 50;
 const MAX_DESCRIBED_COLUMNS = 200;
 
 const BARE_CODE = /^\s*(?:code|الرمز)\s*$/i;
+const STAFF_NUMBER = /^(?:(?:emp|stf|staff|id)[ -]?|[a-z]-?(?=\d{4}))?\d+$/i;
 
 const UNIVERSITY_FIELDS = [
   ...['slug', 'name', 'nameAr', 'aliases', 'emirate', 'city'],
@@ -77,17 +81,26 @@ export function readHeader(cells) {
   return { ...header, kind: 'roster', fields: used, unclearColumn };
 }
 
-/** A bare "Code" that holds only digits, with no other word of a course, numbers the staff. */
+/**
+ * A bare "Code" beside names, with no other word of a course, numbers the staff if it
+ * holds nothing but such numbers. A "Title" that holds ranks is no word of a course.
+ */
 function withoutStaffNumbers(header, rowsBelow) {
-  const { code: [column] = [], ...others } = header.fields;
+  const { code, title, ...fields } = header.fields;
+  if (!BARE_CODE.test(header.cells[code?.[0]] ?? '')) return header;
+  const valuesIn = ([column]) =>
+    rowsBelow
+      .filter((cells) => cells[column] !== header.cells[column])
+      .map((cells) => tidy(cells[column]))
+      .filter(Boolean);
+  const codes = valuesIn(code);
   const isStaffList =
-    BARE_CODE.test(header.cells[column] ?? '') &&
-    (others.professor || others.lastName) &&
-    !(others.title || others.subject || others.number) &&
-    /^\s*\d[\d\s]*$/.test(rowsBelow.map((cells) => cells[column]).join(''));
-  return isStaffList
-    ? { ...header, fields: others, unclearColumn: undefined }
-    : header;
+    (fields.professor || fields.lastName) &&
+    !(fields.subject || fields.number) &&
+    (!title || valuesIn(title).some(isAcademicTitle)) &&
+    codes.length > 0 &&
+    codes.every((value) => STAFF_NUMBER.test(toWesternDigits(value)));
+  return isStaffList ? { ...header, fields, unclearColumn: undefined } : header;
 }
 
 /** The likeliest header among the first rows, below any title rows. */

@@ -67,6 +67,8 @@ export function openTable(firstHeader, sink) {
   function takeHeader(cells) {
     const opening = cells.find((cell) => !isBlank(cell)).trim();
     if (!columns.some((column) => column.header === opening)) return false;
+    // The first one was also judged by the rows below it.
+    if (cells.join() === header.cells.join()) return true;
     const next = readHeader(cells);
     if (!next || next.score < Math.min(2, header.score)) return false;
     header = next;
