@@ -129,7 +129,7 @@ test('bad input names its field, and markup stays text', async () => {
     [{ name: 'TBA' }, 'invalid_input', 'name'],
     [{ name: 'Dr.' }, 'invalid_input', 'name'],
     [{ universityId: 'nowhere' }, 'unknown_university', 'universityId'],
-    [{ courseId }, 'course_elsewhere', 'courseId'],
+    [{ courseId }, 'unknown_course', 'courseId'],
   ]) {
     assertRefused(
       await student.post('/professors', { ...professor, ...change }),

@@ -32,3 +32,10 @@ export const universityColumns = (university) => ({
   emailDomains: joinList(university.emailDomains),
   logoUrl: university.logoUrl || null,
 });
+
+/** What a professor or a course shows of its university, in a list and on its own page. */
+export const UNIVERSITY_NAMES = [
+  'universities.name as universityName',
+  'universities.nameAr as universityNameAr',
+];
+export const UNIVERSITY_DETAILS = ['emirate', 'city', 'logoUrl'];

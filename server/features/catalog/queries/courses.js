@@ -1,30 +1,35 @@
+import { inJson } from '#server/db/batchSql.js';
 import { pageBy } from '#server/db/pageBy.js';
+import { precompile } from '#server/db/precompile.js';
+import { UNIVERSITY_DETAILS, UNIVERSITY_NAMES } from './columns.js';
+import { currentId } from './entries.js';
 
 const selectCourses = (db) =>
   db
     .selectFrom('courses')
     .innerJoin('universities', 'universities.id', 'courses.universityId')
     .selectAll('courses')
-    .select([
-      'universities.name as universityName',
-      'universities.nameAr as universityNameAr',
-    ]);
+    .select(UNIVERSITY_NAMES);
 
 export const findCourse = (db, id) =>
   selectCourses(db).where('courses.id', '=', id).executeTakeFirst();
 
+const selectCurrent = precompile((db, { id }) =>
+  selectCourses(db)
+    .select(UNIVERSITY_DETAILS)
+    .where('courses.id', '=', currentId('courses', id))
+);
+
 /** The course of that id or, after a merge, the one that it became. */
-export async function findCurrentCourse(db, id) {
-  const course = await findCourse(db, id);
-  return course?.mergedInto ? findCourse(db, course.mergedInto) : course;
-}
+export const findCurrentCourse = async (db, id) =>
+  (await selectCurrent(db, { id }))[0];
+
+const selectByIds = precompile((db, { ids }) =>
+  selectCourses(db).where(inJson(db, 'courses.id', ids))
+);
 
 export const findCourses = (db, ids) =>
-  db
-    .selectFrom('courses')
-    .select(['id', 'universityId', 'mergedInto'])
-    .where('id', 'in', ids)
-    .execute();
+  selectByIds(db, { ids: JSON.stringify(ids) });
 
 /** The rows with these codes, those that point at another course included. */
 export const findCoursesByKey = (db, universityId, codeKeys) =>

@@ -68,3 +68,8 @@ export const redirectEntry = (db, table, { fromId, intoId }, changes) =>
       eb.or([eb('id', '=', fromId), eb('mergedInto', '=', fromId)])
     )
     .execute();
+
+/** For a `where`: the id of the entry itself or, after a merge, of the one that it became. */
+export const currentId = (table, id) =>
+  sql`(select coalesce(asked."mergedInto", asked.id)
+    from ${sql.table(table)} as asked where asked.id = ${id})`;

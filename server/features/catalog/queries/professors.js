@@ -4,31 +4,46 @@ import { inJson } from '#server/db/batchSql.js';
 import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
 import { withRating } from '#server/features/reviews/queries/totals.js';
+import { UNIVERSITY_DETAILS, UNIVERSITY_NAMES } from './columns.js';
+import { currentId } from './entries.js';
 
 // prettier-ignore
 const SUMMARY = [
-  'professors.id', 'professors.universityId', 'professors.name', 'nameKey',
-  'department', 'status', 'addedByStudent',
+  'professors.id', 'professors.universityId', 'professors.name',
+  'department', 'status', 'addedByStudent', ...UNIVERSITY_NAMES,
 ];
+
+const selectSummaries = (db) =>
+  db
+    .selectFrom('professors')
+    .innerJoin('universities', 'universities.id', 'professors.universityId')
+    .select(SUMMARY);
 
 /** What a list shows of each professor. */
 const selectProfessors = (db) =>
-  withRating(db.selectFrom('professors'), 'professors.id')
-    .innerJoin('universities', 'universities.id', 'professors.universityId')
-    .select(SUMMARY)
-    .select([
-      'universities.name as universityName',
-      'universities.nameAr as universityNameAr',
-    ]);
+  withRating(selectSummaries(db), 'professors.id').select('nameKey');
 
-const selectById = precompile((db, { id }) =>
+export const findProfessor = (db, id) =>
   selectProfessors(db)
     .select(['departmentKey', 'departmentOrigin', 'mergedInto', 'source'])
     .where('professors.id', '=', id)
+    .executeTakeFirst();
+
+/** The professor of that id or, after a merge, the one they became. */
+export const findCurrentProfessor = (db, id) =>
+  findProfessor(db, currentId('professors', id));
+
+const selectForPage = precompile((db, { id }) =>
+  selectSummaries(db)
+    .select(UNIVERSITY_DETAILS)
+    .where('professors.id', '=', currentId('professors', id))
 );
 
-export const findProfessor = async (db, id) =>
-  (await selectById(db, { id }))[0];
+/** The same as students see it: a withdrawn professor is not found. */
+export async function findListedProfessor(db, id) {
+  const [professor] = await selectForPage(db, { id });
+  return LISTED_STATUSES.includes(professor?.status) ? professor : undefined;
+}
 
 const selectListed = precompile((db, { ids }) =>
   selectProfessors(db)

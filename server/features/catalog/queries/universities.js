@@ -1,4 +1,5 @@
 import { LISTED_STATUSES } from '#domain/catalog.js';
+import { inJson } from '#server/db/batchSql.js';
 import { insertRows } from '#server/db/insertRows.js';
 import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
@@ -25,17 +26,25 @@ export async function listAllUniversities(db) {
   return rows.map(withLists);
 }
 
+const selectRated = (db) =>
+  withRating(db.selectFrom('universities'), 'universities.id').selectAll(
+    'universities'
+  );
+
 export async function listUniversities(db, { emirate, ...page }) {
-  const rows = await withRating(
-    db.selectFrom('universities'),
-    'universities.id'
-  )
-    .selectAll('universities')
+  const rows = await selectRated(db)
     .$if(Boolean(emirate), (query) => query.where('emirate', '=', emirate))
     .$call(pageBy(['sortKey', 'id'], page))
     .execute();
   return rows.map(withLists);
 }
+
+const selectByIds = precompile((db, { ids }) =>
+  selectRated(db).where(inJson(db, 'id', ids))
+);
+
+export const findUniversities = async (db, ids) =>
+  (await selectByIds(db, { ids: JSON.stringify(ids) })).map(withLists);
 
 export const insertUniversities = (db, universities, revision) =>
   insertRows(
@@ -56,19 +65,31 @@ export const updateUniversity = (db, university, revision) =>
     .where('id', '=', university.id)
     .execute();
 
-/** Maps university ids to their number of professors, and of courses. */
-export async function countEntries(db) {
-  async function count(table, ...condition) {
-    const rows = await db
-      .selectFrom(table)
-      .select(({ fn }) => ['universityId', fn.countAll().as('count')])
-      .where(...condition)
-      .groupBy('universityId')
-      .execute();
-    return new Map(rows.map((row) => [row.universityId, row.count]));
-  }
-  return {
-    professors: await count('professors', 'status', 'in', LISTED_STATUSES),
-    courses: await count('courses', 'mergedInto', 'is', null),
-  };
-}
+const countOf = (db, table) =>
+  db
+    .selectFrom(table)
+    .select(db.fn.countAll().as('count'))
+    .whereRef('universityId', '=', 'universities.id');
+
+const selectCounts = (db) =>
+  db
+    .selectFrom('universities')
+    .select([
+      countOf(db, 'professors')
+        .where('status', 'in', LISTED_STATUSES)
+        .as('professorCount'),
+      countOf(db, 'courses').where('mergedInto', 'is', null).as('courseCount'),
+    ]);
+
+const selectCountsOf = precompile((db, { id }) =>
+  selectCounts(db).where('id', '=', id)
+);
+
+/** A university's `professorCount` and `courseCount`. */
+export const countEntries = async (db, id) =>
+  (await selectCountsOf(db, { id }))[0];
+
+export const listCountedUniversities = (db) =>
+  selectCounts(db)
+    .select(['id', 'name', 'nameAr', 'emirate', 'logoUrl'])
+    .execute();

@@ -1,5 +1,5 @@
 import { toPage } from '#server/support/paging.js';
-import { countEntries, listAllUniversities } from '../queries/universities.js';
+import { listCountedUniversities } from '../queries/universities.js';
 import { countOnce } from './counts.js';
 
 const keysOf = ({ professorCount, courseCount, id }) => [
@@ -11,16 +11,10 @@ const keysOf = ({ professorCount, courseCount, id }) => [
 const compare = (a, b) =>
   a[0] - b[0] || a[1] - b[1] || (a[2] > b[2]) - (a[2] < b[2]);
 
-async function measure(db) {
-  const { professors, courses } = await countEntries(db);
-  return (await listAllUniversities(db))
-    .map((university) => ({
-      ...university,
-      professorCount: professors.get(university.id) ?? 0,
-      courseCount: courses.get(university.id) ?? 0,
-    }))
-    .sort((a, b) => compare(keysOf(a), keysOf(b)));
-}
+const measure = async (db) =>
+  (await listCountedUniversities(db)).sort((a, b) =>
+    compare(keysOf(a), keysOf(b))
+  );
 
 /** Each university's share of the catalogue, emptiest first, with the totals. */
 export async function listCoverage(context, { cursor, limit }) {

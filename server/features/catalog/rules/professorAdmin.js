@@ -7,6 +7,7 @@ import { professorColumns } from '../queries/columns.js';
 import { redirectEntry } from '../queries/entries.js';
 import { listCoursesOf, moveLinks } from '../queries/links.js';
 import {
+  findCurrentProfessor,
   findProfessor,
   listRestrictedProfessors,
   updateProfessor,
@@ -27,13 +28,8 @@ const STATUS_ACTIONS = {
   withdrawn: 'professor.withdrawn',
 };
 
-/** The professor of that id or, after a merge, the one they became. */
-export async function requireProfessor(db, id) {
-  const professor = found(await findProfessor(db, id));
-  return professor.mergedInto
-    ? findProfessor(db, professor.mergedInto)
-    : professor;
-}
+export const requireProfessor = async (db, id) =>
+  found(await findCurrentProfessor(db, id));
 
 export async function describeProfessor(db, id) {
   const professor = await requireProfessor(db, id);

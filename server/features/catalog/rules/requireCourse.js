@@ -23,7 +23,7 @@ export async function requireCourseAt(db, universityId, id) {
     throw fieldError(
       400,
       'courseId',
-      'course_elsewhere',
+      'unknown_course',
       'Choose a course of the same university.'
     );
   }

@@ -1,20 +1,23 @@
 import { sql } from 'kysely';
+import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
+import { precompilePage } from '#server/db/precompilePage.js';
 
 // Each sort is one index, read backwards. Ties go to the newer review.
-const LEADING_KEYS = {
-  newest: null,
-  helpful: { column: sql`"helpfulCount"`, of: (row) => row.helpfulCount },
-  highest: { column: sql`points`, of: (row) => row.points },
-  lowest: { column: sql`(-points)`, of: (row) => -row.points },
+const BY_TIME = ['reviews.createdAt', 'reviews.id'];
+const SORTS = {
+  newest: { leading: [], keysOf: () => [] },
+  helpful: { leading: ['helpfulCount'], keysOf: (row) => [row.helpfulCount] },
+  highest: { leading: ['points'], keysOf: (row) => [row.points] },
+  lowest: { leading: [sql`(-points)`], keysOf: (row) => [-row.points] },
 };
 
 /** Where a row stands in a sort: what a cursor holds. */
-export const positionOf = (sort, row) => ({
-  key: LEADING_KEYS[sort]?.of(row),
-  createdAt: row.createdAt,
-  id: row.id,
-});
+export const positionOf = (sort, row) => [
+  ...SORTS[sort].keysOf(row),
+  row.createdAt,
+  row.id,
+];
 
 // prettier-ignore
 const SHOWN_COLUMNS = [
@@ -55,75 +58,42 @@ export const withTarget = (query) =>
       'professors.status as targetStatus',
     ]);
 
-const isBefore = (columns, values) =>
-  sql`(${sql.join(columns)}) < (${sql.join(values)})`;
-
-function buildOthers(db, values, { sort, courseId, after }) {
-  const leading = LEADING_KEYS[sort]?.column;
-  const order = [
-    leading ?? [],
-    sql`reviews."createdAt"`,
-    sql`reviews.id`,
-  ].flat();
-  const position = [
-    leading ? [values.key] : [],
-    values.createdAt,
-    values.id,
-  ].flat();
-  let query = selectShown(db)
-    .where('targetId', '=', values.targetId)
+const selectOthers = (db, { targetId, viewerId }) =>
+  selectShown(db)
+    .where('targetId', '=', targetId)
     .where('reviews.status', '=', sql.lit('visible'))
     .where('standing', '=', sql.lit('current'))
-    .where('authorId', '<>', values.viewerId)
-    .limit(values.count);
-  // As an expression, the course cannot tempt a planner away from the sort's index.
-  if (courseId) query = query.where(sql`"scopeId" || ''`, '=', values.courseId);
-  if (after) query = query.where(isBefore(order, position));
-  return order.reduce(
-    (sorted, column) => sorted.orderBy(column, 'desc'),
-    query
+    .where('authorId', '<>', viewerId);
+
+// As an expression, the course cannot tempt a planner away from the sort's index.
+const selectOthersOfCourse = (db, values) =>
+  selectOthers(db, values).where(sql`"scopeId" || ''`, '=', values.courseId);
+
+const inEachSort = (select) =>
+  Object.fromEntries(
+    Object.entries(SORTS).map(([sort, { leading }]) => [
+      sort,
+      precompilePage([...leading, ...BY_TIME], 'desc', select),
+    ])
   );
-}
 
-const compiledShapes = new Map();
+const OF_TARGET = inEachSort(selectOthers);
+const OF_COURSE = inEachSort(selectOthersOfCourse);
 
-/** Up to `count` of a target's visible reviews by others than the viewer. */
-export function listOthers(db, filter) {
-  const { sort, courseId, after } = filter;
-  const shape = `${sort} ${Boolean(courseId)} ${Boolean(after)}`;
-  if (!compiledShapes.has(shape)) {
-    const compiled = precompile((on, values) =>
-      buildOthers(on, values, { sort, courseId, after })
-    );
-    compiledShapes.set(shape, compiled);
-  }
-  return compiledShapes.get(shape)(
-    db,
-    after ? { ...filter, ...after } : filter
-  );
-}
+/** A page of a target's visible reviews by others than the viewer. */
+export const listOthers = (db, filter) =>
+  (filter.courseId ? OF_COURSE : OF_TARGET)[filter.sort](db, filter);
 
-const selectOwn = (db, authorId) =>
+const selectOwn = (db, authorId, page = {}) =>
   selectShown(db)
     .select(OWN_COLUMNS)
     .where('authorId', '=', authorId)
     .where('standing', '<>', sql.lit('deleted'))
-    .orderBy('reviews.createdAt', 'desc')
-    .orderBy('reviews.id', 'desc');
+    .$call(pageBy(BY_TIME, page, 'desc'));
 
 export const listOwnOfTarget = precompile((db, { viewerId, targetId }) =>
   selectOwn(db, viewerId).where(sql`"targetId" || ''`, '=', targetId)
 );
 
-export const listOwn = (db, authorId, { after, count } = {}) =>
-  withTarget(selectOwn(db, authorId))
-    .$if(Boolean(after), (query) =>
-      query.where(
-        isBefore(
-          [sql`reviews."createdAt"`, sql`reviews.id`],
-          [after.createdAt, after.id]
-        )
-      )
-    )
-    .$if(Boolean(count), (query) => query.limit(count))
-    .execute();
+export const listOwn = (db, authorId, page) =>
+  withTarget(selectOwn(db, authorId, page)).execute();

@@ -1,9 +1,9 @@
 import { clearable, id } from '#domain/fields.js';
+import { findListedProfessor } from '#server/features/catalog/queries/professors.js';
 import { findUniversity } from '#server/features/catalog/queries/universities.js';
 import { serializerFor } from '#server/plugins/schemas.js';
 import { found } from '#server/support/errors.js';
 import { idParams } from '#server/support/schemas.js';
-import { findProfessor } from '../queries/targets.js';
 import {
   coursePage,
   professorPage,
@@ -31,7 +31,7 @@ const TARGETS = [
     querystring: reviewListQuery.extend({ courseId: clearable(id) }),
     response: professorPage,
     follows: 'edits',
-    find: findProfessor,
+    find: findListedProfessor,
     read: readProfessorPage,
   },
   {

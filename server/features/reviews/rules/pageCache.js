@@ -1,6 +1,6 @@
 import { totalmem } from 'node:os';
 import { LRUCache } from 'lru-cache';
-import { readPageState } from '../queries/targets.js';
+import { readPageState } from '../queries/pageState.js';
 import { ANYONE } from './reading.js';
 
 // A sixteenth of the machine or container, and never over 256 MB.

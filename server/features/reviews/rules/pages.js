@@ -1,6 +1,11 @@
 import { briefRating, fullRating } from '#domain/ratings.js';
+import { findCurrentCourse } from '#server/features/catalog/queries/courses.js';
 import { listCoursesOf } from '#server/features/catalog/queries/links.js';
-import { findUniversity } from '#server/features/catalog/queries/universities.js';
+import { findListedProfessor } from '#server/features/catalog/queries/professors.js';
+import {
+  countEntries,
+  findUniversity,
+} from '#server/features/catalog/queries/universities.js';
 import { countOnce } from '#server/features/catalog/rules/counts.js';
 import { found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
@@ -11,7 +16,6 @@ import {
   listUnrated,
 } from '../queries/courses.js';
 import { isSaved } from '../queries/saved.js';
-import { countCatalog, findCourse, findProfessor } from '../queries/targets.js';
 import { listTotals, WHOLE } from '../queries/totals.js';
 import { ANYONE, listReviews } from './reading.js';
 
@@ -19,6 +23,7 @@ const universityOf = (entry) => ({
   ...entry,
   id: entry.universityId,
   name: entry.universityName,
+  nameAr: entry.universityNameAr,
 });
 
 async function totalsByCourse(db, targetId) {
@@ -28,7 +33,7 @@ async function totalsByCourse(db, targetId) {
 
 export async function readProfessorPage(context, viewer, id, query) {
   const { db } = context;
-  const professor = found(await findProfessor(db, id));
+  const professor = found(await findListedProfessor(db, id));
   const courses = await listCoursesOf(db, professor.id);
   const totals = await totalsByCourse(db, professor.id);
   for (const course of courses) {
@@ -55,7 +60,7 @@ export async function readUniversityPage(context, viewer, id, query) {
   const totals = await totalsByCourse(db, id);
   return {
     ...university,
-    ...(await countOnce(context, ['entries', id], () => countCatalog(db, id))),
+    ...(await countOnce(context, ['entries', id], () => countEntries(db, id))),
     ...fullRating('university', totals.get(WHOLE)),
     reviews: await listReviews(context, viewer, university, query),
   };
@@ -67,7 +72,7 @@ async function rankProfessorsOf(db, course) {
 }
 
 export async function readCoursePage({ db }, user, id) {
-  const course = found(await findCourse(db, id));
+  const course = found(await findCurrentCourse(db, id));
   const professors = await rankProfessorsOf(db, course);
   const enrolments = await findEnrolments(db, {
     userId: user.id,

@@ -1,6 +1,8 @@
 import { DAILY_REVIEWS, MAX_COURSES_PER_PROFESSOR } from '#domain/reviews.js';
 import { DAY } from '#domain/time.js';
+import { findListedProfessor } from '#server/features/catalog/queries/professors.js';
 import { findUniversity } from '#server/features/catalog/queries/universities.js';
+import { requireCourseAt } from '#server/features/catalog/rules/requireCourse.js';
 import {
   ApiError,
   fieldError,
@@ -12,7 +14,6 @@ import { spend } from '#server/support/limits.js';
 import { listOwnOfTarget } from '../queries/lists.js';
 import { deleteVotes } from '../queries/marks.js';
 import { isBarred, listByAuthorAndTarget } from '../queries/reviews.js';
-import { findCourse, findProfessor } from '../queries/targets.js';
 import { claim } from '../queries/totals.js';
 import {
   actAs,
@@ -33,14 +34,6 @@ const NEW_REVIEWS = {
   code: 'review_limit',
 };
 const PRIVATE = { anonymous: 1, showGrade: 0, grade: null };
-
-const unknownCourse = () =>
-  fieldError(
-    400,
-    'courseId',
-    'unknown_course',
-    'Choose a course of this professor’s university.'
-  );
 
 function requireRoom(kind, own) {
   const written = own.filter(({ standing }) => standing === 'current');
@@ -144,13 +137,11 @@ export async function reviewUniversity(context, user, id, input) {
 export const reviewProfessor = (context, user, id, input) =>
   actAs(context, user, async (tx, account) => {
     const { db } = tx;
-    const { universityId } = found(await findProfessor(db, id));
-    const course = await claimFound(db, async () => {
-      const row = await findCourse(db, input.courseId);
-      if (row?.universityId !== universityId) throw unknownCourse();
-      return row;
-    });
-    const professor = await claimFound(db, () => findProfessor(db, id));
+    const { universityId } = found(await findListedProfessor(db, id));
+    const course = await claimFound(db, () =>
+      requireCourseAt(db, universityId, input.courseId)
+    );
+    const professor = await claimFound(db, () => findListedProfessor(db, id));
     if (professor.status === 'locked') {
       throw new ApiError(
         409,

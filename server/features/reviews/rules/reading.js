@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { REVIEW_SORTS } from '#domain/reviews.js';
+import { findCurrentCourse } from '#server/features/catalog/queries/courses.js';
 import { pageQuery, textKey, toPage } from '#server/support/paging.js';
 import {
   listOthers,
@@ -9,7 +10,6 @@ import {
 } from '../queries/lists.js';
 import { listMarks } from '../queries/marks.js';
 import { isBarred } from '../queries/reviews.js';
-import { findCourse } from '../queries/targets.js';
 import { openCursor, sealCursor } from './cursors.js';
 import { presentOwnReview, presentReview, presentTarget } from './present.js';
 
@@ -22,7 +22,8 @@ export const ANYONE = { id: '' };
 
 /** A link from before a merge names the course that is gone. */
 export async function followingMerges({ db }, query) {
-  const course = query.courseId && (await findCourse(db, query.courseId));
+  const course =
+    query.courseId && (await findCurrentCourse(db, query.courseId));
   return course ? { ...query, courseId: course.id } : query;
 }
 
@@ -62,8 +63,8 @@ export async function listReviews(context, viewer, { id: targetId }, query) {
     viewerId: viewer.id,
     courseId,
     sort,
-    after,
-    count: limit + 1,
+    cursor: after,
+    limit,
   });
   const placeOf = (row) =>
     own.includes(row)
@@ -81,8 +82,10 @@ export async function listReviews(context, viewer, { id: targetId }, query) {
 }
 
 export async function listMyReviews(context, user, { cursor, limit }) {
-  const after = openCursor(context, 'mine', cursor);
-  const rows = await listOwn(context.db, user.id, { after, count: limit + 1 });
+  const rows = await listOwn(context.db, user.id, {
+    cursor: openCursor(context, 'mine', cursor),
+    limit,
+  });
   const barred = await isBarred(context.db, user.id);
   const isOpen = ({ kind, targetStatus }) =>
     kind === 'university' || targetStatus === 'active';

@@ -1,11 +1,12 @@
 import { briefRating } from '#domain/ratings.js';
 import { transaction } from '#server/db/transaction.js';
+import { findCurrentCourse } from '#server/features/catalog/queries/courses.js';
+import { findListedProfessor } from '#server/features/catalog/queries/professors.js';
 import { toPage } from '#server/support/paging.js';
 import { deleteSaved, insertSaved, listSaved } from '../queries/saved.js';
-import { findCourse, findProfessor } from '../queries/targets.js';
 import { claimFound } from './changes.js';
 
-const FINDERS = { professor: findProfessor, course: findCourse };
+const FINDERS = { professor: findListedProfessor, course: findCurrentCourse };
 
 export const saveEntry = (context, user, { type, id }) =>
   transaction(context, async ({ db, clock }) => {

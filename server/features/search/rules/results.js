@@ -1,18 +1,16 @@
 import { briefRating } from '#domain/ratings.js';
+import { findCourses } from '#server/features/catalog/queries/courses.js';
+import { findListedProfessors } from '#server/features/catalog/queries/professors.js';
+import { findUniversities } from '#server/features/catalog/queries/universities.js';
 import { toPage } from '#server/support/paging.js';
-import {
-  courseResults,
-  professorResults,
-  universityResults,
-} from '../queries/results.js';
 
 /** Whoever has scrolled this far is better served by typing another letter. */
 export const MAX_RESULTS = 500;
 
 const RESULTS_OF = {
-  professor: professorResults,
-  university: universityResults,
-  course: courseResults,
+  professor: findListedProfessors,
+  university: findUniversities,
+  course: findCourses,
 };
 
 // The index holds only names. All that is shown is read now, so it is never stale.
@@ -28,7 +26,7 @@ async function describe(db, hits) {
       results[places.get(row.id)] = {
         type,
         ...row,
-        ...(type !== 'course' && briefRating(type, row)),
+        ...(type === 'course' ? { name: row.title } : briefRating(type, row)),
       };
     }
   }
