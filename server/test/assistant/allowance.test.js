@@ -116,6 +116,7 @@ test('the message that a killed server left unanswered is refunded, once', async
   };
   server.clock.freeze(new Date(killedAt).toISOString());
   assert.equal(await remainingAfter(0), 8);
-  assert.equal(await remainingAfter(10 * MINUTE), 9);
+  assert.equal(await remainingAfter(2 * MINUTE), 8);
+  assert.equal(await remainingAfter(3 * MINUTE), 9);
   assert.equal(await remainingAfter(20 * MINUTE), 9);
 });

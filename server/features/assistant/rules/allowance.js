@@ -1,7 +1,7 @@
 import { currentTier } from '#domain/accounts.js';
 import { MODEL_TIMEOUT } from '#domain/assistant.js';
 import { DAILY_MESSAGES } from '#domain/tiers.js';
-import { DAY, startOfGulfDay, toIso } from '#domain/time.js';
+import { DAY, MINUTE, startOfGulfDay, toIso } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { ApiError } from '#server/support/errors.js';
 import { newId } from '#server/support/ids.js';
@@ -14,8 +14,8 @@ import {
   uncountMessage,
 } from '../queries/allowance.js';
 
-// No live call lasts this long, even one that asks the model a second time.
-const ABANDONED_AFTER = 3 * MODEL_TIMEOUT;
+// No live call lasts this long.
+const ABANDONED_AFTER = MODEL_TIMEOUT + MINUTE;
 
 const limitOf = ({ clock }, user) =>
   DAILY_MESSAGES[currentTier(user, clock.now())];
