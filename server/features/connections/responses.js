@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { courseBrief, optionalText } from '#server/support/schemas.js';
+
 const state = z.enum(['none', 'requested', 'incoming', 'connected']);
 
 /**

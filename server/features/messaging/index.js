@@ -6,6 +6,11 @@ import { pushRoutes } from './routes/push.js';
 import { socketRoutes } from './routes/socket.js';
 import { createLocalNotifier } from './rules/notify.js';
 import { eraseMessages, exportMessages } from './rules/ownData.js';
+import {
+  hideFromBlocked,
+  hideIfAsked,
+  hideSuspended,
+} from './rules/presence.js';
 
 function sweep({ chat, viewers }) {
   chat.peers.dropSilent();
@@ -17,6 +22,9 @@ export default {
   hooks: {
     'account.deleting': eraseMessages,
     'account.exporting': exportMessages,
+    'profile.saved': hideIfAsked,
+    'user.blocking': hideFromBlocked,
+    'user.suspending': hideSuspended,
   },
   jobs: [{ every: 15 * SECOND, run: sweep }],
   start: (context) => ({

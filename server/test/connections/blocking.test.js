@@ -77,6 +77,18 @@ test('to the blocked user, every answer is that of a suspended account', async (
   assertRefused(await blocked.get(`/users/${blocker.id}`), 404, 'not_found');
 });
 
+test('to a connection’s open app, a block is an ordinary removal', async () => {
+  const [a, b] = await signUpMany(server, 2);
+  await befriend(a, b);
+  const live = await connect(server, b);
+  await a.ok.put(`/blocks/${b.id}`);
+  assert.deepEqual(await live.next('connection_changed'), {
+    type: 'connection_changed',
+    otherId: a.id,
+    state: 'none',
+  });
+});
+
 test('a request that races a block never outlives it', async () => {
   const [a, ...others] = await signUpMany(server, 9);
   await Promise.all(

@@ -80,8 +80,12 @@ test('notify speaks the recipient’s language, and only after a commit', async 
   );
   await notify(server.context, user.id, 'Amal', words, { link: '/bookings/1' });
 
-  const { body, link } = await user.live.next('notification');
+  const { body, link, translations } = await user.live.next('notification');
   assert.deepEqual([body, link], [words.ar, '/bookings/1']);
+  assert.deepEqual(translations, {
+    en: { title: 'Amal', body: words.en },
+    ar: { title: 'Amal', body: words.ar },
+  });
   assert.deepEqual(bodiesTo(user), [words.ar]);
 });
 

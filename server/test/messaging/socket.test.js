@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { frameSchemas } from '#domain/messaging.js';
 import { sendToUser } from '#server/features/messaging/rules/live.js';
@@ -10,7 +9,13 @@ import { createLog } from '#server/support/log.js';
 import { PASSWORD } from '../support/client.js';
 import { connect, socketUrl } from '../support/socket.js';
 import { useServer } from '../support/useServer.js';
-import { befriend, goOnline, inboxOf, startChat, textsOf } from './support.js';
+import {
+  assertSurvivesFailure,
+  befriend,
+  goOnline,
+  startChat,
+  textsOf,
+} from './support.js';
 
 const server = await useServer({ log: createLog('silent') });
 
@@ -141,19 +146,7 @@ test('a user’s oldest socket closes when they open too many', async () => {
 });
 
 test('a database failure gives an error frame, and the retry is stored once', async () => {
-  const { a, b, id } = await startChat(server);
-  const rename = (from, to) =>
-    sql`alter table ${sql.table(from)} rename to ${sql.table(to)}`.execute(
-      server.context.db
-    );
-  await rename('messages', 'away');
-  const failure = await a.live.attempt(id, 'one', { clientId: 'c1' });
-  await rename('away', 'messages');
-  assert.deepEqual([failure.code, failure.clientId], ['server_error', 'c1']);
-  assert.equal((await inboxOf(b)).unreadTotal, 0);
-
-  assert.equal((await a.live.say(id, 'one', { clientId: 'c1' })).seq, 1);
-  assert.deepEqual(await textsOf(b, id), ['one']);
+  await assertSurvivesFailure(server, await startChat(server));
 });
 
 test('a shutdown acknowledges exactly what it stored', async () => {

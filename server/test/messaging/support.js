@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+import { sql } from 'kysely';
 import { readAll } from '../support/lists.js';
 import { connect } from '../support/socket.js';
 
@@ -30,6 +32,18 @@ export const textsOf = async (user, id) =>
   (await historyOf(user, id)).map(({ text }) => text);
 
 export const inboxOf = (user) => user.ok.get('/conversations');
+
+/** A send that the database fails gets an error frame, and its retry is stored once. */
+export async function assertSurvivesFailure({ context: { db } }, { a, b, id }) {
+  await sql`alter table messages rename to away`.execute(db);
+  const failure = await a.live.attempt(id, 'one', { clientId: 'c1' });
+  await sql`alter table away rename to messages`.execute(db);
+  assert.deepEqual([failure.code, failure.clientId], ['server_error', 'c1']);
+  assert.equal((await inboxOf(b)).unreadTotal, 0);
+
+  assert.equal((await a.live.say(id, 'one', { clientId: 'c1' })).seq, 1);
+  assert.deepEqual(await textsOf(b, id), ['one']);
+}
 
 /** A notifier that keeps what it is given. */
 export function recordPushes() {

@@ -2,11 +2,16 @@ import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
-import { sql } from 'kysely';
 import { HOUR, MINUTE } from '#domain/time.js';
 import { createLog } from '#server/support/log.js';
 import { useServer } from '../support/useServer.js';
-import { befriend, recordPushes, startChat, textsOf } from './support.js';
+import {
+  assertSurvivesFailure,
+  befriend,
+  recordPushes,
+  startChat,
+  textsOf,
+} from './support.js';
 
 const notifier = recordPushes();
 const server = await useServer({ notifier, log: createLog('silent') });
@@ -61,15 +66,7 @@ test('its messages and the main thread’s writes take turns, and none is lost',
 });
 
 test('a database failure in it gives an error frame, and the retry is stored', async () => {
-  const { a, b, id } = await chatOnThread();
-  const { db } = server.context;
-  await sql`alter table messages rename to away`.execute(db);
-  const failure = await a.live.attempt(id, 'one', { clientId: 'c1' });
-  await sql`alter table away rename to messages`.execute(db);
-  assert.deepEqual([failure.code, failure.clientId], ['server_error', 'c1']);
-
-  await a.live.say(id, 'one', { clientId: 'c1' });
-  assert.deepEqual(await textsOf(b, id), ['one']);
+  await assertSurvivesFailure(server, await chatOnThread());
 });
 
 test('if it dies during a commit, chat goes on and another takes over', async (t) => {

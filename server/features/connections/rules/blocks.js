@@ -22,9 +22,11 @@ export const block = (context, userId, blockedId) =>
     requireOther(userId, blockedId);
     await lockPair(tx, userId, blockedId);
     found(await findPerson(tx.db, blockedId));
-    await insertBlock(tx.db, { userId, blockedId, createdAt: tx.clock.now() });
-    await deletePair(tx.db, userId, blockedId);
     await runHook(tx, 'user.blocking', { userId, blockedId });
+    await insertBlock(tx.db, { userId, blockedId, createdAt: tx.clock.now() });
+    // To the other it looks like a removal, which a silent change would not.
+    if (await deletePair(tx.db, userId, blockedId))
+      tellState(tx, { userId: blockedId, otherId: userId, state: 'none' });
     tellOnlyBlocker(tx, userId, blockedId);
   });
 

@@ -83,7 +83,8 @@ export function createDelivery({ db, log }, peers) {
       frames.push(`{"type":"unread","total":${totals.get(userId) ?? 0}}`);
     }
     if (userId === change.alertId && message?.text) {
-      const alert = presentAlert(message.text, member);
+      // The process that stored the message has worded it already, for the push.
+      const alert = rows.alert ?? presentAlert(rows, userId);
       frames.push(JSON.stringify({ type: 'notification', ...alert }));
     }
     return frames;

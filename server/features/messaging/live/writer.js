@@ -6,18 +6,15 @@ import { createStore } from './store.js';
 
 const MAX_BATCH = 200;
 
-const toError = ({ status, code, message }) =>
-  new ApiError(status, code, message);
-
 /** Someone who is looking at the conversation gets no push and no banner. */
-function alertRecipient(context, change, { message, members }) {
+function alertRecipient(context, change, rows) {
   const { alertId, conversationId } = change;
   if (context.viewers.isViewing(alertId, conversationId)) {
     change.alertId = undefined;
     return;
   }
-  const recipient = members.find(({ userId }) => userId === alertId);
-  const { title, body, link } = presentAlert(message.text, recipient);
+  rows.alert = presentAlert(rows, alertId);
+  const { title, body, link } = rows.alert;
   push(context, alertId, title, body, { link });
 }
 
@@ -35,7 +32,7 @@ export function createWriter(context) {
         context.bus.publish(topic, change, rows);
       }
       entries.forEach(({ resolve, reject }, index) =>
-        refusals[index] ? reject(toError(refusals[index])) : resolve()
+        refusals[index] ? reject(new ApiError(...refusals[index])) : resolve()
       );
     } catch (error) {
       entries.forEach(({ reject }) => reject(error));

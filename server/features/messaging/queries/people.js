@@ -21,28 +21,37 @@ export const findRecipient = (db, senderId, id) =>
     .where(sql`not ${blockedEitherWay(senderId, id)}`)
     .executeTakeFirst();
 
-const selectWatchers = precompile((db, { ids }) => {
-  const shown = db
+const me = sql.ref('users.id');
+const partner = sql.ref('members.partnerId');
+
+const selectWatchers = precompile((db, { ids, showOnline }) => {
+  const users = db
     .selectFrom('users')
     .where(inJson(db, 'users.id', ids))
-    .where('showOnline', '=', sql.lit(1));
-  const partners = shown
+    .where('showOnline', '=', showOnline);
+  const partners = users
     .innerJoin('members', 'members.userId', 'users.id')
     .select(['users.id as userId', 'partnerId as watcherId'])
-    .where(
-      sql`not ${blockedEitherWay(sql.ref('users.id'), sql.ref('members.partnerId'))}`
-    );
+    .where(sql`(members."sentCount" > 0 or ${shareLesson(me, partner)})`)
+    .where(sql`not ${blockedEitherWay(me, partner)}`);
   // A block also removes the connection.
-  const connections = shown
+  const connections = users
     .innerJoin('connections', 'connections.userId', 'users.id')
     .select(['users.id as userId', 'otherId as watcherId'])
     .where('state', '=', sql.lit('connected'));
   return partners.union(connections);
 });
 
-/** Who may see the presence of each of these users, as `{ userId, watcherId }`. */
+/**
+ * Who may see the presence of each of these users, as `{ userId, watcherId }`: their
+ * connections, whom they share a lesson with, and whom they have written to.
+ */
 export const listWatchers = (db, userIds) =>
-  selectWatchers(db, { ids: JSON.stringify(userIds) });
+  selectWatchers(db, { ids: JSON.stringify(userIds), showOnline: 1 });
+
+/** The same for a user who hides being online: who would see it otherwise. */
+export const listFormerWatchers = (db, userId) =>
+  selectWatchers(db, { ids: JSON.stringify([userId]), showOnline: 0 });
 
 const selectUsableSessions = precompile((db, { ids }) =>
   db

@@ -24,9 +24,19 @@ export const notify = (context, userId, title, body, { link } = {}) =>
   transaction(context, async (tx) => {
     const user = await findUser(tx.db, userId);
     if (!user?.notifications) return;
-    const worded = (text) => text[user.language] ?? text;
-    const banner = { title: worded(title), body: worded(body), link };
-    sendToUser(tx, userId, { type: 'notification', ...banner });
+    const wordedIn = (language) => ({
+      title: title[language] ?? title,
+      body: body[language] ?? body,
+    });
+    const banner = wordedIn(user.language);
+    // A device may be set to another language than the account.
+    const translations = { en: wordedIn('en'), ar: wordedIn('ar') };
+    sendToUser(tx, userId, {
+      type: 'notification',
+      ...banner,
+      link,
+      translations,
+    });
     tx.afterCommit(() => {
       push(context, userId, banner.title, banner.body, { link });
     });

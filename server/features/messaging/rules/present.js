@@ -38,21 +38,26 @@ export const presentMessage = (message, member) => ({
   createdAt: toIso(message.createdAt),
 });
 
-/** What a push and a banner say about a message to `recipient`. */
-export const presentAlert = (text, recipient) => ({
-  title: recipient.partnerName,
-  body: excerptOf(text),
-  link: `/conversations/${recipient.conversationId}`,
+/** What a push and a banner say about a message to its recipient. */
+export const presentAlert = ({ message, members }, recipientId) => ({
+  title: members.find(({ userId }) => userId === recipientId).partnerName,
+  body: excerptOf(message.text),
+  link: `/conversations/${message.conversationId}`,
 });
+
+const hasPartnerWritten = (member) => member.sentCount < member.lastSeq;
+
+// Anyone can open a conversation, so that alone shows nothing. `listWatchers` agrees.
+const seesPresence = (member) =>
+  member.partnerShowsOnline &&
+  canReachPartner(member) &&
+  (!member.areStrangers || hasPartnerWritten(member));
 
 const presentPartner = (member) => ({
   id: member.partnerId,
   displayName: member.partnerName,
   avatarUrl: member.partnerAvatarUrl,
-  lastSeenAt:
-    member.partnerShowsOnline && canReachPartner(member)
-      ? toIso(member.partnerSeenAt)
-      : null,
+  lastSeenAt: seesPresence(member) ? toIso(member.partnerSeenAt) : null,
 });
 
 const presentPreview = (member) => ({
@@ -85,5 +90,5 @@ export const presentConversation = (member) => ({
   unreadCount: member.unreadCount,
   muted: member.muted,
   blocked: member.hasBlocked,
-  isRequest: member.areStrangers && member.sentCount < member.lastSeq,
+  isRequest: member.areStrangers && hasPartnerWritten(member),
 });

@@ -6,8 +6,9 @@ import { applyWrites } from './writeBatch.js';
 const WRITES = { send: sendWrite, read: readWrite };
 
 /**
- * Commits `send` and `read` frames together, and gives each one's refusal and the
- * events to publish. It takes and gives plain data, so it can run in any thread.
+ * Commits `send` and `read` frames together, and gives the events to publish and each
+ * one's refusal, as the arguments of an `ApiError`. It takes and gives plain data, so
+ * it can run in any thread.
  */
 export async function storeFrames({ db, config, log }, { frames, now }) {
   const events = [];
@@ -23,11 +24,12 @@ export async function storeFrames({ db, config, log }, { frames, now }) {
     return applyWrites(context, writes);
   });
   return {
-    refusals: refusals.map(({ status, code, message }) => ({
+    refusals: refusals.map(({ status, code, message, extra }) => [
       status,
       code,
       message,
-    })),
+      extra,
+    ]),
     events,
   };
 }
