@@ -1,5 +1,6 @@
 import { toast, useToaster } from '@backpackapp-io/react-native-toast';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
@@ -8,12 +9,13 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const HEADER_HEIGHT = 60;
+// Clears the tab bar, or a footer with its button.
+const BAR_CLEARANCE = 88;
 
 /** Draws the current toast. Each sheet has a host too, and the topmost one draws. */
 export function ToastHost({ sheetId }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const isTopmost = useOverlays(({ sheetIds }) => sheetIds.at(-1) === sheetId);
   const current = useToaster().toasts.find(({ visible }) => visible);
   if (!current || !isTopmost) return null;
@@ -25,7 +27,12 @@ export function ToastHost({ sheetId }) {
   }
 
   return (
-    <View style={[styles.layer, { top: insets.top + HEADER_HEIGHT }]}>
+    <KeyboardStickyView
+      // As a style it would be lost on its way through Reanimated in a browser.
+      pointerEvents="box-none"
+      offset={{ opened: bottom }}
+      style={[styles.layer, { bottom: bottom + BAR_CLEARANCE }]}
+    >
       <View role="alert" style={styles.toast}>
         <Icon name={icon} size={20} color="background" />
         <Text variant="detail" color="background" style={styles.message}>
@@ -39,7 +46,7 @@ export function ToastHost({ sheetId }) {
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -49,7 +56,6 @@ const useStyles = createStyles((colors) => ({
     start: GUTTER,
     end: GUTTER,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: 480,
