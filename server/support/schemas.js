@@ -11,5 +11,14 @@ export const courseBrief = z.object({
   title: z.string(),
 });
 
+export const universityBrief = z.object({
+  id: z.string(),
+  name: z.string(),
+  nameAr: optionalText,
+  emirate: z.string(),
+  city: z.string(),
+  logoUrl: optionalText,
+});
+
 /** The response of a route that has nothing to say. Its handler returns nothing. */
 export const noContent = { 204: z.null() };

@@ -2,7 +2,11 @@ import * as z from 'zod';
 import { CRITERIA } from '#domain/ratings.js';
 import { REVIEW_STATUSES, SAVED_TYPES } from '#domain/reviews.js';
 import { pageOf } from '#server/support/paging.js';
-import { courseBrief, optionalText } from '#server/support/schemas.js';
+import {
+  courseBrief,
+  optionalText,
+  universityBrief,
+} from '#server/support/schemas.js';
 
 const average = z.number().nullable();
 
@@ -18,15 +22,6 @@ const ratingFields = (kind) => ({
   ...(kind === 'professor' && { wouldTakeAgainPct: average }),
   // How many reviews give one star overall, then two, up to five.
   histogram: z.array(z.int()).nullable(),
-});
-
-const university = z.object({
-  id: z.string(),
-  name: z.string(),
-  nameAr: optionalText,
-  emirate: z.string(),
-  city: z.string(),
-  logoUrl: optionalText,
 });
 
 const professor = z.object({
@@ -93,7 +88,7 @@ export const vote = z.object({
 });
 
 export const professorPage = professor.extend({
-  university,
+  university: universityBrief,
   addedByStudent: z.boolean(),
   locked: z.boolean(),
   saved: z.boolean(),
@@ -105,7 +100,7 @@ export const professorPage = professor.extend({
   reviews: reviewList,
 });
 
-export const universityPage = university.extend({
+export const universityPage = universityBrief.extend({
   websiteDomain: optionalText,
   professorCount: z.int(),
   courseCount: z.int(),
@@ -117,7 +112,7 @@ const courseProfessors = z.array(professor.extend(ratingFields('professor')));
 
 export const coursePage = courseBrief.extend({
   universityId: z.string(),
-  university,
+  university: universityBrief,
   addedByStudent: z.boolean(),
   saved: z.boolean(),
   enrolled: z.boolean(),
@@ -142,7 +137,7 @@ export const rankedProfessorList = pageOf(
 );
 
 export const rankedUniversityList = pageOf(
-  university.extend({
+  universityBrief.extend({
     rank: z.int(),
     value: z.number(),
     ...ratingFields('university'),

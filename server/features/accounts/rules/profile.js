@@ -49,7 +49,7 @@ export const changeUser = (context, userId, changes) =>
     const columns = Object.entries(changes).map(toColumn);
     if (columns.length > 0)
       await updateUser(tx.db, userId, Object.fromEntries(columns));
-    await runHook(tx, 'profile.saved', { userId });
+    await runHook(tx, 'profile.saved', { userId, changes });
     tx.bus.publish('user.changed', { userId });
   });
 

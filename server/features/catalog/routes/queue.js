@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { correctionSchema, ENTRY_TYPES, QUEUE_KINDS } from '#domain/catalog.js';
+import { correctionSchema, QUEUE_KINDS } from '#domain/catalog.js';
 import { clearable, id } from '#domain/fields.js';
 import {
   numberKey,
@@ -7,8 +7,8 @@ import {
   pageQuery,
   textKey,
 } from '#server/support/paging.js';
-import { idParams, noContent, optionalText } from '#server/support/schemas.js';
-import { professorSummary } from '../responses.js';
+import { idParams, noContent } from '#server/support/schemas.js';
+import { duplicatePair, queueItem } from '../responses.js';
 import { keepApart, listDuplicates } from '../rules/duplicates.js';
 import {
   closeQueueItem,
@@ -17,23 +17,6 @@ import {
 } from '../rules/queue.js';
 
 const config = { access: 'admin' };
-
-const queueItem = z.object({
-  id: z.string(),
-  kind: z.enum(QUEUE_KINDS),
-  text: optionalText,
-  day: z.string(),
-  entry: professorSummary
-    .pick({ department: true, universityName: true, universityNameAr: true })
-    .partial()
-    .extend({ type: z.enum(ENTRY_TYPES), id: z.string(), name: z.string() }),
-  lookAlikes: z.array(professorSummary),
-});
-
-const pair = z.object({
-  id: z.string(),
-  professors: z.array(professorSummary),
-});
 
 export function queueRoutes(app, context) {
   app.post('/corrections', {
@@ -75,7 +58,7 @@ export function queueRoutes(app, context) {
       querystring: pageQuery(textKey, textKey, textKey).extend({
         universityId: clearable(id),
       }),
-      response: { 200: pageOf(pair) },
+      response: { 200: pageOf(duplicatePair) },
     },
     handler: ({ query }) => listDuplicates(context, query),
   });

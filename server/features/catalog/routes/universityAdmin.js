@@ -1,13 +1,7 @@
-import * as z from 'zod';
 import { newUniversitySchema, universityEditSchema } from '#domain/catalog.js';
-import {
-  numberKey,
-  pageOf,
-  pageQuery,
-  textKey,
-} from '#server/support/paging.js';
+import { numberKey, pageQuery, textKey } from '#server/support/paging.js';
 import { idParams } from '#server/support/schemas.js';
-import { universityRecord } from '../responses.js';
+import { coverage, universityRecord } from '../responses.js';
 import { listCoverage } from '../rules/coverage.js';
 import {
   addUniversity,
@@ -16,19 +10,6 @@ import {
 } from '../rules/universityAdmin.js';
 
 const config = { access: 'admin' };
-
-const coverage = pageOf(
-  universityRecord
-    .pick({ id: true, name: true, nameAr: true, emirate: true, logoUrl: true })
-    .extend({ professorCount: z.int(), courseCount: z.int() })
-).extend({
-  totals: z.object({
-    universities: z.int(),
-    covered: z.int(),
-    professors: z.int(),
-    courses: z.int(),
-  }),
-});
 
 export function universityAdminRoutes(app, context) {
   app.get('/admin/coverage', {

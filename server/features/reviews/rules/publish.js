@@ -47,6 +47,16 @@ function requireRoom(kind, own) {
   );
 }
 
+// Moderators see a deleted text's reports beside the review that takes its row.
+function requireSameDisclosure(deleted, { anonymous }) {
+  if (!deleted?.anonymous || anonymous !== false) return;
+  throw new ApiError(
+    409,
+    'must_stay_anonymous',
+    'The anonymous review that you deleted here was reported. Signing this one would show moderators who wrote it, so post it anonymously.'
+  );
+}
+
 function columnsOf(account, input, kept) {
   return {
     ...ratingColumns(input.kind, input.ratings),
@@ -81,6 +91,7 @@ async function store(tx, account, input) {
   );
   const isEdit = before?.standing === 'current';
   if (!isEdit) {
+    requireSameDisclosure(before, input);
     requireRoom(kind, own);
     await spend(tx, NEW_REVIEWS, authorId);
   }
@@ -172,6 +183,7 @@ export const deleteOwnReview = (context, user, id) =>
     await deleteVotes(tx.db, { reviewId: id });
     await changeReview(tx, review, {
       ...PRIVATE,
+      anonymous: review.anonymous,
       text: '',
       helpfulCount: 0,
       standing: 'deleted',
