@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { revokeLeftSessions } from '@/lib/accounts/signOut';
 import { allowOfflineLaunch } from '@/lib/device/offlineLaunch';
@@ -12,6 +13,9 @@ import { followOtherTabs } from '@/stores/otherTabs';
 import { restoreSavedStores } from '@/stores/savedStore';
 import { restoreSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+
+// The router would hide it at once, over a screen that is still blank.
+SplashScreen.preventAutoHideAsync();
 
 function followLanguage({ language }) {
   if (language !== i18n.language) i18n.changeLanguage(language);
@@ -45,6 +49,10 @@ export function useLaunch() {
       .then(() => setReady(true));
     return () => stops.forEach((stop) => stop());
   }, []);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   return isReady;
 }

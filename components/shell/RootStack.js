@@ -22,15 +22,18 @@ export function RootStack() {
   return (
     <Stack
       screenLayout={screenLayout}
-      screenOptions={({ route, navigation }) => ({
-        ...header,
-        ...backButtonOptions(
-          route,
-          navigation.getState().routes[0]?.key === route.key
-        ),
-        title: '',
-        headerShown: route.name !== TABS_ROUTE,
-      })}
+      screenOptions={({ route, navigation }) =>
+        route.name === TABS_ROUTE
+          ? { headerShown: false }
+          : {
+              ...header,
+              ...backButtonOptions(
+                route,
+                navigation.getState().routes[0]?.key === route.key
+              ),
+              title: '',
+            }
+      }
     />
   );
 }

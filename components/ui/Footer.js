@@ -5,13 +5,14 @@ import { GUTTER, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
 
 /** A bar at the foot of a screen, above the home bar, that rides on the keyboard. */
-export function Footer({ style, children }) {
+export function Footer({ style, onLayout, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View
+        onLayout={onLayout}
         style={[styles.footer, { paddingBottom: bottom + SPACE.md }, style]}
       >
         {children}

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { Footer } from './Footer';
 import { FormError } from './FormError';
@@ -8,8 +10,8 @@ import { ScrollScreen } from './ScrollScreen';
 import { SubmitButton } from './SubmitButton';
 import { Text } from './Text';
 
-// Room for the footer and for the error under the focused field.
-const KEYBOARD_CLEARANCE = 130;
+// Room for the error under the focused field.
+const UNDER_FIELD = 48;
 
 /**
  * A form whose focused field and submit button stay above the keyboard.
@@ -24,6 +26,8 @@ export function FormScreen({
   children,
 }) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(bottom);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
@@ -35,12 +39,16 @@ export function FormScreen({
     <>
       <ScrollScreen
         as={KeyboardAwareScrollView}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight - bottom + UNDER_FIELD}
         tabIndex={undefined}
       >
         {children}
       </ScrollScreen>
-      <Footer>
+      <Footer
+        onLayout={({ nativeEvent }) =>
+          setFooterHeight(nativeEvent.layout.height)
+        }
+      >
         <FormError form={form} />
         {Object.keys(errors).some((name) => name !== 'root') && (
           <Text variant="detail" color="danger" center>

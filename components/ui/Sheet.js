@@ -1,9 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
@@ -103,7 +106,7 @@ function SheetBody({ title, tall, flush, onClose, children }) {
                 {children}
               </View>
             ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Scroller>
                 {heading}
                 <View
                   style={[
@@ -113,13 +116,32 @@ function SheetBody({ title, tall, flush, onClose, children }) {
                 >
                   {children}
                 </View>
-              </BottomSheetScrollView>
+              </Scroller>
             )}
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
       <ToastHost sheetId={id} />
     </GestureHandlerRootView>
+  );
+}
+
+// The keyboard shrinks the sheet. What is typed in a long one is at its end.
+function Scroller(props) {
+  const scroller = useRef(null);
+  useEffect(() => {
+    const listener = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scroller.current?.scrollToEnd()
+    );
+    return () => listener.remove();
+  }, []);
+
+  return (
+    <BottomSheetScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
   );
 }
 
