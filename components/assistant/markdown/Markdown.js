@@ -1,19 +1,20 @@
-import { Lexer } from 'marked';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Column, Divider, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MONOSPACE } from '@/constants/monospace';
-import { textDirection } from '@/domain/text';
 import { createStyles } from '@/hooks/useTheme';
+import { readMarkdown } from '@/lib/assistant/readMarkdown';
 import { viewFlow } from '@/lib/i18n/textFlow';
 import { Spans } from './Spans';
 
+const NARROWEST_COLUMN = 104;
+
 /** Basic Markdown as native text, in the text's own direction. HTML stays text. */
 export function Markdown({ text }) {
-  const direction = textDirection(text) ?? 'ltr';
+  const { tokens, direction } = readMarkdown(text);
   return (
     <View {...viewFlow(direction)}>
-      <Blocks tokens={Lexer.lex(text)} direction={direction} gap="md" />
+      <Blocks tokens={tokens} direction={direction} gap="md" />
     </View>
   );
 }
@@ -26,6 +27,11 @@ const Blocks = ({ tokens, direction, gap = 'xs', grow }) => (
   </Column>
 );
 
+function markerOf({ ordered, start, items }, index) {
+  if (items[index].task) return items[index].checked ? '☑' : '☐';
+  return ordered ? `${start + index}.` : '•';
+}
+
 function Block({ token, direction }) {
   const styles = useStyles();
   const line = ({ tokens, raw }, variant) => (
@@ -36,6 +42,7 @@ function Block({ token, direction }) {
 
   switch (token.type) {
     case 'space':
+    case 'checkbox':
       return null;
     case 'hr':
       return <Divider />;
@@ -43,9 +50,18 @@ function Block({ token, direction }) {
       return line(token, 'heading');
     case 'code':
       return (
-        <Text selectable variant="detail" direction="ltr" style={styles.code}>
-          {token.text}
-        </Text>
+        <View {...viewFlow('ltr')}>
+          <ScrollView horizontal tabIndex={0} style={styles.codeBox}>
+            <Text
+              selectable
+              variant="detail"
+              direction="ltr"
+              style={styles.code}
+            >
+              {token.text}
+            </Text>
+          </ScrollView>
+        </View>
       );
     case 'blockquote':
       return (
@@ -59,7 +75,7 @@ function Block({ token, direction }) {
           {token.items.map((item, index) => (
             <Row key={index} style={styles.top}>
               <Text color="muted" direction={direction} style={styles.marker}>
-                {token.ordered ? `${token.start + index}.` : '•'}
+                {markerOf(token, index)}
               </Text>
               <Blocks tokens={item.tokens} direction={direction} grow />
             </Row>
@@ -68,7 +84,14 @@ function Block({ token, direction }) {
       );
     case 'table':
       return (
-        <View>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          contentContainerStyle={[
+            styles.table,
+            { minWidth: token.header.length * NARROWEST_COLUMN },
+          ]}
+        >
           {[token.header, ...token.rows].map((cells, row) => (
             <Row key={row} style={[styles.top, styles.tableRow]}>
               {cells.map((cell, column) => (
@@ -78,7 +101,7 @@ function Block({ token, direction }) {
               ))}
             </Row>
           ))}
-        </View>
+        </ScrollView>
       );
     default:
       return line(token);
@@ -88,18 +111,15 @@ function Block({ token, direction }) {
 const useStyles = createStyles((colors) => ({
   top: { alignItems: 'flex-start' },
   marker: { minWidth: SPACE.lg },
-  code: {
-    fontFamily: MONOSPACE,
-    padding: SPACE.md,
-    borderRadius: RADIUS.sm,
-    backgroundColor: colors.fill,
-  },
+  codeBox: { borderRadius: RADIUS.sm, backgroundColor: colors.fill },
+  code: { fontFamily: MONOSPACE, padding: SPACE.md },
   quote: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.sm,
     backgroundColor: colors.fill,
   },
+  table: { width: '100%', flexDirection: 'column' },
   tableRow: {
     paddingVertical: SPACE.sm,
     borderBottomWidth: 1,

@@ -8,6 +8,7 @@ export function Spans({ tokens }) {
 
   function draw(token) {
     if (token.type === 'br') return '\n';
+    if (token.type === 'checkbox') return null;
     // A model invents addresses, so they are shown whole and not made into links.
     if (token.href && token.href !== token.text && token.raw !== token.text)
       return `${token.text} (${token.href})`;
