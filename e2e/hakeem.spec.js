@@ -120,6 +120,26 @@ test('a model that fails loses neither the question nor a message', async ({
   expect((await user.ok.get('/ai/threads')).items).toHaveLength(1);
 });
 
+test('a question still waits for its answer after leaving and coming back', async ({
+  server,
+  model,
+  open,
+}) => {
+  const page = await open('/hakeem', { user: await server.signUp() });
+  const newThread = page.getByRole('link', { name: 'Ask Hakeem' });
+  await newThread.click();
+  const held = model.hold();
+  await ask(page, 'What is a prism?');
+  await held;
+  await page.goBack();
+  await newThread.click();
+  await expect(shown(page, 'Hakeem is thinking…')).toBeVisible();
+
+  sendAnswer(await held, 'It splits light.');
+  await expect(shown(page, 'It splits light.')).toBeVisible();
+  await expect(page).toHaveURL(/\/threads\/(?!new)/);
+});
+
 test('a study plan is made, saved, listed and deleted', async ({
   server,
   open,

@@ -12,8 +12,8 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useQuestion } from '@/hooks/assistant/useQuestion';
 import {
-  useAskHakeem,
   useTagThread,
   useThread,
   useThreadMessages,
@@ -33,20 +33,16 @@ export function ThreadScreen() {
   const isOnline = useOnline();
   const thread = useThread(threadId).data;
   const messages = useThreadMessages(threadId);
-  const ask = useAskHakeem();
   const tag = useTagThread();
   const [firstCourseId, setFirstCourseId] = useState(null);
-  const courseId = thread ? thread.courseId : firstCourseId;
-
-  function onAnswered(answer) {
+  const { ask, pending, failure } = useQuestion(threadId, (answer) => {
     AccessibilityInfo.announceForAccessibility(t('hakeem.answered'));
     if (!threadId) navigation.setParams({ id: answer.threadId });
-  }
-
-  // A failure is drawn from `ask.error`, above the question.
-  const send = (text) =>
-    ask.mutateAsync({ threadId, courseId, text }).then(onAnswered, () => {});
-  const isAsking = ask.isPending || (ask.isSuccess && !threadId);
+  });
+  const courseId = thread
+    ? thread.courseId
+    : (pending?.courseId ?? firstCourseId);
+  const isAsking = Boolean(pending);
 
   return (
     <>
@@ -74,17 +70,15 @@ export function ThreadScreen() {
       </ChipRow>
       <Column grow>
         <QueryState query={messages}>
-          {() => (
-            <History messages={messages} pending={isAsking && ask.variables} />
-          )}
+          {() => <History messages={messages} pending={pending} />}
         </QueryState>
       </Column>
       {messages.error?.status !== 404 && (
         <QuestionBar
           draftId={id}
           isAsking={isAsking}
-          failure={ask.error}
-          onAsk={send}
+          failure={failure}
+          onAsk={(text) => ask({ courseId, text })}
         />
       )}
     </>
