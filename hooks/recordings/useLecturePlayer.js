@@ -7,10 +7,15 @@ import { saveProgress } from '@/lib/recordings/service';
 import { Viewing } from '@/lib/recordings/Viewing';
 import { RECORDINGS_KEY } from './useRecordings';
 
+// Android would else raise the voice with the speed.
+function keepPitch(player) {
+  player.preservesPitch = true;
+}
+
 /** A player for the `usePlayback` query that resumes, saves and renews by itself. */
 export function useLecturePlayer({ id, durationSec }, playback) {
   const { url, expiresAt, positionSec } = playback.data;
-  const player = useVideoPlayer(absoluteUrl(url));
+  const player = useVideoPlayer(absoluteUrl(url), keepPitch);
   const isFocused = useIsFocused();
   const [speed, showSpeed] = useState(1);
   const [isBroken, setBroken] = useState(false);

@@ -1,8 +1,9 @@
 import { isWatched } from '@/domain/recordings';
 import { MINUTE } from '@/domain/time';
 import { serverNow } from '@/lib/api/clock';
+import { followPlayer } from './followPlayer';
 
-const WATCH_EVERY = 500;
+const LOOK_EVERY_SECONDS = 0.5;
 const SAVE_EVERY_SECONDS = 10;
 
 /**
@@ -49,15 +50,16 @@ export class Viewing {
       }
     };
 
-    const timer = setInterval(() => {
+    const onTime = () => {
       if (!isReady) return;
       this.#note(player);
       // Some players stall on a refused request instead of reporting it.
       if (this.#isPlaying && serverNow() > Date.parse(expiresAt) - MINUTE)
         renew();
-    }, WATCH_EVERY);
+    };
 
     const subscriptions = [
+      followPlayer(player, LOOK_EVERY_SECONDS, onTime),
       player.addListener('statusChange', onStatus),
       player.addListener('playbackRateChange', ({ playbackRate }) => {
         if (isReady && playbackRate > 0) this.setSpeed(player, playbackRate);
@@ -65,10 +67,7 @@ export class Viewing {
     ];
     onStatus(player);
 
-    return () => {
-      clearInterval(timer);
-      subscriptions.forEach((subscription) => subscription.remove());
-    };
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }
 
   setSpeed(player, speed) {

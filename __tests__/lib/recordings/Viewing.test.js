@@ -16,6 +16,7 @@ function attachPlayer(viewing, expiresAt = LATER) {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
     },
+    emit: (name) => events.emit(name),
     report: (status) => events.emit('statusChange', { status }),
   };
   player.detach = viewing.attach(player, expiresAt);
@@ -34,16 +35,13 @@ function watch(positionSec) {
 
 function playTo(player, currentTime) {
   Object.assign(player, { playing: true, currentTime });
-  jest.advanceTimersByTime(500);
+  player.emit('timeUpdate');
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
 
 test('seeks once, and saves nothing before the video is ready', () => {
   const { viewing, on } = watch(300);
   const player = attachPlayer(viewing);
-  jest.advanceTimersByTime(5000);
+  player.emit('timeUpdate');
   expect(on.save).not.toHaveBeenCalled();
 
   player.report('readyToPlay');
@@ -65,7 +63,8 @@ test('saves every ten seconds, and on a pause', () => {
   player.report('readyToPlay');
   [4, 9, 10.5, 13].forEach((time) => playTo(player, time));
   player.playing = false;
-  jest.advanceTimersByTime(5000);
+  player.emit('playingChange');
+  player.emit('timeUpdate');
   expect(on.save.mock.calls).toEqual([[10], [13]]);
 });
 
@@ -94,4 +93,15 @@ test('a video that breaks again on a fresh URL fails instead of looping', () => 
   attachPlayer(viewing).report('error');
   expect(on.renew).toHaveBeenCalledTimes(1);
   expect(on.fail).toHaveBeenCalledTimes(1);
+});
+
+test('a URL that expired during a pause is renewed on play', () => {
+  const { viewing, on } = watch(0);
+  const player = attachPlayer(viewing, '2000-01-01T00:00:00Z');
+  player.report('readyToPlay');
+  player.emit('timeUpdate');
+  expect(on.renew).not.toHaveBeenCalled();
+  player.play();
+  player.emit('playingChange');
+  expect(on.renew).toHaveBeenCalledTimes(1);
 });
