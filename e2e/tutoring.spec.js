@@ -61,6 +61,8 @@ test('a student applies, is verified, and offers a slot', async ({
   await page.getByLabel('About your lessons').fill(BIO);
   await button(page, 'Apply').click();
   await expect(shown(page, 'Use 20 or more.')).toBeVisible();
+  await page.getByLabel('Hourly rate in AED').fill('80.5');
+  await expect(shown(page, 'Use a whole number.')).toBeVisible();
   await page.getByLabel('Hourly rate in AED').fill('٨٠');
   await button(page, 'Apply').click();
   await expect(shown(page, 'Application sent')).toBeVisible();
@@ -104,4 +106,47 @@ test('a completed lesson is rated once, and the review shows on the tutor', asyn
   await expect(reader.getByRole('article')).toContainText(
     /Student.*Clear and patient/
   );
+});
+
+test('the tutor filters and the chosen list outlast a reload', async ({
+  server,
+  open,
+}) => {
+  const course = await addCourse(server, { title: 'Statics' });
+  await addTutor(server, { subjects: [course.id], hourlyRateAed: 90 });
+  const page = await open('/tutors', {
+    user: await server.signUp({ courseIds: [course.id] }),
+  });
+  await button(page, 'Course').click();
+  await shown(page, 'Statics').click();
+  await button(page, 'Price').click();
+  await shown(page, 'Up to AED 75').click();
+  await expect(shown(page, 'No tutor matches')).toBeVisible();
+  await page.reload();
+  await expect(button(page, `Course: ${course.code}`)).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await expect(shown(page, 'AED 90 / hour')).toBeVisible();
+
+  await page.getByRole('link', { name: 'My bookings' }).click();
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await expect(shown(page, 'No past lessons')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Past' })).toBeChecked();
+});
+
+test('a slot that was removed by mistake comes back with Undo', async ({
+  server,
+  open,
+}) => {
+  const tutor = await addTutor(server);
+  await addSlot(
+    tutor,
+    startOfGulfDay(server.clock.now()) + 2 * DAY + 9 * HOUR,
+    90
+  );
+  const page = await open('/me/tutoring?show=slots', { user: tutor });
+  await page.getByRole('button', { name: /^Remove the slot/ }).click();
+  await expect(shown(page, 'No slots yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, '09:00–10:30 Gulf time')).toBeVisible();
 });

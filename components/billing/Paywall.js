@@ -29,6 +29,7 @@ export function Paywall({ reason = 'general', minTier = 'pro', onUnlocked }) {
       ? []
       : PAID_TIERS.filter((tier) => !tierIncludes(me.tier, tier));
   const chosen = onSale.includes(picked) ? picked : onSale[0];
+  const pitch = `billing.reasons.${me.tier === 'max' ? 'hasAll' : reason}`;
 
   return (
     <>
@@ -38,11 +39,9 @@ export function Paywall({ reason = 'general', minTier = 'pro', onUnlocked }) {
           <ScrollScreen>
             <Column gap="xs">
               <Text role="heading" aria-level={2} variant="title">
-                {t(`billing.reasons.${reason}.title`)}
+                {t(`${pitch}.title`)}
               </Text>
-              <Text color="muted">
-                {t(`billing.reasons.${reason}.message`)}
-              </Text>
+              <Text color="muted">{t(`${pitch}.message`)}</Text>
             </Column>
             {purchases === false && (
               <Notice
@@ -61,7 +60,7 @@ export function Paywall({ reason = 'general', minTier = 'pro', onUnlocked }) {
                 <TierCard
                   key={offer.tier}
                   offer={offer}
-                  isCurrent={offer.tier === me.tier}
+
                   selected={offer.tier === chosen}
                   onPress={
                     onSale.includes(offer.tier)

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Icon, Row, Text } from '@/components/ui';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 
-export function TierCard({ offer, isCurrent, selected, onPress }) {
+export function TierCard({ offer, selected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const format = useFormat();
+  const me = useMe();
   const { tier, dailyMessages, price } = offer;
+  const isCurrent = tier === me.tier;
   const benefits = [
     t(`billing.recordings.${tier}`),
     dailyMessages === null
@@ -31,6 +36,11 @@ export function TierCard({ offer, isCurrent, selected, onPress }) {
           />
         )}
       </Row>
+      {isCurrent && (
+        <Text variant="detail" color="muted">
+          {t('billing.until', { date: format.date(me.tierExpiresAt) })}
+        </Text>
+      )}
       {benefits.map((benefit) => (
         <Row key={benefit}>
           <Icon name="check" size={20} color="brand" />

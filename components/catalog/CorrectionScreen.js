@@ -7,6 +7,7 @@ import {
   Notice,
   QueryState,
   ScreenHeader,
+  SkeletonForm,
   Text,
 } from '@/components/ui';
 import { correctionSchema, ENTRY_TYPES, MAX_LENGTH } from '@/domain/catalog';
@@ -41,7 +42,7 @@ function Correction({ type, id }) {
   return (
     <>
       <ScreenHeader title={t('catalog.correction.title')} />
-      <QueryState query={entry}>
+      <QueryState query={entry} skeleton={<SkeletonForm />}>
         {(data) => (
           <FormScreen form={form} submitLabel={t('common.send')} guardChanges>
             <Column gap="xs">

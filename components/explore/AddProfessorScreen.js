@@ -56,11 +56,6 @@ export function AddProfessorScreen() {
     router.replace(pageHref('professor', id));
   }
 
-  function chooseUniversity(id) {
-    form.setValue('universityId', id, { shouldValidate: true });
-    form.setValue('courseId', null);
-  }
-
   return (
     <FormScreen
       form={form}
@@ -84,7 +79,7 @@ export function AddProfessorScreen() {
         form={form}
         name="universityId"
         as={UniversityPicker}
-        onChange={chooseUniversity}
+        onChange={() => form.setValue('courseId', null)}
       />
       <Field
         form={form}

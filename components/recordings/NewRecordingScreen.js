@@ -49,11 +49,6 @@ export function NewRecordingScreen() {
     },
   });
 
-  function chooseCourse(id) {
-    form.setValue('courseId', id, { shouldDirty: true, shouldValidate: true });
-    form.setValue('professorId', null);
-  }
-
   function chooseSource(chosen) {
     form.clearErrors(['file', 'videoPath']);
     setSource(chosen);
@@ -78,7 +73,7 @@ export function NewRecordingScreen() {
         form={form}
         name="courseId"
         as={CoursePicker}
-        onChange={chooseCourse}
+        onChange={() => form.setValue('professorId', null)}
       />
       <LecturerField form={form} />
       <Field form={form} name="title" label={t('recordings.form.title')} />

@@ -20,7 +20,7 @@ export function RecordingLibraryScreen() {
 
   async function askToDelete({ id, title }) {
     const agreed = await confirm({
-      title: t('recordings.admin.delete', { title }),
+      title: t('recordings.admin.deleteQuestion', { title }),
       message: t('recordings.admin.deleteWarning'),
       confirmLabel: t('common.delete'),
       destructive: true,

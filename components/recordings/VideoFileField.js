@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { SelectTrigger } from '@/components/ui';
-import { MAX_VIDEO_GIGABYTES } from '@/domain/recordings';
-import { pickVideo } from '@/lib/recordings/pickVideo';
+import { MAX_VIDEO_GIGABYTES, VIDEO_TYPES } from '@/domain/recordings';
+import { pickFile } from '@/lib/device/pickFile';
 
 export function VideoFileField({ value, onChange, error }) {
   const { t } = useTranslation();
 
   async function choose() {
-    const file = await pickVideo();
+    // Not copied, as it may be gigabytes.
+    const file = await pickFile({
+      type: VIDEO_TYPES,
+      copyToCacheDirectory: false,
+    });
     if (file) onChange(file);
   }
 

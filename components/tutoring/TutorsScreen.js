@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
@@ -7,10 +7,14 @@ import { SPACE } from '@/constants/layout';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { useTutors } from '@/hooks/tutoring/useTutors';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { TutorSummary } from './TutorSummary';
 
-const PRICE_CAPS = [50, 75, 100, 150, 200, 300, 500];
-const NO_FILTERS = { courseId: null, maxRate: null };
+const PRICE_CAPS = ['50', '75', '100', '150', '200', '300', '500'];
+
+const chooseCourse = (id) => router.setParams({ courseId: id ?? undefined });
+const clearFilters = () =>
+  router.setParams({ courseId: undefined, maxRate: undefined });
 
 const renderTutor = (tutor) => (
   <Card href={`/tutors/${tutor.id}`}>
@@ -22,23 +26,27 @@ export function TutorsScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const lesson = useLessonFormat();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const tutors = useTutors(filters);
+  const { courseId } = useLocalSearchParams();
+  const [maxRate, chooseMaxRate] = useUrlChoice('maxRate', [
+    null,
+    ...PRICE_CAPS,
+  ]);
+  const tutors = useTutors({ courseId, maxRate });
 
   const caps = PRICE_CAPS.map((value) => ({
     value,
-    label: t('tutoring.list.upTo', { price: lesson.price(value) }),
+    label: t('tutoring.list.upTo', { price: lesson.price(Number(value)) }),
   }));
-  const [reason, action] =
-    filters.courseId || filters.maxRate
-      ? [
-          'noMatch',
-          {
-            label: t('tutoring.list.clear'),
-            onPress: () => setFilters(NO_FILTERS),
-          },
-        ]
-      : ['none', { label: t('tutoring.apply.title'), href: '/me/tutoring' }];
+  const empty =
+    courseId || maxRate
+      ? {
+          title: t('tutoring.list.noMatch'),
+          action: { label: t('tutoring.list.clear'), onPress: clearFilters },
+        }
+      : {
+          title: t('tutoring.list.none'),
+          action: { label: t('tutoring.apply.title'), href: '/me/tutoring' },
+        };
 
   return (
     <>
@@ -49,16 +57,16 @@ export function TutorsScreen() {
           universityId={me.universityId}
           preferred={me.courses}
           clearLabel={t('tutoring.list.anyCourse')}
-          value={filters.courseId}
-          onChange={(courseId) => setFilters({ ...filters, courseId })}
+          value={courseId}
+          onChange={chooseCourse}
         />
         <Select
           chip
           label={t('tutoring.list.price')}
           clearLabel={t('tutoring.list.anyPrice')}
           options={caps}
-          value={filters.maxRate}
-          onChange={(maxRate) => setFilters({ ...filters, maxRate })}
+          value={maxRate}
+          onChange={chooseMaxRate}
         />
         <Chip
           icon="event"
@@ -70,7 +78,7 @@ export function TutorsScreen() {
         cards
         query={tutors}
         renderItem={renderTutor}
-        empty={{ icon: 'school', title: t(`tutoring.list.${reason}`), action }}
+        empty={{ icon: 'school', ...empty }}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { refuse } from '@/domain/fields';
 import { planSchema } from '@/domain/studyPlans';
-import { toWesternDigits } from '@/domain/text';
+import { typedNumber } from '@/lib/typedNumber';
 
 const { hoursPerWeek, topics } = planSchema.shape;
 
@@ -15,9 +15,6 @@ function readTopicLines(typed, payload) {
 
 /** The server's rules, for hours and topics as they are typed. */
 export const planFormSchema = planSchema.extend({
-  hoursPerWeek: z.preprocess(
-    (typed) => (typed ? Number(toWesternDigits(typed)) : undefined),
-    hoursPerWeek
-  ),
+  hoursPerWeek: typedNumber(hoursPerWeek),
   topics: z.string().transform(readTopicLines),
 });

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +12,7 @@ import {
 import { ENTRY_TYPES } from '@/domain/catalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { editHref } from '@/lib/catalog/links';
 import { ListSearch } from '../lists/ListSearch';
 import { ENTRY_ICONS, EntryRow } from './EntryRow';
@@ -73,8 +74,7 @@ export function CatalogAdminScreen() {
 
 function Queues() {
   const { t } = useTranslation();
-  const { show } = useLocalSearchParams();
-  const shown = KINDS.includes(show) ? show : KINDS[0];
+  const [shown, show] = useUrlChoice('show', KINDS);
   const List = LISTS[shown];
 
   return (
@@ -86,7 +86,7 @@ function Queues() {
             role="radio"
             label={t(`catalog.queue.${kind}.name`)}
             selected={kind === shown}
-            onPress={() => router.setParams({ show: kind })}
+            onPress={() => show(kind)}
           />
         ))}
       </ChipRow>

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryState, ScreenHeader } from '@/components/ui';
+import { QueryState, ScreenHeader, SkeletonForm } from '@/components/ui';
 import { ENTRY_TYPES } from '@/domain/catalog';
 import { useRecord } from '@/hooks/catalog/useCatalogAdmin';
 import { CourseEditor } from './CourseEditor';
@@ -31,7 +31,7 @@ function StoredEntry({ type, id }) {
   const Editor = EDITORS[type];
   // After a merge the record is that of the entry that stayed, and the form starts anew.
   return (
-    <QueryState query={useRecord(type, id)}>
+    <QueryState query={useRecord(type, id)} skeleton={<SkeletonForm />}>
       {(record) => <Editor key={record.id} record={record} />}
     </QueryState>
   );

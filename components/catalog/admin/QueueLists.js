@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ChipRow, PagedList } from '@/components/ui';
@@ -34,10 +35,10 @@ export function StudentQueue({ kind }) {
 
 export function DuplicateQueue() {
   const { t } = useTranslation();
-  const [universityId, setUniversityId] = useState(null);
+  const { universityId } = useLocalSearchParams();
   // Comparing all names again takes a moment, so a settled pair leaves at once.
   const [settled, setSettled] = useState([]);
-  const pairs = useDuplicates(universityId ?? undefined);
+  const pairs = useDuplicates(universityId);
 
   return (
     <PagedList
@@ -49,7 +50,9 @@ export function DuplicateQueue() {
           <UniversityPicker
             chip
             value={universityId}
-            onChange={setUniversityId}
+            onChange={(id) =>
+              router.setParams({ universityId: id ?? undefined })
+            }
             clearLabel={t('pickers.allUniversities')}
           />
         </ChipRow>

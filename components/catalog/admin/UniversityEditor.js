@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EmirateSelect } from '../EmirateSelect';
 import { Field, FormScreen } from '@/components/ui';
 import { newUniversitySchema } from '@/domain/catalog';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
+import { EmirateSelect } from '../EmirateSelect';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -61,7 +61,7 @@ export function UniversityEditor({ record }) {
         {...optional('logoUrl')}
         {...AS_TYPED}
         inputMode="url"
-        placeholder="https://"
+        placeholder="https://example.ac.ae/logo.png"
       />
     </FormScreen>
   );

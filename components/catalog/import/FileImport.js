@@ -52,6 +52,10 @@ export function FileImport({ file, university, onPickAnother, children }) {
             tone="brand"
             icon="check-circle"
             message={t('catalog.import.done')}
+            action={{
+              label: t('catalog.coverage.see'),
+              href: '/admin/coverage',
+            }}
           />
         )}
         {report && !run.data && !canImport && (

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +10,7 @@ import {
   ScrollScreen,
   Text,
 } from '@/components/ui';
-import { pickRoster } from '@/lib/catalog/pickRoster';
+import { pickFile } from '@/lib/device/pickFile';
 import { UniversityPicker } from '../UniversityPicker';
 import { FileImport } from './FileImport';
 
@@ -22,15 +22,15 @@ const SOURCES = {
 
 export function ImportScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams();
-  const [university, setUniversity] = useState(params.university ?? null);
+  const { university } = useLocalSearchParams();
   const [file, setFile] = useState(null);
-  const pick = async () => setFile((await pickRoster()) ?? file);
+  // Any type will do: the server goes by content.
+  const pick = async () => setFile((await pickFile()) ?? file);
 
   const universityPicker = (
     <UniversityPicker
       value={university}
-      onChange={setUniversity}
+      onChange={(id) => router.setParams({ university: id ?? undefined })}
       placeholder={t('catalog.import.fromFile')}
       clearLabel={t('catalog.import.fromFile')}
       hint={t('catalog.import.universityHint')}

@@ -7,8 +7,10 @@ import { confirm } from '@/lib/feedback/confirm';
 export function BookingActions({ booking }) {
   const { t } = useTranslation();
   const act = useActOnBooking();
-  const { id, role, state, conversationId, canAnswer, canCancel } = booking;
+  const { id, role, other, state, conversationId, canAnswer, canCancel } =
+    booking;
   const isOpen = state in LAPSES;
+  const canRebook = !isOpen && role === 'student';
 
   const button = (action, onPress = () => act.mutate({ id, action })) => ({
     label: t(`tutoring.${action}.action`),
@@ -48,7 +50,15 @@ export function BookingActions({ booking }) {
           {t('errors.too_late_to_cancel')}
         </Text>
       )}
-      {!isOpen && role === 'student' && (
+      {canRebook && other && (
+        <Button
+          variant="tonal"
+          icon="event"
+          label={t('tutoring.bookings.again')}
+          href={`/tutors/${other.id}`}
+        />
+      )}
+      {canRebook && (
         <Button
           variant="plain"
           label={t('tutoring.bookings.find')}

@@ -1,13 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListChoice, ScreenHeader } from '@/components/ui';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { BookingList } from './BookingList';
+
+const LISTS = ['upcoming', 'past'];
 
 export function MyBookingsScreen() {
   const { t } = useTranslation();
-  const [when, setWhen] = useState('upcoming');
+  const [when, setWhen] = useUrlChoice('show', LISTS);
   const title = t('tutoring.bookings.title');
-  const options = ['upcoming', 'past'].map((value) => ({
+  const options = LISTS.map((value) => ({
     value,
     label: t(`tutoring.lists.${value}`),
   }));

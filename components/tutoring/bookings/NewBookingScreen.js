@@ -8,6 +8,7 @@ import {
   Notice,
   QueryState,
   ScreenHeader,
+  SkeletonForm,
 } from '@/components/ui';
 import {
   bookingSchema,
@@ -89,7 +90,7 @@ export function NewBookingScreen() {
   return (
     <>
       <ScreenHeader title={t('tutoring.request.title')} />
-      <QueryState query={page}>
+      <QueryState query={page} skeleton={<SkeletonForm />}>
         {(tutor) => <BookingForm tutor={tutor} slotId={slotId} />}
       </QueryState>
     </>

@@ -4,7 +4,6 @@ import { REVIEW_LENGTH } from '@/domain/reviews';
 import { tutorReviewSchema } from '@/domain/tutoring';
 import { useActOnBooking } from '@/hooks/tutoring/useBookings';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { showToast } from '@/lib/feedback/toast';
 
 /** The one rating of a completed lesson, under the lesson's `children`. */
 export function RateForm({ id, children }) {
@@ -12,10 +11,7 @@ export function RateForm({ id, children }) {
   const act = useActOnBooking();
   const form = useSchemaForm(tutorReviewSchema, {
     defaultValues: { stars: null, text: '' },
-    async onSubmit(review) {
-      await act.mutateAsync({ id, action: 'review', ...review });
-      showToast(t('tutoring.review.done'));
-    },
+    onSubmit: (review) => act.mutateAsync({ id, action: 'review', ...review }),
   });
 
   return (

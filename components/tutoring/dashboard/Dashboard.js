@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -11,14 +10,30 @@ import {
   PagedList,
 } from '@/components/ui';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
-import { useRemoveSlot } from '@/hooks/tutoring/useTutors';
+import { useAddSlot, useRemoveSlot } from '@/hooks/tutoring/useTutors';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
+import { showToast } from '@/lib/feedback/toast';
 import { BookingList } from '../bookings/BookingList';
+
+const LISTS = ['upcoming', 'slots', 'past'];
 
 function SlotRow({ slot }) {
   const { t } = useTranslation();
   const lesson = useLessonFormat();
   const remove = useRemoveSlot();
+  const add = useAddSlot();
   const row = { title: lesson.day(slot.start), subtitle: lesson.span(slot) };
+
+  function offerUndo() {
+    const { start, durationMin } = slot;
+    showToast(t('tutoring.slots.removed'), {
+      action: {
+        label: t('common.undo'),
+        onPress: () => add.mutate({ start, durationMin }),
+      },
+    });
+  }
+
   if (slot.booked) {
     return (
       <ListRow
@@ -39,7 +54,7 @@ function SlotRow({ slot }) {
             when: `${row.title} ${lesson.time(slot.start)}`,
           })}
           needsNetwork
-          onPress={() => remove.mutate(slot.id)}
+          onPress={() => remove.mutate(slot.id, { onSuccess: offerUndo })}
         />
       }
     />
@@ -50,9 +65,9 @@ function SlotRow({ slot }) {
 export function Dashboard({ own }) {
   const { t } = useTranslation();
   const lesson = useLessonFormat();
-  const [list, setList] = useState('upcoming');
+  const [list, setList] = useUrlChoice('show', LISTS);
   const { profile, slots } = own.data;
-  const options = ['upcoming', 'slots', 'past'].map((value) => ({
+  const options = LISTS.map((value) => ({
     value,
     label: t(`tutoring.lists.${value}`),
   }));

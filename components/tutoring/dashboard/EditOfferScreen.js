@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, ScreenHeader } from '@/components/ui';
+import { QueryState, ScreenHeader, SkeletonForm } from '@/components/ui';
 import { useOwnTutoring } from '@/hooks/tutoring/useTutors';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
@@ -17,7 +17,7 @@ export function EditOfferScreen() {
   return (
     <>
       <ScreenHeader title={t('tutoring.offer.title')} />
-      <QueryState query={own}>
+      <QueryState query={own} skeleton={<SkeletonForm />}>
         {({ profile }) => (
           <OfferForm
             profile={profile}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
-import { Field, FormScreen, TextField } from '@/components/ui';
-import { toWesternDigits } from '@/domain/text';
+import { Field, FormScreen } from '@/components/ui';
 import {
   RATE_AED,
   TUTOR_BIO_LENGTH,
@@ -10,22 +9,11 @@ import {
 import { useMe } from '@/hooks/accounts/useMe';
 import { useSaveOffer } from '@/hooks/tutoring/useTutors';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { typedNumber } from '@/lib/typedNumber';
 
-/** A whole number, or null while the field is empty. */
-function AmountField({ value, onChange, ...field }) {
-  function read(text) {
-    const [digits] = toWesternDigits(text).match(/\d{1,5}/) ?? [];
-    onChange(digits ? Number(digits) : null);
-  }
-  return (
-    <TextField
-      kind="number"
-      value={String(value ?? '')}
-      onChange={read}
-      {...field}
-    />
-  );
-}
+const offerSchema = tutorProfileSchema.extend({
+  hourlyRateAed: typedNumber(tutorProfileSchema.shape.hourlyRateAed),
+});
 
 /** A tutor's subjects, rate and bio: the application, and later their profile. */
 export function OfferForm({ profile, submitLabel, onSaved, children }) {
@@ -33,10 +21,10 @@ export function OfferForm({ profile, submitLabel, onSaved, children }) {
   const me = useMe();
   const save = useSaveOffer();
   const subjects = profile?.subjects ?? [];
-  const form = useSchemaForm(tutorProfileSchema, {
+  const form = useSchemaForm(offerSchema, {
     defaultValues: {
       subjects: subjects.map(({ id }) => id),
-      hourlyRateAed: profile?.hourlyRateAed ?? null,
+      hourlyRateAed: String(profile?.hourlyRateAed ?? ''),
       bio: profile?.bio ?? '',
     },
     async onSubmit(offer) {
@@ -60,7 +48,7 @@ export function OfferForm({ profile, submitLabel, onSaved, children }) {
       <Field
         form={form}
         name="hourlyRateAed"
-        as={AmountField}
+        kind="number"
         label={t('tutoring.offer.rate')}
         hint={t('tutoring.offer.rateHint', RATE_AED)}
       />
