@@ -34,7 +34,9 @@ export const departmentKey = (department) =>
 export const cleanCode = (code) => toWesternDigits(code).toUpperCase();
 
 export const isCourseCode = (code) =>
-  code.length <= MAX_LENGTH.code && /^[\p{L}\d][\p{L}\d ./&_-]*$/u.test(code);
+  code.length <= MAX_LENGTH.code &&
+  /^[\p{L}\d][\p{L}\d ./&_-]*$/u.test(code) &&
+  courseKey(code) !== '';
 
 // Cleaning runs only on a name of a sane length.
 const professorName = line(1, MAX_LENGTH.name).pipe(

@@ -21,6 +21,7 @@ export const pageQuery = (...keys) =>
     cursor: z
       .string()
       .transform((cursor, payload) => {
+        if (cursor === '') return undefined;
         const { data } = z.tuple(keys).safeParse(decodeCursor(cursor));
         if (!data) refuse(payload, 'invalid');
         return data;

@@ -63,7 +63,12 @@ export const editCourse = (context, moderator, id, changes) =>
     id,
     'course.edited',
     async ({ db }, course, revision) => {
-      const columns = courseColumns({ ...course, ...changes });
+      const { code, title } = { ...course, ...changes };
+      // A course without a title must not take its old code for one.
+      const columns = courseColumns({
+        code,
+        title: title === course.code ? '' : title,
+      });
       if (columns.codeKey === course.codeKey) {
         await updateCourse(db, course.id, { ...columns, revision });
       } else {
