@@ -37,7 +37,7 @@ test('a match in another tab is shown, and the query follows to that tab', async
   await expect(link(page, /United Arab Emirates University/)).toBeVisible();
 
   await page.getByRole('tab', { name: 'Universities' }).click();
-  await expect(page).toHaveURL('/explore/universities');
+  await expect(page).toHaveURL('/explore/universities?q=uaeu');
   await link(page, /United Arab Emirates University/).click();
   await expect(page).toHaveURL('/universities/uaeu');
 });
@@ -66,6 +66,52 @@ test('the emirate and university filters narrow a search, and can be lifted', as
   await page.getByRole('radio', { name: /Gulf Medical/ }).click();
   await page.getByRole('button', { name: 'Search without filters' }).click();
   await expect(link(page, /Ali Hamdoun/)).toHaveCount(2);
+});
+
+test('the search and its filters outlast a reload, on every tab', async ({
+  server,
+  open,
+}) => {
+  await addCourse(server, {
+    code: 'LAW 301',
+    title: 'Maritime Law',
+    universityId: 'ajman-university',
+  });
+  await addCourse(server, { code: 'HIS 301', title: 'Maritime History' });
+  const page = await open('/explore', { user: await server.signUp() });
+  await field(page).fill('maritime');
+  await expect(link(page, /Maritime History/)).toBeVisible();
+  await page.getByRole('button', { name: 'Emirate' }).click();
+  await page.getByRole('radio', { name: 'Ajman' }).click();
+  await expect(page).toHaveURL('/explore/?q=maritime&emirate=Ajman');
+  await page.getByRole('tab', { name: 'Courses' }).click();
+  await expect(page).toHaveURL('/explore/courses?q=maritime&emirate=Ajman');
+
+  await page.reload();
+  await expect(field(page)).toHaveValue('maritime');
+  await expect(link(page, /Maritime Law/)).toBeVisible();
+  await expect(link(page, /Maritime History/)).toBeHidden();
+
+  await field(page).clear();
+  await expect(page).toHaveURL('/explore/courses?emirate=Ajman');
+  await page.getByRole('tab', { name: 'Professors' }).click();
+  await expect(page).toHaveURL('/explore/?emirate=Ajman');
+  await expect(field(page)).toHaveValue('');
+});
+
+test("a university's list keeps its search over a reload", async ({
+  server,
+  open,
+}) => {
+  await addProfessor(server, { name: 'Yara Kestrani' });
+  const list = '/universities/zayed-university/professors';
+  const page = await open(list, { user: await server.signUp() });
+  await field(page).fill('kestrani');
+  await expect(page).toHaveURL(`${list}?q=kestrani`);
+
+  await page.reload();
+  await expect(field(page)).toHaveValue('kestrani');
+  await expect(link(page, /Yara Kestrani/)).toBeVisible();
 });
 
 test('a missing professor is added from a search that found nobody', async ({

@@ -52,6 +52,8 @@ test('a moderator clears the queue, undoes a ruling, bars an author and reads th
   expect((await author.ok.get('/me/reviews')).barred).toBe(true);
 
   await page.getByRole('radio', { name: 'Barred authors' }).click();
+  await expect(page).toHaveURL('/admin/reviews?view=bars');
+  await page.reload();
   await press('Lift the bar');
   await expect(shown(page, 'Nobody is barred')).toBeVisible();
 

@@ -1,3 +1,4 @@
+import { addCourse } from '../server/test/support/catalog.js';
 import { addClass } from '../server/test/support/reviews.js';
 import { button, link, signIn } from './support/controls.js';
 import { expect, test } from './support/index.js';
@@ -28,6 +29,24 @@ test('a draft survives leaving and a restart, until it is discarded', async ({
   await expect(reviewText(page)).toHaveValue('');
   await page.goBack();
   await expect(link(page, 'Rate')).toBeVisible();
+});
+
+test('a course that was searched for is still chosen after a reload', async ({
+  server,
+  open,
+}) => {
+  const { path } = await addClass(server);
+  await addCourse(server, { code: 'GEO 777', title: 'Dunes' });
+  const page = await open(`${path}/review`, { user: await server.signUp() });
+  await page.getByRole('button', { name: /^Course/ }).click();
+  await page.getByRole('radio', { name: /Dunes/ }).click();
+  await expect(page).toHaveURL(/courseId/);
+  await page.reload();
+
+  await fillProfessorReview(page, MY_TEXT);
+  await expect(button(page, 'Course: GEO 777 · Dunes')).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('article')).toContainText('GEO 777');
 });
 
 test.describe('when the session expires under a half-written review', () => {

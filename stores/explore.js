@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { EMIRATES } from '@/domain/emirates';
 import { onSessionEnd } from './session';
 
 const NO_FILTERS = { emirate: null, universityId: null };
@@ -17,5 +18,15 @@ export const setUniversity = (universityId) =>
   useExplore.setState({ universityId });
 
 export const clearFilters = () => useExplore.setState(NO_FILTERS);
+
+/** Starts from a link's parameters, which anyone may have edited. */
+export function exploreFrom({ q = '', emirate, universityId }) {
+  if (!q && !emirate && !universityId) return;
+  useExplore.setState({
+    text: String(q),
+    emirate: EMIRATES.includes(emirate) ? emirate : null,
+    universityId: universityId ? String(universityId) : null,
+  });
+}
 
 onSessionEnd(() => useExplore.setState(BLANK));

@@ -14,7 +14,10 @@ export const useHasDraft = (key) =>
 export function keepDraft(key, values, course) {
   // The form goes on changing its own object.
   const copy = { ...values, ratings: { ...values.ratings } };
-  setDraft(key, { values: copy, course });
+  setDraft(key, {
+    values: copy,
+    course: course && { id: course.id, code: course.code, title: course.title },
+  });
 }
 
 export const dropDraft = (key) => setDraft(key, null);

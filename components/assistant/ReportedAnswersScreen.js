@@ -14,6 +14,7 @@ import {
   useReportedAnswers,
 } from '@/hooks/assistant/useAnswerReports';
 import { useFormat } from '@/hooks/useLocale';
+import { showToast } from '@/lib/feedback/toast';
 import { Markdown } from './markdown/Markdown';
 
 export function ReportedAnswersScreen() {
@@ -71,7 +72,11 @@ function ReportCard({ report }) {
         label={t('hakeem.queue.done')}
         needsNetwork
         loading={review.isPending}
-        onPress={() => review.mutate(report.id)}
+        onPress={() =>
+          review.mutate(report.id, {
+            onSuccess: () => showToast(t('hakeem.queue.closed')),
+          })
+        }
       />
     </Card>
   );

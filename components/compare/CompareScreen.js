@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UniversitySheet } from '@/components/catalog/UniversitySheet';
-import { PageSkeleton } from '@/components/pages/PageSkeleton';
 import { ShareButton } from '@/components/pages/ShareButton';
 import { TypeChoice } from '@/components/ratings/TypeChoice';
 import {
@@ -28,7 +27,8 @@ export function CompareScreen() {
   const params = useLocalSearchParams();
   const type = params.type === 'professor' ? 'professor' : 'university';
   const courseId = (type === 'professor' && params.courseId) || undefined;
-  const query = useCompared(type, comparedIds(params.ids), courseId);
+  const ids = comparedIds(params.ids);
+  const query = useCompared(type, ids, courseId);
 
   return (
     <>
@@ -38,12 +38,12 @@ export function CompareScreen() {
           query.data?.length >= MIN_COMPARED && (
             <ShareButton
               title={t('compare.title')}
-              path={compareHref(type, comparedIds(params.ids), courseId)}
+              path={compareHref(type, ids, courseId)}
             />
           )
         }
       />
-      <QueryState query={query} skeleton={<PageSkeleton />}>
+      <QueryState query={query}>
         {(entries) => (
           <Comparison
             type={type}
@@ -64,6 +64,7 @@ function Comparison({ type, entries, courseId, onRefresh }) {
   const add = {
     label: t(`compare.add.${type}`),
     icon: 'add',
+    needsNetwork: true,
     onPress: () => setAdding(true),
   };
   const sheet = {

@@ -30,9 +30,11 @@ export function ComparedHeads({ type, entries, onRemove }) {
                   {entry.department}
                 </Text>
               ) : null}
-              <Text variant="caption" color="muted" center>
-                {t('ratings.reviews', { count: entry.reviewCount })}
-              </Text>
+              {entry.reviewCount > 0 && (
+                <Text variant="caption" color="muted" center>
+                  {t('ratings.reviews', { count: entry.reviewCount })}
+                </Text>
+              )}
               {entry.overall === null && (
                 <Text variant="caption" color="muted" center>
                   {t('ratings.notEnough')}

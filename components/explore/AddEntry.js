@@ -1,19 +1,17 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NewCourseForm } from '@/components/catalog/NewCourseForm';
-import { Avatar, Button, ListRow, Sheet } from '@/components/ui';
+import { NewCourseSheet } from '@/components/catalog/NewCourseSheet';
+import { Avatar, Button, ListRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useBrowsedUniversity } from '@/hooks/search/useBrowsing';
-import { pageHref, withParams } from '@/lib/navigation/links';
+import { withParams } from '@/lib/navigation/links';
 
 /** The way to add what is missing, starting from `typed`: a button, or a list's last row. */
 export function AddEntry({ type, typed = '', asRow }) {
   const { t } = useTranslation();
   const university = useBrowsedUniversity();
   const [isAddingCourse, setAddingCourse] = useState(false);
-  const close = () => setAddingCourse(false);
 
   const label = t(`explore.${typed && !asRow ? 'addThis' : 'add'}.${type}`);
   const press = {
@@ -27,11 +25,6 @@ export function AddEntry({ type, typed = '', asRow }) {
     // Only a moderator adds a university.
     university: { href: '/legal/contact' },
   }[type];
-
-  function openCourse({ id }) {
-    close();
-    router.push(pageHref('course', id));
-  }
 
   return (
     <>
@@ -51,19 +44,13 @@ export function AddEntry({ type, typed = '', asRow }) {
           {...press}
         />
       )}
-      <Sheet
-        flush
+      <NewCourseSheet
         open={isAddingCourse}
-        onClose={close}
+        onClose={() => setAddingCourse(false)}
         title={t('explore.addCourseAt', { university: university.name })}
-      >
-        <NewCourseForm
-          universityId={university.id}
-          typed={typed}
-          onAdded={openCourse}
-          onCancel={close}
-        />
-      </Sheet>
+        universityId={university.id}
+        typed={typed}
+      />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   useMyCourses,
   useProfessorsAt,
 } from '@/hooks/search/useBrowsing';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { withParams } from '@/lib/navigation/links';
 import { AddEntry } from './AddEntry';
 import { Filters } from './Filters';
@@ -50,11 +51,7 @@ export function BrowseProfessors() {
               isLoading={myCourses.isLoading}
             />
           )}
-          <BestRated
-            universityId={universityId}
-            note={university.name}
-            professors={ranking.data?.items}
-          />
+          <BestRated university={university} professors={ranking.data?.items} />
           {hasProfessors && (
             <Section
               title={t('explore.allProfessors')}
@@ -79,15 +76,19 @@ export function BrowseProfessors() {
   );
 }
 
-function BestRated({ universityId, note, professors }) {
+function BestRated({ university, professors }) {
   const { t } = useTranslation();
+  const detailLine = useDetailLine();
   if (!professors?.length) return null;
-  const href = withParams('/rankings', { type: 'professor', universityId });
+  const href = withParams('/rankings', {
+    type: 'professor',
+    universityId: university.id,
+  });
 
   return (
     <Section
       title={t('explore.bestRated')}
-      note={note}
+      note={detailLine(university.name, t('explore.bestRatedNote'))}
       action={{ label: t('common.seeAll'), href }}
     >
       {professors.slice(0, BEST_SHOWN).map((professor) => (

@@ -1,5 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useExplore } from '@/stores/explore';
+import { useKeptInUrl } from '@/hooks/useKeptInUrl';
+import { exploreFrom, useExplore } from '@/stores/explore';
 import { BrowseCourses } from './BrowseCourses';
 import { BrowseProfessors } from './BrowseProfessors';
 import { BrowseUniversities } from './BrowseUniversities';
@@ -17,6 +20,9 @@ export function ExploreTab({ type }) {
   );
   const emirate = useExplore((explore) => explore.emirate);
   const universityId = useExplore((explore) => explore.universityId);
+  const [openedWith] = useState(useLocalSearchParams());
+  useEffect(() => exploreFrom(openedWith), [openedWith]);
+  useKeptInUrl({ q, emirate, universityId });
 
   if (type === 'university') {
     return q ? (

@@ -1,7 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ReviewBody } from '@/components/reviews/ReviewBody';
-import { Badge, Card, Checkbox, Column, Row, Text } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Checkbox,
+  Column,
+  ListRow,
+  Row,
+  Text,
+} from '@/components/ui';
+import { SPACE } from '@/constants/layout';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
+import { pageHref } from '@/lib/navigation/links';
 import { BarButton } from './BarButton';
 import { Reports } from './Reports';
 
@@ -10,6 +22,7 @@ export function ReportedCard({ reported, isChosen, onChoose, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const localName = useLocalName();
+  const detailLine = useDetailLine();
   const { id, status, target, review, reportCount, reportedOn, barred } =
     reported;
   const name =
@@ -18,18 +31,21 @@ export function ReportedCard({ reported, isChosen, onChoose, children }) {
 
   return (
     <Card>
-      <Row>
-        <Column grow gap="none">
-          <Text variant="heading">{name}</Text>
-          <Text variant="detail" color="muted">
-            {`${t(`moderation.kinds.${target.type}`)} · ${format.day(format.inGulfTime(reportedOn))}`}
-          </Text>
-        </Column>
+      <Row gap="none" style={styles.head}>
         <Checkbox
           hideLabel
           label={t('moderation.select', { name })}
           value={isChosen}
           onChange={onChoose}
+        />
+        <ListRow
+          title={name}
+          subtitle={detailLine(
+            t(`moderation.kinds.${target.type}`),
+            format.day(format.inGulfTime(reportedOn))
+          )}
+          href={target.name ? pageHref(target.type, target.id) : undefined}
+          style={styles.target}
         />
       </Row>
       <Row wrap gap="xs">
@@ -63,3 +79,9 @@ export function ReportedCard({ reported, isChosen, onChoose, children }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The checkbox's target is wider than its box.
+  head: { marginStart: -SPACE.md },
+  target: { flex: 1, paddingHorizontal: 0, paddingVertical: 0 },
+});

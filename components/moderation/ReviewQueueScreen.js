@@ -1,19 +1,21 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListChoice, ScreenHeader } from '@/components/ui';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { BarList } from './BarList';
 import { ReportedList } from './ReportedList';
 
+const VIEWS = ['queue', 'bars'];
+
 export function ReviewQueueScreen() {
   const { t } = useTranslation();
-  const [view, setView] = useState('queue');
+  const [view, setView] = useUrlChoice('view', VIEWS);
 
   return (
     <>
       <ScreenHeader title={t('moderation.title')} />
       <ListChoice
         label={t('moderation.title')}
-        options={['queue', 'bars'].map((value) => ({
+        options={VIEWS.map((value) => ({
           value,
           label: t(`moderation.views.${value}`),
         }))}

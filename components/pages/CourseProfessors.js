@@ -17,6 +17,7 @@ import {
 import { GUTTER, SPACE } from '@/constants/layout';
 import { NEUTRAL_CRITERIA } from '@/domain/ratings';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
 import { pageHref } from '@/lib/navigation/links';
 
@@ -61,6 +62,7 @@ export function CourseProfessors({ courseId, professors }) {
 function Candidate({ courseId, professor, rank }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const detailLine = useDetailLine();
   const { id, name, overall, reviewCount, averages, wouldTakeAgainPct } =
     professor;
   const isRated = overall !== null;
@@ -79,9 +81,10 @@ function Candidate({ courseId, professor, rank }) {
         <Column gap="none" grow>
           <Text variant="heading">{name}</Text>
           <Text variant="detail" color="muted">
-            {isRated || reviewCount === 0
-              ? reviews
-              : `${reviews} · ${t('ratings.notEnough')}`}
+            {detailLine(
+              reviews,
+              !isRated && reviewCount > 0 && t('ratings.notEnough')
+            )}
           </Text>
         </Column>
         <ScoreChip value={overall} />

@@ -20,7 +20,6 @@ import { compareHref, withParams } from '@/lib/navigation/links';
 import { CourseProfessors } from './CourseProfessors';
 import { EntryHeading } from './EntryHeading';
 import { PageHeader } from './PageHeader';
-import { PageSkeleton } from './PageSkeleton';
 
 export function CourseScreen() {
   const { id } = useLocalSearchParams();
@@ -30,7 +29,7 @@ export function CourseScreen() {
   return (
     <>
       <PageHeader type="course" entry={query.data} isScrolled={isScrolled} />
-      <QueryState query={query} skeleton={<PageSkeleton />}>
+      <QueryState query={query}>
         {(course) => (
           <ScrollScreen
             onRefresh={query.refetch}

@@ -9,9 +9,9 @@ import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useOnline } from '@/hooks/useOnline';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { formHref } from '@/lib/navigation/links';
 import { PageHeader } from './PageHeader';
-import { PageSkeleton } from './PageSkeleton';
 import { RateBar } from './RateBar';
 
 const forgetReveal = () => router.setParams({ reveal: undefined });
@@ -22,8 +22,8 @@ const forgetReveal = () => router.setParams({ reveal: undefined });
  */
 export function RatedPage({ type, id, courseId, Overview }) {
   const { t } = useTranslation();
-  const params = useLocalSearchParams();
-  const sort = REVIEW_SORTS.find((name) => name === params.sort);
+  const { reveal } = useLocalSearchParams();
+  const [sort] = useUrlChoice('sort', REVIEW_SORTS);
   const query = useTargetPage(type, id, { courseId, sort });
   const [isScrolled, onScroll] = useScrolledPast();
   // The scores fill the first screen, so they are painted before the list and the bars are built.
@@ -39,7 +39,7 @@ export function RatedPage({ type, id, courseId, Overview }) {
           isScrolled={isScrolled}
         />
       )}
-      <QueryState query={query} skeleton={<PageSkeleton />}>
+      <QueryState query={query}>
         {({ firstPage: page }) =>
           !isPainted ? (
             <Column gap="lg" style={styles.header}>
@@ -50,7 +50,7 @@ export function RatedPage({ type, id, courseId, Overview }) {
               <ReviewList
                 type={type}
                 query={query}
-                revealId={params.reveal}
+                revealId={reveal}
                 onRevealed={forgetReveal}
                 onScroll={onScroll}
                 header={
@@ -58,7 +58,6 @@ export function RatedPage({ type, id, courseId, Overview }) {
                     Overview={Overview}
                     page={page}
                     isOutdated={query.isPlaceholderData}
-                    sort={sort}
                   />
                 }
                 empty={{
@@ -86,19 +85,20 @@ export function RatedPage({ type, id, courseId, Overview }) {
 }
 
 // It is given the first page alone, so later reviews do not redraw it.
-function AboveReviews({ Overview, page, isOutdated, sort }) {
+function AboveReviews({ Overview, page, isOutdated }) {
   const count = page.items.length;
   return (
     <Column gap="lg" style={styles.header}>
       <Overview page={page} isOutdated={isOutdated} />
-      {count > 0 && <ReviewsTitle sort={sort} canSort={count > 1} />}
+      {count > 0 && <ReviewsTitle canSort={count > 1} />}
     </Column>
   );
 }
 
-function ReviewsTitle({ sort, canSort }) {
+function ReviewsTitle({ canSort }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const [sort, setSort] = useUrlChoice('sort', REVIEW_SORTS);
 
   return (
     <Row padded between>
@@ -113,9 +113,9 @@ function ReviewsTitle({ sort, canSort }) {
             value,
             label: t(`pages.sorts.${value}`),
           }))}
-          value={sort ?? REVIEW_SORTS[0]}
+          value={sort}
           disabled={!isOnline}
-          onChange={(chosen) => router.setParams({ sort: chosen })}
+          onChange={setSort}
         />
       )}
     </Row>

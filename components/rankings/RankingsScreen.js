@@ -57,7 +57,7 @@ export function RankingsScreen() {
           <RankedRow
             type={type}
             entry={entry}
-            isNarrowed={Boolean(filters.universityId)}
+            hideUniversity={Boolean(filters.universityId)}
           />
         )}
         header={
@@ -75,7 +75,10 @@ export function RankingsScreen() {
           message: t('rankings.emptyMessage'),
           action: isFiltered
             ? { label: t('rankings.clear'), onPress: clear }
-            : { label: t('rankings.findOne'), href: HOME },
+            : {
+                label: t('rankings.findOne'),
+                href: type === 'university' ? `${HOME}/universities` : HOME,
+              },
         }}
       />
     </>

@@ -6,11 +6,11 @@ import { useFormat } from '@/hooks/useLocale';
 // month before on a phone west of Greenwich.
 const midMonth = (iso) => `${iso.slice(0, 7)}-15T00:00:00Z`;
 
-/** Who wrote a review and when, beside its overall score. */
+/** Who wrote a review, and its score. Its author too sees only the month, as others do. */
 export function ReviewByline({ review }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { author, mine, verified, createdAt, overall } = review;
+  const { author, verified, createdAt, overall } = review;
 
   return (
     <Row gap="md">
@@ -21,7 +21,7 @@ export function ReviewByline({ review }) {
         </Text>
         <Row wrap>
           <Text variant="caption" color="muted">
-            {mine ? format.date(createdAt) : format.month(midMonth(createdAt))}
+            {format.month(midMonth(createdAt))}
           </Text>
           {verified && (
             <Row gap="xs">

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -11,13 +10,19 @@ import {
 } from '@/components/ui';
 import { TUTOR_STATUSES } from '@/domain/tutoring';
 import { useApplications, useRuleOnTutor } from '@/hooks/tutoring/useTutors';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { confirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
 import { TutorSummary } from './TutorSummary';
 
 function Application({ tutor }) {
   const { t } = useTranslation();
   const ruling = useRuleOnTutor();
-  const rule = (status) => ruling.mutate({ id: tutor.id, status });
+  const rule = (status) =>
+    ruling.mutate(
+      { id: tutor.id, status },
+      { onSuccess: () => showToast(t(`tutoring.admin.done.${status}`)) }
+    );
   const refusal = tutor.verified ? 'revoke' : 'reject';
 
   async function askToRefuse() {
@@ -67,7 +72,7 @@ function Application({ tutor }) {
 
 export function TutorQueueScreen() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState('pending');
+  const [status, setStatus] = useUrlChoice('status', TUTOR_STATUSES);
   const applications = useApplications(status);
   const title = t('tutoring.admin.title');
   const options = TUTOR_STATUSES.map((value) => ({
@@ -89,7 +94,11 @@ export function TutorQueueScreen() {
         key={status}
         query={applications}
         renderItem={(tutor) => <Application tutor={tutor} />}
-        empty={{ icon: 'check-circle', title: t('tutoring.admin.none') }}
+        empty={{
+          icon: 'check-circle',
+          title: t('tutoring.admin.none'),
+          message: t('tutoring.admin.noneHint'),
+        }}
       />
     </>
   );

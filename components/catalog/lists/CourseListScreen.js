@@ -1,32 +1,24 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, PagedList, ScreenHeader, Sheet } from '@/components/ui';
+import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
-import { useDebounced } from '@/hooks/useDebounced';
-import { pageHref } from '@/lib/navigation/links';
+import { useTypedSearch } from '@/hooks/search/useTypedSearch';
 import { CourseRow } from '../CourseRow';
-import { NewCourseForm } from '../NewCourseForm';
+import { NewCourseSheet } from '../NewCourseSheet';
 import { ListSearch } from './ListSearch';
 
 export function CourseListScreen() {
   const { t } = useTranslation();
   const { id: universityId } = useLocalSearchParams();
-  const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
-  const q = useDebounced(typed.trim());
+  const { q, field } = useTypedSearch();
   const courses = useCourseOptions({ universityId, q });
   const add = {
     label: t('catalog.add.course'),
     needsNetwork: true,
     onPress: () => setAdding(true),
   };
-  const close = () => setAdding(false);
-
-  function openAdded(course) {
-    close();
-    router.push(pageHref('course', course.id));
-  }
 
   return (
     <>
@@ -37,8 +29,7 @@ export function CourseListScreen() {
       <ListSearch
         universityId={universityId}
         label={t('pickers.searchCourses')}
-        value={typed}
-        onChange={setTyped}
+        {...field}
       />
       <PagedList
         query={courses}
@@ -50,14 +41,13 @@ export function CourseListScreen() {
         }}
         renderItem={(course) => <CourseRow course={course} hideUniversity />}
       />
-      <Sheet flush open={isAdding} onClose={close} title={add.label}>
-        <NewCourseForm
-          universityId={universityId}
-          typed={typed.trim()}
-          onAdded={openAdded}
-          onCancel={close}
-        />
-      </Sheet>
+      <NewCourseSheet
+        open={isAdding}
+        onClose={() => setAdding(false)}
+        title={add.label}
+        universityId={universityId}
+        typed={q}
+      />
     </>
   );
 }

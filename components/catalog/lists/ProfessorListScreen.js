@@ -1,10 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useProfessors } from '@/hooks/catalog/useCatalog';
 import { useSearch } from '@/hooks/search/useSearch';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useTypedSearch } from '@/hooks/search/useTypedSearch';
 import { withParams } from '@/lib/navigation/links';
 import { ProfessorRow } from '../ProfessorRow';
 import { DepartmentChips } from './DepartmentChips';
@@ -13,8 +12,7 @@ import { ListSearch } from './ListSearch';
 export function ProfessorListScreen() {
   const { t } = useTranslation();
   const { id: universityId, department } = useLocalSearchParams();
-  const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim());
+  const { q, field } = useTypedSearch();
   const professors = useProfessors({ universityId, department });
   const matches = useSearch({ type: 'professor', universityId, q });
   const add = {
@@ -44,8 +42,7 @@ export function ProfessorListScreen() {
       <ListSearch
         universityId={universityId}
         label={t('catalog.lists.searchProfessors')}
-        value={typed}
-        onChange={setTyped}
+        {...field}
       />
       {!q && (
         <DepartmentChips

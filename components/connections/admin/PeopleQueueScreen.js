@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListChoice, PagedList, ScreenHeader } from '@/components/ui';
 import {
@@ -6,8 +5,12 @@ import {
   useRestore,
   useSuspended,
 } from '@/hooks/connections/useReports';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
+import { showToast } from '@/lib/feedback/toast';
 import { PersonRow } from '../PersonRow';
 import { ReportCard } from './ReportCard';
+
+const VIEWS = ['open', 'suspended'];
 
 function Reports() {
   const { t } = useTranslation();
@@ -16,7 +19,11 @@ function Reports() {
       cards
       query={useReportQueue()}
       renderItem={(report) => <ReportCard report={report} />}
-      empty={{ icon: 'check-circle', title: t('people.admin.noReports') }}
+      empty={{
+        icon: 'check-circle',
+        title: t('people.admin.noReports'),
+        message: t('people.admin.noReportsHint'),
+      }}
     />
   );
 }
@@ -36,7 +43,11 @@ function Suspended() {
           needsNetwork
           variant="tonal"
           label={t('people.admin.restore')}
-          onPress={() => restore.mutate(person.id)}
+          onPress={() =>
+            restore.mutate(person.id, {
+              onSuccess: () => showToast(t('people.admin.done.restored')),
+            })
+          }
         />
       }
     />
@@ -53,8 +64,8 @@ function Suspended() {
 
 export function PeopleQueueScreen() {
   const { t } = useTranslation();
-  const [list, setList] = useState('open');
-  const options = ['open', 'suspended'].map((value) => ({
+  const [view, setView] = useUrlChoice('view', VIEWS);
+  const options = VIEWS.map((value) => ({
     value,
     label: t(`people.admin.${value}`),
   }));
@@ -65,10 +76,10 @@ export function PeopleQueueScreen() {
       <ListChoice
         label={t('people.admin.title')}
         options={options}
-        value={list}
-        onChange={setList}
+        value={view}
+        onChange={setView}
       />
-      {list === 'open' ? <Reports /> : <Suspended />}
+      {view === 'open' ? <Reports /> : <Suspended />}
     </>
   );
 }

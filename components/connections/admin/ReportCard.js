@@ -13,6 +13,7 @@ import { useDismissReport, useSuspend } from '@/hooks/connections/useReports';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
 import { confirm } from '@/lib/feedback/confirm';
+import { showToast } from '@/lib/feedback/toast';
 import { readReason } from '@/lib/moderation/reasons';
 import { PersonRow } from '../PersonRow';
 
@@ -24,6 +25,9 @@ export function ReportCard({ report }) {
   const suspend = useSuspend();
   const { user, messageText, messageSentAt, openReports } = report;
   const quote = messageText ?? report.bio;
+  const saying = (outcome) => ({
+    onSuccess: () => showToast(t(`people.admin.done.${outcome}`)),
+  });
 
   async function askToSuspend() {
     const isSure = await confirm({
@@ -32,14 +36,14 @@ export function ReportCard({ report }) {
       confirmLabel: t('people.admin.suspend'),
       destructive: true,
     });
-    if (isSure) suspend.mutate(user.id);
+    if (isSure) suspend.mutate(user.id, saying('suspended'));
   }
 
   const rulings = [
     {
       variant: 'tonal',
       label: t('people.admin.dismiss'),
-      onPress: () => dismiss.mutate(report.id),
+      onPress: () => dismiss.mutate(report.id, saying('dismissed')),
     },
     {
       variant: 'danger',

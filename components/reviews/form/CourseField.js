@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Chip, Column, Row } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
@@ -23,7 +22,7 @@ export function CourseField({ professor, course, error, onPick }) {
         error={error}
         onChange={(_, chosen) => onPick(chosen)}
       />
-      {courses.length > 0 && (
+      {courses.some(({ id }) => id !== course?.id) && (
         <Row
           wrap
           role="radiogroup"

@@ -66,7 +66,7 @@ export function ReviewForm({
           onPick={onCourseChange}
         />
       )}
-      <Column gap="sm">
+      <Column gap="md">
         {CRITERIA[type].map((name) => (
           <CriterionField key={name} form={form} name={name} />
         ))}

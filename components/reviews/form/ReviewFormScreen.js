@@ -1,9 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, ScreenHeader } from '@/components/ui';
+import {
+  EmptyState,
+  QueryState,
+  ScreenHeader,
+  SkeletonForm,
+} from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
-import { useTargetPage } from '@/hooks/reviews/useTargetPage';
+import { useMyReviews } from '@/hooks/reviews/useReviewLists';
+import { useCoursePage, useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { likelyCourses } from '@/lib/reviews/formValues';
@@ -15,14 +21,12 @@ export function ReviewFormScreen({ type }) {
   const { t } = useTranslation();
   const { id, courseId, back } = useLocalSearchParams();
   const query = useTargetPage(type, id);
+  const isBarred = useMyReviews().data?.barred;
 
-  function leave(review) {
+  function leave(review, wasEdited) {
+    const done = wasEdited ? 'updated' : 'published';
     showToast(
-      t(
-        review.status === 'visible'
-          ? 'reviewForm.published'
-          : 'reviewForm.savedHidden'
-      )
+      t(`reviewForm.${review.status === 'visible' ? done : 'savedHidden'}`)
     );
     if (back) goBack();
     else router.dismissTo(pageHref(type, id, { reveal: review.id }));
@@ -31,13 +35,15 @@ export function ReviewFormScreen({ type }) {
   return (
     <>
       <ScreenHeader title={t(`reviewForm.title.${type}`)} />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonForm />}>
         {(page) =>
-          page.locked ? (
+          page.locked || isBarred ? (
             <EmptyState
               icon="lock"
-              title={t('pages.locked.title')}
-              message={t('pages.locked.message')}
+              title={t(isBarred ? 'reviewForm.barred' : 'pages.locked.title')}
+              message={t(
+                isBarred ? 'errors.review_barred' : 'pages.locked.message'
+              )}
               action={{
                 label: t('common.back'),
                 onPress: () => goBack(pageHref(type, id)),
@@ -57,14 +63,15 @@ export function ReviewFormScreen({ type }) {
   );
 }
 
-/** The course in the link, or else an unfinished draft's, or else the likeliest. */
+/** The course in the link if it is at hand. Without a link: a draft's, or the likeliest. */
 function openingCourse(page, ownReviews, user, courseId) {
   const { courses, obvious } = likelyCourses(page, user);
-  const linked = [...courses, ...ownReviews.map(({ course }) => course)].find(
-    ({ id }) => id === courseId
-  );
+  const reviewed = ownReviews.map(({ course }) => course);
   const draft = readDraft(draftKey(page.id));
-  return linked ?? (draft ? draft.course : (ownReviews[0]?.course ?? obvious));
+  if (!courseId) return draft ? draft.course : (reviewed[0] ?? obvious);
+  return [...courses, ...reviewed, draft?.course].find(
+    (course) => course?.id === courseId
+  );
 }
 
 /** One review for each course: choosing a course already reviewed edits that review. */
@@ -73,16 +80,19 @@ function ChosenReview({ type, page, courseId, onPublished }) {
   const ownReviews = page.items.filter(
     ({ mine, outcome }) => mine && outcome !== 'superseded'
   );
-  const [course, setCourse] = useState(() =>
+  const [chosen, setChosen] = useState(() =>
     type === 'professor'
       ? openingCourse(page, ownReviews, user, courseId)
       : null
   );
+  // After a reload the link may name a course that the student had searched for.
+  const linked = useCoursePage(chosen ? undefined : courseId).data;
+  const course = chosen ?? linked;
   const review = ownReviews.find((own) => own.courseId === course?.id);
 
-  function changeCourse(chosen) {
-    setCourse(chosen);
-    router.setParams({ courseId: chosen.id });
+  function changeCourse(picked) {
+    setChosen(picked);
+    router.setParams({ courseId: picked.id });
   }
 
   return (
@@ -93,7 +103,7 @@ function ChosenReview({ type, page, courseId, onPublished }) {
       review={review}
       course={course}
       onCourseChange={changeCourse}
-      onPublished={onPublished}
+      onPublished={(saved) => onPublished(saved, Boolean(review))}
     />
   );
 }

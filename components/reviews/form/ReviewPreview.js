@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Notice, SectionTitle } from '@/components/ui';
 import { toIso } from '@/domain/time';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useMeta } from '@/hooks/accounts/useMeta';
 import { serverNow } from '@/lib/api/clock';
 import { asOthersSee } from '@/lib/reviews/formValues';
 import { ReviewBody } from '../ReviewBody';
@@ -14,8 +15,11 @@ export function ReviewPreview({ form, type, page, review, course }) {
   const user = useMe();
   const [createdAt] = useState(() => review?.createdAt ?? toIso(serverNow()));
   const values = useWatch({ control: form.control });
+  // A server that cannot send mail shows the mark on nobody's review.
   const isVerified =
-    user.verified && user.universityId === (page.universityId ?? page.id);
+    useMeta().mail &&
+    user.verified &&
+    user.universityId === (page.universityId ?? page.id);
   const preview = asOthersSee(type, values, {
     course,
     user,
