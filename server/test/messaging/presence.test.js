@@ -91,6 +91,7 @@ for (const [cause, hide] of Object.entries({
   'a block': (a, b) => a.ok.put(`/blocks/${b.id}`),
   'a suspension': async (a) =>
     (await server.signUpAdmin()).ok.put(`/admin/suspensions/${a.id}`),
+  'hiding being online': (a) => a.ok.patch('/me', { showOnline: false }),
 })) {
   test(`${cause} takes presence off open screens, with the same frame`, async () => {
     const { a, b } = await startChat(server);

@@ -32,6 +32,8 @@ const selectWatchers = precompile((db, { ids, showOnline }) => {
   const partners = users
     .innerJoin('members', 'members.userId', 'users.id')
     .select(['users.id as userId', 'partnerId as watcherId'])
+    // Said twice, since PostgreSQL would otherwise scan every member.
+    .where(inJson(db, 'members.userId', ids))
     .where(sql`(members."sentCount" > 0 or ${shareLesson(me, partner)})`)
     .where(sql`not ${blockedEitherWay(me, partner)}`);
   // A block also removes the connection.
