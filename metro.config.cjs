@@ -30,6 +30,8 @@ const UNUSED = [
   // The Android views of Stack.Toolbar, and the font behind a tab icon's `md`.
   /@expo\/ui\/src\/jetpack-compose\/index\.ts$/,
   /expo-router\/.*\/materialIconConverter\.android\.js$/,
+  // The camera's barcode scanner in a browser, which is a bundle of its own.
+  /node_modules\/barcode-detector\//,
   // Components that their packages only re-export.
   /react-i18next\/dist\/es\/(Icu)?Trans(WithoutContext)?\.js$/,
   /gesture-handler\/src\/components\/(Swipeable|DrawerLayout|Pressable\/index)\.tsx?$/,

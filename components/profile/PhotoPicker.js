@@ -10,10 +10,14 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useRemoveAvatar, useUploadAvatar } from '@/hooks/accounts/useProfile';
+import { canUseCamera } from '@/lib/accounts/canUseCamera';
 import { shrinkPhoto } from '@/lib/accounts/shrinkPhoto';
 import { openSettings } from '@/lib/device/openSettings';
 import { pickFromLibrary } from '@/lib/device/photos';
 import { useCamera } from './useCamera';
+
+const CAMERA_PROBLEMS = { denied: 'cameraDenied', failed: 'cameraFailed' };
+const LIBRARY_PROBLEMS = { denied: 'libraryDenied', failed: 'unreadable' };
 
 /** The user's photo, which is saved as soon as it is taken or chosen. */
 export function PhotoPicker() {
@@ -25,14 +29,14 @@ export function PhotoPicker() {
   const [isChoosing, setChoosing] = useState(false);
   const [problem, setProblem] = useState(null);
 
-  async function save(getPicture, whenDenied) {
+  async function save(getPicture, problems) {
     const { uri, denied } = await getPicture();
-    setProblem(denied ? whenDenied : null);
+    setProblem(denied ? problems.denied : null);
     if (uri) upload.mutate(await shrinkPhoto(uri));
   }
 
-  const saveFrom = (getPicture, whenDenied) => () =>
-    save(getPicture, whenDenied).catch(() => setProblem('unreadable'));
+  const saveFrom = (getPicture, problems) => () =>
+    save(getPicture, problems).catch(() => setProblem(problems.failed));
 
   return (
     <Column>
@@ -53,7 +57,7 @@ export function PhotoPicker() {
           tone="warning"
           message={t(`photo.${problem}`)}
           action={
-            problem !== 'unreadable' && {
+            problem.endsWith('Denied') && {
               label: t('ui.openSettings'),
               onPress: openSettings,
             }
@@ -65,15 +69,15 @@ export function PhotoPicker() {
         onClose={() => setChoosing(false)}
         title={t('photo.title')}
         actions={[
-          {
+          canUseCamera && {
             icon: 'photo-camera',
             label: t('photo.take'),
-            onPress: saveFrom(takePhoto, 'cameraDenied'),
+            onPress: saveFrom(takePhoto, CAMERA_PROBLEMS),
           },
           {
             icon: 'photo-library',
             label: t('photo.choose'),
-            onPress: saveFrom(pickFromLibrary, 'libraryDenied'),
+            onPress: saveFrom(pickFromLibrary, LIBRARY_PROBLEMS),
           },
           me.avatarUrl && {
             icon: 'delete',

@@ -7,6 +7,8 @@ import { Directed } from '@/components/ui/Directed';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
 
+const MAX_WIDTH = 420;
+
 export function Viewfinder({ onDone, onError }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,7 +23,11 @@ export function Viewfinder({ onDone, onError }) {
   }
 
   return (
-    <Modal animationType="slide" onRequestClose={cancel}>
+    <Modal
+      aria-label={t('photo.take')}
+      animationType="slide"
+      onRequestClose={cancel}
+    >
       <Directed style={styles.screen}>
         <View style={styles.lens}>
           <CameraView
@@ -33,7 +39,7 @@ export function Viewfinder({ onDone, onError }) {
             style={styles.picture}
           />
         </View>
-        <Row between>
+        <Row between style={styles.controls}>
           <IconButton
             icon="close"
             label={t('common.cancel')}
@@ -44,6 +50,7 @@ export function Viewfinder({ onDone, onError }) {
             label={t('photo.take')}
             disabled={!isReady}
             onPress={shoot}
+            style={styles.shutter}
           />
           <IconButton
             icon="cameraswitch"
@@ -58,18 +65,21 @@ export function Viewfinder({ onDone, onError }) {
 
 const useStyles = createStyles((colors) => ({
   screen: {
+    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xxl,
     padding: SPACE.xl,
     backgroundColor: colors.background,
   },
   lens: {
-    alignSelf: 'center',
+    flexShrink: 1,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: MAX_WIDTH,
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.lg,
   },
+  shutter: { flexShrink: 1 },
   picture: { flex: 1 },
+  controls: { width: '100%', maxWidth: MAX_WIDTH },
 }));
