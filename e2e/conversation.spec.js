@@ -68,6 +68,23 @@ test('a long chat opens at the unread divider, and older pages do not move it', 
   await expect(exactly(b, 'newest')).toBeInViewport();
 });
 
+test('a screen reader meets the messages from the top down', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, id, url } = await pair(server);
+  await sayAs(server, amal, id, ...numbered(3));
+  const b = await open(url, { user: badr });
+  await say(b, 'line 4');
+
+  const lines = exactly(b, /^line \d$/);
+  await expect(lines).toHaveText(numbered(4));
+  const [first, last] = [lines.first(), lines.last()];
+  expect((await first.boundingBox()).y).toBeLessThan(
+    (await last.boundingBox()).y
+  );
+});
+
 test('text keeps its own direction and stays text, and our links become cards', async ({
   server,
   open,

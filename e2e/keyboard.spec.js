@@ -100,7 +100,7 @@ test('a message is sent and deleted, and then its conversation', async ({
 
   // The messages are one stop, at the newest, and the arrows go through them.
   await page.keyboard.press('Shift+Tab');
-  await expect(menus.first()).toBeFocused();
+  await expect(menus.last()).toBeFocused();
   await page.keyboard.press('ArrowUp');
   await expect(menus.nth(1)).toBeFocused();
   await page.keyboard.press('ArrowDown');

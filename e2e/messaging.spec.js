@@ -56,7 +56,7 @@ test('delete for everyone leaves “Message deleted” for both, and takes its q
   await say(b, 'Is it?');
   await expect(exactly(a, 'Wrong chat')).toHaveCount(2);
 
-  await hold(a.getByText('Wrong chat').last());
+  await hold(a.getByText('Wrong chat').first());
   await button(a, 'Delete for everyone').click();
   for (const page of [a, b]) {
     await expect(exactly(page, 'Message deleted')).toBeVisible();

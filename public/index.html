@@ -67,8 +67,8 @@
           content-visibility: hidden;
         }
       }
-      /* As flex items, all of a chat's messages would be laid out for each one added. */
-      [data-keys='upwards'] > div {
+      /* As flex boxes, all of a chat's rows would be laid out for each one added. */
+      [data-keys='upwards'] > div > div {
         display: block;
       }
       /* A mouse that drags a row swipes it, and does not carry off its link. */

@@ -6,10 +6,12 @@ const CHOSEN = '[aria-checked=true], [aria-selected=true]';
 export const UPWARD_GROUP = { dataSet: { keys: 'upwards' } };
 export const GROUP_MEMBER = { dataSet: { keys: 'member' } };
 
-const membersOf = (group) =>
-  [...group.querySelectorAll(MEMBER)].filter(
+function membersOf(group) {
+  const members = [...group.querySelectorAll(MEMBER)].filter(
     (member) => !member.matches('[aria-disabled=true]')
   );
+  return group.dataset.keys === 'upwards' ? members.reverse() : members;
+}
 
 // In a list, the links of a member's row come and go with it.
 function controlsOf(member) {

@@ -6,10 +6,13 @@ import { createStyles } from '@/hooks/useTheme';
 import { UPWARD_GROUP } from '@/lib/keyboard/groups';
 import { MessageCell } from './MessageCell';
 import { MessageRow } from './MessageRow';
+import { MessageScroller } from './MessageScroller';
 import { useListScroll } from './useListScroll';
 
 // Holds the reader's place when a message arrives, unless they are at the end.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+const renderScroller = (props) => <MessageScroller {...props} />;
 
 function OlderMessages({ query }) {
   const { t } = useTranslation();
@@ -76,6 +79,7 @@ export function MessageList({
         data={newestFirst}
         renderItem={renderRow}
         CellRendererComponent={MessageCell}
+        renderScrollComponent={renderScroller}
         initialNumToRender={20}
         // Few rows at a time and few screens of them, so that no frame is long.
         maxToRenderPerBatch={2}
