@@ -1,5 +1,7 @@
 import { befriend, startChat } from '../server/test/messaging/support.js';
 import { addCourse } from '../server/test/support/catalog.js';
+import { connect } from '../server/test/support/socket.js';
+import { composer, exactly, pair } from './support/chat.js';
 import { button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 
@@ -57,6 +59,24 @@ test('a person found in the other script is reported, blocked and unblocked', as
   await page.goto('/me/blocked');
   await page.getByRole('button', { name: /^Unblock/ }).click();
   await expect(shown(page, 'Nobody is blocked')).toBeVisible();
+});
+
+test('someone who is blocked stops seeing "Online" and "Connected", and is not told', async ({
+  server,
+  open,
+}) => {
+  const { amal, badr, url } = await pair(server);
+  const live = await connect(server, badr);
+  const chat = await open(url, { user: amal });
+  const profile = await open(`/people/${badr.id}`, { user: amal });
+  await expect(exactly(chat, 'Online')).toBeVisible();
+  await expect(exactly(profile, 'Connected')).toBeVisible();
+
+  await badr.ok.put(`/blocks/${amal.id}`);
+  await expect(exactly(profile, 'Connected')).toBeHidden();
+  await expect(shown(chat, /Online|Last seen|block/i)).toBeHidden();
+  await expect(composer(chat)).toBeVisible();
+  await live.close();
 });
 
 test('a moderator reads a reported message, suspends its sender and restores them', async ({

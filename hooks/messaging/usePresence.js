@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOnline } from '@/domain/messaging';
 import { SECOND } from '@/domain/time';
@@ -8,20 +8,19 @@ import { useChatState } from '@/stores/chat';
 
 const TICK = 5 * SECOND;
 
-/** `{ online, label }`, from the later of `lastSeenAt` and what the socket brought. */
-export function usePresence(userId, lastSeenAt) {
+function watchClock(onTick) {
+  const ticking = setInterval(onTick, TICK);
+  return () => clearInterval(ticking);
+}
+
+/** `{ online, label }`. The label is null when the user's presence may not be shown. */
+export function usePresence(userId) {
   const { t } = useTranslation();
   const format = useFormat();
-  const live = useChatState(({ presence }) => presence[userId]);
-  const seenAt = Math.max(Date.parse(lastSeenAt) || 0, Date.parse(live) || 0);
-  const [now, setNow] = useState(serverNow);
-  const online = isOnline(seenAt, now);
-
-  useEffect(() => {
-    if (!online) return;
-    const ticking = setInterval(() => setNow(serverNow()), TICK);
-    return () => clearInterval(ticking);
-  }, [online]);
+  const seenAt = useChatState(({ presence }) => Date.parse(presence[userId]));
+  const online = useSyncExternalStore(watchClock, () =>
+    isOnline(seenAt, serverNow())
+  );
 
   if (!seenAt) return { online: false, label: null };
   const label = online

@@ -25,15 +25,19 @@ export function latestThreads(state, share = 1) {
 
 /** What is kept on the device, to read offline and to start from. */
 export function toSaved(state, keep, share = 1) {
-  const { conversations, isListed, unreadTotal } = state;
+  const { conversations, presence, isListed, unreadTotal } = state;
   const threads = latestThreads(state, share);
   const ids = new Set([
     ...latestIds(state, Object.keys(conversations), KEPT.conversations * share),
     ...Object.keys(threads),
     ...keep,
   ]);
+  const partnerIds = new Set(
+    [...ids].map((id) => conversations[id]?.partner?.id)
+  );
   const saved = {
     conversations: pick(conversations, (id) => ids.has(id)),
+    presence: pick(presence, (id) => partnerIds.has(id)),
     threads,
     isListed,
     unreadTotal,

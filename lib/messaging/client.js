@@ -39,8 +39,8 @@ export function createChatClient({ api, stores, onEvent, ...device }) {
     if (!isRunning || state === getState()) return;
     stores.live.setState(state, true);
     attention.markRead();
-    if (action.type !== 'presence' && !saving.isSet())
-      saving.set(SAVE_DELAY, save);
+    const isHeartbeat = action.type === 'presence' && action.lastSeenAt;
+    if (!isHeartbeat && !saving.isSet()) saving.set(SAVE_DELAY, save);
   }
 
   const refresh = () =>

@@ -19,6 +19,7 @@ export const initialState = {
   unreadFrames: 0,
   /** Message id to `me` or `everyone`, for the deletions heard of in this run. */
   removed: {},
+  /** User id to when they were last seen, or to null if that may not be shown. */
   presence: {},
   typing: {},
 };
@@ -138,11 +139,12 @@ const REDUCERS = {
     });
   },
 
+  /** `messages` are newest first, and all older than those held. */
   olderFetched(state, { id, messages, hasOlder }) {
     const thread = state.threads[id];
     return withThread(state, id, {
       ...thread,
-      messages: mergeMessages(thread.messages, messages),
+      messages: [...messages].reverse().concat(thread.messages),
       hasOlder,
     });
   },

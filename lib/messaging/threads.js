@@ -12,20 +12,11 @@ export const emptyThread = {
 
 /** Both lists in the server's order. A deletion is never undone by an older copy. */
 export function mergeMessages(held, incoming) {
-  if (incoming.length === 0) return held;
-  // Only the stretch that `incoming` covers is sorted again.
-  const seqs = incoming.map(({ seq }) => seq);
-  const [lowest, highest] = [Math.min(...seqs), Math.max(...seqs)];
-  const before = held.filter(({ seq }) => seq < lowest);
-  const after = held.filter(({ seq }) => seq > highest);
-  const between = held.slice(before.length, held.length - after.length);
-
-  const bySeq = new Map(between.map((message) => [message.seq, message]));
-  for (const message of incoming) {
-    if (!bySeq.get(message.seq)?.deletedForAll) bySeq.set(message.seq, message);
-  }
-  const merged = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
-  return before.concat(merged, after);
+  const deleted = held.filter(({ deletedForAll }) => deletedForAll);
+  // Of a message's copies, the first in this list stays.
+  return [...deleted, ...incoming, ...held]
+    .sort((a, b) => a.seq - b.seq)
+    .filter(({ seq }, index, sorted) => seq !== sorted[index - 1]?.seq);
 }
 
 const erased = (message) => ({

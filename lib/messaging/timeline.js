@@ -2,18 +2,28 @@ import { MINUTE } from '../../domain/time.js';
 
 const RUN_GAP = 5 * MINUTE;
 
-// A thread is laid out again for every page and receipt, but each date is read once.
-const moments = new WeakMap();
+// Every page and receipt lays the whole thread out again, and parsing its dates
+// would be most of that work. An entry here lasts as long as its message.
+const parsedDates = new WeakMap();
 
-function momentOf(message) {
-  if (!moments.has(message)) {
+/** When a message was sent: `time` in milliseconds, on the device's calendar `day`. */
+function sentAt(message) {
+  if (!parsedDates.has(message)) {
     const date = new Date(message.createdAt);
-    moments.set(message, { time: date.getTime(), day: date.toDateString() });
+    parsedDates.set(message, {
+      time: date.getTime(),
+      day: date.toDateString(),
+    });
   }
-  return moments.get(message);
+  return parsedDates.get(message);
 }
 
-const timeOf = (message) => momentOf(message).time;
+const isSameDay = (a, b) => sentAt(a).day === sentAt(b).day;
+
+/** A run is one sender's messages in quick succession, which are drawn together. */
+const continuesRun = (previous, message) =>
+  previous.senderId === message.senderId &&
+  sentAt(message).time - sentAt(previous).time <= RUN_GAP;
 
 function pendingStatus({ refusal, isStuck }) {
   if (refusal) return 'refused';
@@ -24,7 +34,7 @@ function pendingStatus({ refusal, isStuck }) {
 function withPending(messages, pending, userId) {
   if (pending.length === 0) return messages;
   const stored = new Set(messages.map(({ clientId }) => clientId));
-  const notBefore = messages.length > 0 ? timeOf(messages.at(-1)) : 0;
+  const notBefore = messages.length > 0 ? sentAt(messages.at(-1)).time : 0;
   const quoteOf = (id) =>
     messages.find((message) => message.id === id && message.text) ?? { id };
   const waiting = pending
@@ -58,8 +68,7 @@ export function buildTimeline({
   return withPending(messages, pending, userId).map((message, index, all) => {
     const previous = all[index - 1];
     const isMine = message.senderId === userId;
-    const startsDay =
-      !previous || momentOf(previous).day !== momentOf(message).day;
+    const startsDay = !previous || !isSameDay(previous, message);
     const stored = message.seq <= partnerReadSeq ? 'read' : 'sent';
     return {
       // A message keeps its row when it is acknowledged.
@@ -69,10 +78,7 @@ export function buildTimeline({
       status: isMine ? (message.status ?? stored) : null,
       startsDay,
       startsUnread: message === firstUnread,
-      startsRun:
-        startsDay ||
-        previous.senderId !== message.senderId ||
-        timeOf(message) - timeOf(previous) > RUN_GAP,
+      startsRun: startsDay || !continuesRun(previous, message),
     };
   });
 }

@@ -21,7 +21,7 @@ function PartnerTitle({ conversation: { id, partner, blocked }, name }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const isOnline = useOnline();
-  const presence = usePresence(partner?.id, partner?.lastSeenAt);
+  const presence = usePresence(partner?.id);
   const isTyping = useChatState(({ typing }) => id in typing);
   const isConnected = useChatState((state) => state.isConnected);
 

@@ -19,13 +19,16 @@ import { menuGestures } from '../menuGestures';
 import { ChatPreview } from './ChatPreview';
 import { SwipeToDelete } from './SwipeToDelete';
 
+// The width at which a name still fits beside "Request" and the time.
+const ROOM_FOR_BADGE = 360;
+
 export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, partner, unreadCount, muted, isRequest } = conversation;
-  const { online } = usePresence(partner?.id, partner?.lastSeenAt);
+  const { online } = usePresence(partner?.id);
   const isToday = isSameDay(activeAt, serverNow());
-  const isCramped = useIsCramped();
+  const isCramped = useIsCramped(ROOM_FOR_BADGE);
   const request = isRequest && (
     <Badge label={t('chat.request')} tone="warning" />
   );

@@ -161,6 +161,7 @@ test('the longest chats still fit one storage entry, with the newest kept', () =
   const recordOf = (make) =>
     Object.fromEntries(ids.map((id, index) => [id, make(index)]));
   const state = {
+    presence: {},
     threads: recordOf(() => ({ messages, hasOlder: false })),
     conversations: recordOf((index) => ({
       lastMessage: messages[0],
