@@ -48,7 +48,7 @@ test('a demo server says so, offline says so, and writes are then disabled', asy
 
   await setOnline(false);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'New messages' })).toBeDisabled();
+  expect(screen.getByRole('switch', { name: 'Notifications' })).toBeDisabled();
 });
 
 test('a setting that fails to save goes back, and offers a retry', async () => {
@@ -65,7 +65,7 @@ test('a setting that fails to save goes back, and offers a retry', async () => {
   await openApp('/me/settings', {
     answers: { 'PATCH /me': save, 'GET /me': () => me },
   });
-  const toggle = () => screen.getByRole('switch', { name: 'New messages' });
+  const toggle = () => screen.getByRole('switch', { name: 'Notifications' });
   fireEvent.press(toggle());
 
   await screen.findByText(/on our side/);
@@ -73,6 +73,27 @@ test('a setting that fails to save goes back, and offers a retry', async () => {
   await press('Try again');
   await waitFor(() => expect(outcomes).toEqual([]));
   await waitFor(() => expect(toggle()).not.toBeChecked());
+});
+
+test('Profile offers the notification switch, signing out and deleting the account', async () => {
+  const app = await openApp('/profile');
+  expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Delete account'));
+  await waitFor(() => expect(app.pathname()).toBe('/me/delete'));
+});
+
+test('a language chosen offline reaches the account with the connection', async () => {
+  const app = await openApp('/me/settings', {
+    answers: { 'PATCH /me': ({ body }) => ({ ...student, ...body }) },
+  });
+  const saved = () => app.requests.filter(({ route }) => route === 'PATCH /me');
+  await setOnline(false);
+  await press('العربية', 'radio');
+  expect(saved()).toEqual([]);
+
+  await setOnline(true);
+  await waitFor(() => expect(saved()[0]?.body).toEqual({ language: 'ar' }));
 });
 
 test('signing out asks first when there is unsent work', async () => {

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
+import { useSavedChats } from '@/stores/chat';
 import {
   act,
   answerDialog,
@@ -151,6 +152,45 @@ test('a push is a banner that opens its chat, or a system alert in the backgroun
   AppState.currentState = 'background';
   await receive({ type: 'notification', ...push });
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a banner is in the device’s language, whatever the account’s', async () => {
+  await openApp('/profile', {
+    language: 'ar',
+    answers: chatOf([message(1, 'badr', 'Hello')]),
+  });
+  await connect();
+  const en = { title: 'Badr', body: 'Wants to connect' };
+  const ar = { title: 'Badr', body: 'يريد التواصل معك' };
+  await receive({ type: 'notification', ...en, translations: { en, ar } });
+  expect(screen.getByText(ar.body)).toBeOnTheScreen();
+});
+
+test('"Online" ages into last seen, and goes for good once presence is withdrawn', async () => {
+  const lastSeenAt = new Date().toISOString();
+  const partner = { id: 'badr', displayName: 'Badr Nouri', lastSeenAt };
+  await openApp('/conversations/c1', {
+    answers: chatOf([message(1, 'badr', 'Hello')], { partner }),
+  });
+  await connect();
+  const seen = (time) =>
+    receive({ type: 'presence', userId: 'badr', lastSeenAt: time });
+  const pass = (seconds) =>
+    act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  expect(await screen.findByText('Online')).toBeOnTheScreen();
+
+  for (let step = 0; step < 14; step++) {
+    await seen(lastSeenAt);
+    await pass(5);
+  }
+  expect(screen.getByText(/^Last seen/)).toBeOnTheScreen();
+
+  await seen(new Date().toISOString());
+  expect(screen.getByText('Online')).toBeOnTheScreen();
+  await seen(null);
+  await pass(1);
+  expect(screen.queryByText(/Online|Last seen/)).toBeNull();
+  expect(useSavedChats.getState().presence).toEqual({ badr: null });
 });
 
 test('a conversation is read, sends with a mark, and disables Send offline', async () => {

@@ -12,7 +12,7 @@ const asIcon = (action) => ({
   onPress: action.onPress,
 });
 
-function NextStep({ person }) {
+function NextStep({ person, hasOwnLine }) {
   const { ask, accept, decline, withdraw, message } =
     useConnectionActions(person);
 
@@ -27,7 +27,11 @@ function NextStep({ person }) {
   }
   return (
     <>
-      <IconButton icon="close" color="muted" {...asIcon(decline)} />
+      {hasOwnLine ? (
+        <Button compact variant="plain" {...decline} />
+      ) : (
+        <IconButton icon="close" color="muted" {...asIcon(decline)} />
+      )}
       <Button compact variant="tonal" {...accept} />
     </>
   );
@@ -40,7 +44,7 @@ export function ConnectableRow(props) {
     <PersonRow
       {...props}
       actionsBelow={isCramped}
-      actions={<NextStep person={props.person} />}
+      actions={<NextStep person={props.person} hasOwnLine={isCramped} />}
     />
   );
 }

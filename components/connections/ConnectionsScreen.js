@@ -1,18 +1,17 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ListChoice, PagedList, ScreenHeader } from '@/components/ui';
 import {
   useConnectionCounts,
   useConnections,
 } from '@/hooks/connections/useConnections';
+import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { ConnectableRow } from './ConnectableRow';
 
 const STATES = ['connected', 'incoming', 'requested'];
 
 export function ConnectionsScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams();
-  const state = STATES.includes(params.state) ? params.state : STATES[0];
+  const [state, setState] = useUrlChoice('state', STATES);
   const people = useConnections(state);
   const { data: counts } = useConnectionCounts();
 
@@ -33,7 +32,7 @@ export function ConnectionsScreen() {
         label={t('people.mine')}
         options={options}
         value={state}
-        onChange={(value) => router.setParams({ state: value })}
+        onChange={setState}
       />
       <PagedList
         key={state}

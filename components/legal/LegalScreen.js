@@ -43,6 +43,7 @@ export function LegalScreen() {
 function ContactAddress() {
   const { t } = useTranslation();
   const { contactEmail } = useMeta();
+  if (contactEmail === undefined) return null;
   if (!contactEmail) return <Notice message={t('legal.contact.noAddress')} />;
   return (
     <Button

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionSummary } from '@/components/billing/SubscriptionSummary';
 import { SuggestedReviews } from '@/components/reviews/SuggestedReviews';
 import {
-  Button,
+  LeavingRows,
+  NotificationSwitch,
+} from '@/components/settings/AccountRows';
+import {
+  Card,
   IconButton,
   IconTile,
   Notice,
@@ -10,7 +14,6 @@ import {
   ScrollScreen,
   TileGroup,
 } from '@/components/ui';
-import { useSignOut } from '@/hooks/accounts/useAuth';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useConnectionCounts } from '@/hooks/connections/useConnections';
 import { reloadAll } from '@/lib/query/client';
@@ -20,7 +23,6 @@ import { ProfileSummary } from './ProfileSummary';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const signOut = useSignOut();
   const requests = useConnectionCounts().data?.incoming;
   const tile = (name, icon, count) => (
     <IconTile
@@ -70,12 +72,10 @@ export function ProfileScreen() {
           />
         )}
       </TileGroup>
-      <Button
-        variant="plain"
-        icon="logout"
-        label={t('auth.signOut')}
-        onPress={signOut}
-      />
+      <Card flush>
+        <NotificationSwitch />
+        <LeavingRows />
+      </Card>
     </ScrollScreen>
   );
 }

@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import {
-  ListRow,
-  ScreenHeader,
-  ScrollScreen,
-  SwitchRow,
-} from '@/components/ui';
+import { Card, ListRow, ScreenHeader, ScrollScreen } from '@/components/ui';
 import { LEGAL_PAGES } from '@/constants/navigation';
-import { useSignOut } from '@/hooks/accounts/useAuth';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useMeta } from '@/hooks/accounts/useMeta';
-import { usePreference } from '@/hooks/accounts/usePreference';
 import { useExportOwnData } from '@/hooks/accounts/useProfile';
 import { useOnline } from '@/hooks/useOnline';
+import { LeavingRows, NotificationSwitch } from './AccountRows';
 import { DisplaySettings } from './DisplaySettings';
 import { SettingsGroup } from './SettingsGroup';
 
@@ -21,9 +15,7 @@ export function SettingsScreen() {
   const me = useMe();
   const { mail } = useMeta();
   const isOnline = useOnline();
-  const notifications = usePreference('notifications');
   const exportData = useExportOwnData();
-  const signOut = useSignOut();
   const canVerify =
     mail && !me.verified && me.university.emailDomains.length > 0;
 
@@ -31,15 +23,9 @@ export function SettingsScreen() {
     <ScrollScreen>
       <ScreenHeader title={t('profile.tiles.settings')} />
       <DisplaySettings />
-      <SettingsGroup title={t('settings.notifications')}>
-        <SwitchRow
-          padded
-          needsNetwork
-          icon="notifications"
-          label={t('settings.newMessages')}
-          {...notifications}
-        />
-      </SettingsGroup>
+      <Card flush>
+        <NotificationSwitch />
+      </Card>
       <SettingsGroup title={t('profile.groups.account')}>
         <ListRow
           icon="mail-outline"
@@ -65,13 +51,7 @@ export function SettingsScreen() {
           disabled={!isOnline || exportData.isPending}
           onPress={() => exportData.mutate()}
         />
-        <ListRow icon="logout" title={t('auth.signOut')} onPress={signOut} />
-        <ListRow
-          icon="delete"
-          destructive
-          title={t('deletion.title')}
-          href="/me/delete"
-        />
+        <LeavingRows />
       </SettingsGroup>
       <SettingsGroup title={t('settings.about')}>
         {LEGAL_PAGES.map((page) => (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { pushGateway } from '@/lib/messaging/pushGateway';
+import { alertOf, pushGateway } from '@/lib/messaging/pushGateway';
 import { systemAlerts } from '@/lib/messaging/systemAlerts';
 import { useServerEvent } from './useServerEvent';
 import { useUnreadTotal } from './useUnreadTotal';
@@ -34,9 +34,9 @@ export function useAlerts() {
     };
   }, []);
 
-  useServerEvent('notification', (alert) => {
+  useServerEvent('notification', (frame) => {
     if (AppState.currentState === 'background')
-      quietly(systemAlerts.show(alert));
+      quietly(systemAlerts.show(alertOf(frame)));
   });
 
   // A deleted text must not stay on show.
