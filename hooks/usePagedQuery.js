@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useOnline } from './useOnline';
 
 // A row that moved between two requests can arrive on both pages.
 function flatten({ pages }) {
@@ -15,11 +16,13 @@ function flatten({ pages }) {
  * as more arrive. `keepPrevious` keeps the last rows on screen while a changed key loads.
  */
 export function usePagedQuery({ fetchPage, keepPrevious, ...options }) {
+  // Offline the last rows would stay for good, as if they were the new key's.
+  const isOnline = useOnline();
   return useInfiniteQuery({
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious && isOnline ? keepPreviousData : undefined,
     select: flatten,
     ...options,
   });

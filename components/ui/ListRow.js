@@ -44,7 +44,7 @@ export function ListRow({
       )}
       <Box style={styles.texts}>
         <Text
-          variant={icon || !subtitle ? 'body' : 'heading'}
+          variant={icon || !(subtitle || children) ? 'body' : 'heading'}
           color={destructive ? 'danger' : 'text'}
           numberOfLines={shownLines}
         >
