@@ -60,6 +60,12 @@
       textarea {
         field-sizing: content;
       }
+      /* Room for a field's label and error when it is scrolled to. */
+      input,
+      textarea,
+      [role='radio'] {
+        scroll-margin-block: 32px 72px;
+      }
       /* A covered screen keeps its layout, so its lists are not measured twice more. */
       @supports (content-visibility: hidden) {
         [aria-hidden='true'][style*='display: none'] {

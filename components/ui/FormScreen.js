@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { revealFocused } from '@/lib/keyboard/revealFocused';
 import { Footer } from './Footer';
 import { FormError } from './FormError';
 import { ScrollScreen } from './ScrollScreen';
@@ -28,12 +29,19 @@ export function FormScreen({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(bottom);
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
-    control: form.control,
-  });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful, submitCount } =
+    useFormState({
+      control: form.control,
+    });
   useLeaveGuard(
     guardChanges && isDirty && !isSubmitting && !isSubmitSuccessful
   );
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+
+  // The refused field takes the focus before its error and the taller footer are drawn.
+  useEffect(() => {
+    if (hasFieldErrors) revealFocused();
+  }, [hasFieldErrors, submitCount]);
 
   return (
     <>
@@ -50,7 +58,7 @@ export function FormScreen({
         }
       >
         <FormError form={form} />
-        {Object.keys(errors).some((name) => name !== 'root') && (
+        {hasFieldErrors && (
           <Text variant="detail" color="danger" center>
             {t('ui.checkFields')}
           </Text>

@@ -12,10 +12,10 @@ import { Touchable } from './Touchable';
 // Clears the tab bar, or a footer with its button.
 const BAR_CLEARANCE = 88;
 
-/** Draws the current toast. Each sheet has a host too, and the topmost one draws. */
+/** Draws the current toast at the foot. Each sheet has a host too, above it, and the topmost one draws. */
 export function ToastHost({ sheetId }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isTopmost = useOverlays(({ sheetIds }) => sheetIds.at(-1) === sheetId);
   const current = useToaster().toasts.find(({ visible }) => visible);
   if (!current || !isTopmost) return null;
@@ -31,7 +31,11 @@ export function ToastHost({ sheetId }) {
       // As a style it would be lost on its way through Reanimated in a browser.
       pointerEvents="box-none"
       offset={{ opened: bottom }}
-      style={[styles.layer, { bottom: bottom + BAR_CLEARANCE }]}
+      enabled={!sheetId}
+      style={[
+        styles.layer,
+        sheetId ? { top: top + SPACE.sm } : { bottom: bottom + BAR_CLEARANCE },
+      ]}
     >
       <View role="alert" style={styles.toast}>
         <Icon name={icon} size={20} color="background" />
