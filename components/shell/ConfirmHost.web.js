@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { Button, Card, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
@@ -15,7 +15,7 @@ export function ConfirmHost() {
 
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
         <Card style={styles.dialog}>
           <Text role="heading" aria-level={2} variant="title">
             {title}
@@ -34,18 +34,18 @@ export function ConfirmHost() {
             />
           </Row>
         </Card>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  scrim: {
-    flex: 1,
+  scrim: { backgroundColor: colors.scrim },
+  centred: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.xl,
-    backgroundColor: colors.scrim,
   },
   dialog: { width: '100%', maxWidth: 400, padding: SPACE.xl },
   buttons: { justifyContent: 'flex-end', marginTop: SPACE.sm },

@@ -11,6 +11,7 @@ export function WebHeader({ options }) {
   const { title, headerTitle, headerLeft, headerRight, headerShadowVisible } =
     options;
   const back = headerLeft?.();
+  const heading = headerTitle ?? title;
 
   return (
     <Row gap="none" style={[styles.bar, headerShadowVisible && styles.ruled]}>
@@ -24,9 +25,10 @@ export function WebHeader({ options }) {
             aria-level={1}
             variant="title"
             color="brand"
-            numberOfLines={2}
+            // One word is cut short rather than broken.
+            numberOfLines={/\s/.test(heading) ? 2 : 1}
           >
-            {headerTitle ?? title}
+            {heading}
           </Text>
         )}
       </Column>

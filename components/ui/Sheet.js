@@ -155,7 +155,7 @@ function Handle() {
 }
 
 const useStyles = createStyles((colors) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   column: {
     flex: 1,
