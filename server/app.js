@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
 import { SECOND } from '#domain/time.js';
-import { requireSession } from './plugins/auth.js';
+import { identifyUser, requireSession } from './plugins/auth.js';
 import { sendError } from './plugins/errors.js';
 import { limitFloods } from './plugins/floodLimit.js';
 import { describeApi } from './plugins/openapi.js';
@@ -47,8 +47,10 @@ export async function buildApp(context) {
 
   async function registerApi(api) {
     setApiHeaders(api);
-    requireSession(api, context);
+    // In this order, so that refused requests count towards the limits too.
+    identifyUser(api, context);
     await limitFloods(api, context);
+    requireSession(api);
     await api.register(multipart, {
       limits: { files: 1, fields: 20, fieldSize: 4096 },
     });

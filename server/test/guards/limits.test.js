@@ -44,6 +44,24 @@ test('one account that floods is paused, and its neighbour is not', async () => 
   await flooder.ok.get('/me');
 });
 
+test('refused requests count towards the limits', async () => {
+  server.clock.freeze();
+  const remaining = ({ headers }) =>
+    Number(headers.get('x-ratelimit-remaining'));
+  const stranger = createClient(server, 'no-such-token');
+  const student = await server.signUp();
+
+  for (const [client, status] of [
+    [stranger, 401],
+    [student, 403],
+  ]) {
+    const first = await client.get('/admin/coverage');
+    const second = await client.get('/admin/coverage');
+    assert.equal(second.status, status);
+    assert.equal(remaining(second), remaining(first) - 1);
+  }
+});
+
 test('two processes share the limits', { skip }, async (t) => {
   const processes = await Promise.all([
     spawnServer(server.env),
