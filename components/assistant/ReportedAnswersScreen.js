@@ -55,7 +55,9 @@ function ReportCard({ report }) {
   return (
     <Card>
       <Part
-        label={t('hakeem.queue.reason', { when: format.ago(report.createdAt) })}
+        label={t('hakeem.queue.reason', {
+          when: format.dayTime(report.createdAt),
+        })}
       >
         <UserText variant="heading">{report.reason}</UserText>
       </Part>

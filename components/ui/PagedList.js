@@ -35,7 +35,8 @@ export function PagedList({
   ...props
 }) {
   const insets = useSafeAreaInsets();
-  const refresh = usePullToRefresh(onRefresh ?? query.refetch);
+  const reload = onRefresh ?? query.refetch;
+  const refresh = usePullToRefresh(reload);
 
   function loadMore() {
     if (
@@ -68,6 +69,7 @@ export function PagedList({
       ListEmptyComponent={
         <QueryState
           query={query}
+          onRetry={reload}
           skeleton={skeleton}
           empty={empty}
           isEmpty={() => true}

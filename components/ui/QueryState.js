@@ -16,6 +16,7 @@ export function QueryState({
   skeleton = PAGE,
   empty,
   isEmpty = hasNoItems,
+  onRetry,
   children,
 }) {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function QueryState({
         action={{
           label: t('common.retry'),
           loading: isFetching,
-          onPress: () => refetch(),
+          onPress: () => (onRetry ?? refetch)(),
         }}
       />
     );

@@ -24,7 +24,7 @@ export function StarInput({
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Row wrap between>
+      <Row wrap>
         <Row
           role="radiogroup"
           aria-label={label}

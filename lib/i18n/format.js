@@ -1,9 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { ar } from 'date-fns/locale/ar';
 import { enUS } from 'date-fns/locale/en-US';
-import { GULF_OFFSET, MINUTE } from '@/domain/time';
+import { GULF_OFFSET } from '@/domain/time';
 import { serverNow } from '@/lib/api/clock';
 import { i18n } from './index';
 
@@ -45,14 +44,6 @@ function createFormatters(language, locale) {
     month: pattern('MMMM yyyy'),
     shortDate: pattern(language === 'ar' ? 'EEEE d MMMM' : 'EEE d MMM'),
     dayTime: (time, now, style) => `${day(time, now, style)} ${clock(time)}`,
-    ago: (time, now = serverNow()) =>
-      now - new Date(time) < MINUTE
-        ? t('time.justNow')
-        : formatDistanceStrict(time, now, {
-            locale,
-            addSuffix: true,
-            roundingMethod: 'floor',
-          }),
     number: (value) => value.toLocaleString('en-US'),
     score: (value) => value.toFixed(1),
   };

@@ -63,7 +63,7 @@ export function ReportCard({ report }) {
             label={t('people.admin.reports', { count: openReports })}
           />
           <Text variant="detail" color="muted">
-            {format.ago(report.createdAt)}
+            {format.dayTime(report.createdAt)}
           </Text>
         </Row>
         <UserText variant="heading">
