@@ -87,6 +87,11 @@ describe('before any typing', () => {
     }
   });
 
+  test('a link to an unknown university browses my own', async () => {
+    await open('/explore?universityId=nowhere');
+    expect(await screen.findByText('Rana Qorrani')).toBeOnTheScreen();
+  });
+
   test('lists universities by emirate, in Arabic too', async () => {
     await open('/explore/universities', {}, { language: 'ar' });
     expect(await screen.findByText('مؤسسة واحدة')).toBeOnTheScreen();

@@ -42,6 +42,24 @@ test('a professor page is drawn in Arabic', async () => {
   expect(screen.getByText(university.nameAr)).toBeTruthy();
 });
 
+test('the course that a link names leads the filter, where it can be seen', async () => {
+  const optics = { ...professorPage.courses[0], id: 'optics', code: 'PHY 210' };
+  await openApp('/professors/huda?courseId=optics', {
+    answers: {
+      'GET /professors/huda': {
+        ...professorPage,
+        courseId: 'optics',
+        courses: [...professorPage.courses, optics],
+      },
+    },
+  });
+  await screen.findByText('March 2026');
+
+  const [, first] = screen.getAllByRole('radio');
+  expect(first).toHaveTextContent('PHY 210');
+  expect(first).toBeChecked();
+});
+
 test('a locked page cannot be rated', async () => {
   await openProfessor({ locked: true, addedByStudent: true });
 

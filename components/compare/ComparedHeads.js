@@ -1,15 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EntryAvatar } from '@/components/pages/EntryAvatar';
-import { IconButton, Row, Text, Touchable } from '@/components/ui';
+import {
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useIsCramped,
+} from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
 import { pageHref } from '@/lib/navigation/links';
+
+const ROOM_FOR_A_NAME = 90;
 
 /** The head of each column: it opens the page, and can leave the comparison. */
 export function ComparedHeads({ type, entries, onRemove }) {
   const { t } = useTranslation();
   const localName = useLocalName();
+  const isCramped = useIsCramped(ROOM_FOR_A_NAME * entries.length);
 
   return (
     <Row style={styles.heads}>
@@ -22,10 +31,14 @@ export function ComparedHeads({ type, entries, onRemove }) {
               style={styles.head}
             >
               <EntryAvatar type={type} entry={entry} size={48} />
-              <Text variant="label" center numberOfLines={3}>
+              <Text
+                variant={isCramped ? 'caption' : 'label'}
+                center
+                numberOfLines={3}
+              >
                 {name}
               </Text>
-              {entry.department && !entry.courseId ? (
+              {entry.department && !entry.courseId && !isCramped ? (
                 <Text variant="caption" color="muted" center numberOfLines={2}>
                   {entry.department}
                 </Text>

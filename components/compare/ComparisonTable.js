@@ -10,6 +10,7 @@ import { scaleEnds } from '@/lib/reviews/scaleEnds';
 export function ComparisonTable({ type, entries }) {
   const { t } = useTranslation();
   const localName = useLocalName();
+  const styles = useStyles();
 
   return (
     <Column gap="md">
@@ -25,7 +26,7 @@ export function ComparisonTable({ type, entries }) {
               </Text>
             )}
           </Row>
-          <Row>
+          <Row style={styles.cells}>
             {entries.map((entry, index) => (
               <Cell
                 key={entry.id}
@@ -69,7 +70,7 @@ function Cell({ row, index, owner }) {
         isHighest && (isNeutral ? styles.highest : styles.best),
       ]}
     >
-      <Row between>
+      <Row between wrap gap="none">
         <Text
           variant={isHighest ? 'heading' : 'body'}
           color={isBest ? 'brand' : 'text'}
@@ -94,8 +95,10 @@ function Cell({ row, index, owner }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  cells: { alignItems: 'stretch' },
   cell: {
     flex: 1,
+    justifyContent: 'space-between',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingTop: SPACE.xs,

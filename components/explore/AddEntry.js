@@ -39,6 +39,7 @@ export function AddEntry({ type, typed = '', asRow }) {
         <Button
           variant="tonal"
           icon="add"
+          needsNetwork
           label={label}
           style={styles.button}
           {...press}

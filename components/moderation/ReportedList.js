@@ -35,7 +35,7 @@ export function ReportedList() {
         extraData={[chosenIds, ruling.isPending]}
         header={
           cases.length > 0 && (
-            <Row between padded>
+            <Row between padded wrap>
               <Text variant="detail" color="muted">
                 {t('moderation.waiting', { count: queue.data.total })}
               </Text>

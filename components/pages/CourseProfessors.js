@@ -116,7 +116,7 @@ function Candidate({ courseId, professor, rank }) {
 function Figure({ label, text, share, color }) {
   const isCramped = useIsCramped();
   return (
-    <Column gap="none" grow={!isCramped} style={isCramped && styles.fitted}>
+    <Column gap="none" grow={!isCramped} style={isCramped && styles.half}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
     paddingStart: 44,
     paddingBottom: SPACE.xs,
   },
-  fitted: { flexGrow: 1 },
+  half: { width: '45%' },
   bar: { height: 4 },
 });

@@ -13,14 +13,15 @@ import {
   Text,
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useChosenFirst } from '@/hooks/useChosenFirst';
 import { useOnline } from '@/hooks/useOnline';
 import { pageHref } from '@/lib/navigation/links';
 
 export function CourseFilter({ courses, courseId }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
-
-  const options = [{ id: null, code: t('pages.allCourses') }, ...courses];
+  const ordered = useChosenFirst(courses, 'id', courseId);
+  const options = [{ id: null, code: t('pages.allCourses') }, ...ordered];
 
   return (
     <ChipRow role="radiogroup" aria-label={t('pages.filterByCourse')}>
@@ -73,5 +74,5 @@ export function CoursesTaught({ courses }) {
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md, justifyContent: 'center' },
-  names: { maxWidth: 170 },
+  names: { maxWidth: 190 },
 });

@@ -13,7 +13,7 @@ export function RateBar({ type, page: { id, courseId, locked } }) {
     href: compareHref(type, [id], courseId),
   };
   const rate = {
-    icon: hasDraft ? 'edit' : 'star',
+    icon: hasDraft ? undefined : 'star',
     label: t(hasDraft ? 'pages.resume' : 'pages.rate'),
     needsNetwork: true,
     href: formHref(type, id, { courseId: hasDraft ? null : courseId }),

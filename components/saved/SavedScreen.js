@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { CourseRow } from '@/components/catalog/CourseRow';
 import { ProfessorRow } from '@/components/catalog/ProfessorRow';
-import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
+import {
+  IconButton,
+  PagedList,
+  ScreenHeader,
+  useIsCramped,
+} from '@/components/ui';
 import { HOME } from '@/constants/navigation';
 import { MAX_COMPARED, MIN_COMPARED } from '@/domain/comparison';
 import { useSaved } from '@/hooks/reviews/useReviewLists';
@@ -13,6 +18,8 @@ export function SavedScreen() {
   const { t } = useTranslation();
   const query = useSaved();
   const setSaved = useSetSaved();
+  // Beside a score and a button, a narrow window has no room for an avatar.
+  const narrowed = useIsCramped(360) && { leading: null };
   const professorIds = (query.data?.items ?? [])
     .filter(({ type }) => type === 'professor')
     .map(({ id }) => id);
@@ -38,9 +45,9 @@ export function SavedScreen() {
       />
     );
     return entry.type === 'course' ? (
-      <CourseRow course={entry} actions={actions} />
+      <CourseRow course={entry} actions={actions} {...narrowed} />
     ) : (
-      <ProfessorRow professor={entry} actions={actions} />
+      <ProfessorRow professor={entry} actions={actions} {...narrowed} />
     );
   }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useWrite } from '@/hooks/useWrite';
 import { showToast } from '@/lib/feedback/toast';
 import {
@@ -12,25 +11,19 @@ import {
 } from '@/lib/moderation/service';
 import { RATED_KEYS } from '@/lib/reviews/cache';
 import { invalidate } from '@/lib/query/client';
+import { useModeratorList } from './useModeratorList';
 
 const MODERATION = ['moderation'];
 const AFTER_A_RULING = [MODERATION, ...RATED_KEYS];
 
-// Other moderators change these lists, and reported text stays off the disk.
-const useModerationList = (name, fetchPage) =>
-  usePagedQuery({
-    queryKey: [...MODERATION, name],
-    fetchPage,
-    staleTime: 0,
-    meta: { persist: false },
-  });
-
 export const useReportedReviews = () =>
-  useModerationList('queue', fetchReportedReviews);
+  useModeratorList([...MODERATION, 'queue'], fetchReportedReviews);
 
-export const useBars = () => useModerationList('bars', fetchBars);
+export const useBars = () =>
+  useModeratorList([...MODERATION, 'bars'], fetchBars);
 
-export const useAuditLog = () => useModerationList('log', fetchAuditLog);
+export const useAuditLog = () =>
+  useModeratorList([...MODERATION, 'log'], fetchAuditLog);
 
 export function useUndoRuling() {
   const { t } = useTranslation();

@@ -11,12 +11,13 @@ import { useExplore } from '@/stores/explore';
 export function useBrowsedUniversity() {
   const me = useMe();
   const localName = useLocalName();
-  const id = useExplore(({ universityId }) => universityId) ?? me.universityId;
+  const chosenId = useExplore(({ universityId }) => universityId);
   const all = useAllUniversities().data;
+  const chosen = all?.find((each) => each.id === chosenId);
+  // A link may name a university that does not exist.
+  const id = (all ? chosen?.id : chosenId) ?? me.universityId;
   const isMine = id === me.universityId;
-  const university = isMine
-    ? me.university
-    : all?.find((each) => each.id === id);
+  const university = isMine ? me.university : chosen;
   return {
     id,
     isMine,

@@ -16,8 +16,7 @@ export const useSearch = (search) =>
     queryKey: ['search', 'matches', search],
     fetchPage: (cursor) => fetchMatches({ ...search, cursor }),
     enabled: Boolean(search.q),
-    // Offline nothing will replace them, and they would pass for the answer.
-    keepPrevious: useOnline(),
+    keepPrevious: true,
     ...FLEETING,
   });
 
@@ -27,6 +26,7 @@ export function useBetterMatches({ type, ...search }) {
     queryKey: ['search', 'best', search],
     queryFn: () => fetchMatches({ ...search, limit: BEST_OVERALL }),
     enabled: Boolean(search.q),
+    // Offline nothing will replace them, and they would pass for the answer.
     placeholderData: useOnline() ? keepPreviousData : undefined,
     ...FLEETING,
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui';
 import { useDepartments } from '@/hooks/catalog/useCatalog';
+import { useChosenFirst } from '@/hooks/useChosenFirst';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
 
@@ -8,7 +9,8 @@ export function DepartmentChips({ universityId, value, onChange }) {
   const { t } = useTranslation();
   const detailLine = useDetailLine();
   const format = useFormat();
-  const departments = useDepartments(universityId).data?.items ?? [];
+  const { data } = useDepartments(universityId);
+  const departments = useChosenFirst(data?.items ?? [], 'name', value);
   if (departments.length === 0) return null;
 
   return (

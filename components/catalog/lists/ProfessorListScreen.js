@@ -17,6 +17,7 @@ export function ProfessorListScreen() {
   const matches = useSearch({ type: 'professor', universityId, q });
   const add = {
     label: t('catalog.add.professor'),
+    needsNetwork: true,
     href: withParams('/professors/new', { universityId, name: q }),
   };
 

@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ListChoice, PagedList, ScreenHeader } from '@/components/ui';
+import {
+  Button,
+  ListChoice,
+  PagedList,
+  ScreenHeader,
+  useIsCramped,
+} from '@/components/ui';
 import {
   useReportQueue,
   useRestore,
@@ -31,12 +37,14 @@ function Reports() {
 function Suspended() {
   const { t } = useTranslation();
   const restore = useRestore();
+  const isCramped = useIsCramped();
 
   const renderPerson = (person) => (
     <PersonRow
       person={person}
       href={undefined}
       showUniversity
+      actionsBelow={isCramped}
       actions={
         <Button
           compact
