@@ -19,7 +19,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 export function ResetPasswordScreen() {
   const { t } = useTranslation();
   const { mail, contactEmail } = useMeta();
-  const [request, setRequest] = useState(null);
+  const [request, setRequest] = useState({ email: '' });
 
   function step() {
     if (mail === false) {
@@ -32,12 +32,13 @@ export function ResetPasswordScreen() {
         />
       );
     }
-    if (!request) return <CodeRequestForm onDone={setRequest} />;
+    if (!request.notice)
+      return <CodeRequestForm typed={request.email} onDone={setRequest} />;
     return (
       <NewPasswordForm
         email={request.email}
-        notice={t(request.isSent ? 'reset.sent' : 'reset.enterCode', request)}
-        onRestart={() => setRequest(null)}
+        notice={t(request.notice, { email: request.email })}
+        onRestart={() => setRequest({ email: request.email })}
       />
     );
   }
@@ -50,14 +51,14 @@ export function ResetPasswordScreen() {
   );
 }
 
-function CodeRequestForm({ onDone }) {
+function CodeRequestForm({ typed, onDone }) {
   const { t } = useTranslation();
   const requestCode = useRequestResetCode();
   const form = useSchemaForm(emailSchema, {
-    defaultValues: { email: '' },
+    defaultValues: { email: typed },
     async onSubmit({ email }) {
       await requestCode.mutateAsync({ email });
-      onDone({ email, isSent: true });
+      onDone({ email, notice: 'reset.sent' });
     },
   });
 
@@ -69,7 +70,12 @@ function CodeRequestForm({ onDone }) {
         <Button
           variant="plain"
           label={t('code.haveOne')}
-          onPress={() => onDone({ email: form.getValues('email') })}
+          onPress={() =>
+            onDone({
+              email: form.getValues('email'),
+              notice: 'reset.enterCode',
+            })
+          }
         />
       }
     >

@@ -21,6 +21,7 @@ export function SignInScreen() {
   const signIn = useSignIn();
   const form = useSchemaForm(signInSchema, {
     defaultValues: { email: '', password: '' },
+    errorFields: { wrong_password: 'password' },
     onSubmit: signIn.mutateAsync,
   });
 

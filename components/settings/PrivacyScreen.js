@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  ListRow,
   Notice,
   OptionRow,
   ScreenHeader,
@@ -7,12 +8,14 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { MESSAGE_POLICIES } from '@/domain/accounts';
+import { useMe } from '@/hooks/accounts/useMe';
 import { usePreference } from '@/hooks/accounts/usePreference';
 import { useOnline } from '@/hooks/useOnline';
 import { SettingsGroup } from './SettingsGroup';
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const me = useMe();
   const isOnline = useOnline();
   const policy = usePreference('messagePolicy');
 
@@ -23,6 +26,11 @@ export function PrivacyScreen() {
         <PrivacySwitch name="findable" />
         <PrivacySwitch name="showOnline" />
         <PrivacySwitch name="readReceipts" />
+        <ListRow
+          icon="visibility"
+          title={t('privacy.preview')}
+          href={`/people/${me.id}`}
+        />
       </SettingsGroup>
       <SettingsGroup title={t('privacy.messagePolicy')}>
         {MESSAGE_POLICIES.map((value) => (

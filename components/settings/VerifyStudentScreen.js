@@ -33,7 +33,7 @@ function CurrentStep() {
   const { t } = useTranslation();
   const { verified, university } = useMe();
   const { mail } = useMeta();
-  const [email, setEmail] = useState(null);
+  const [{ email, isSent }, setRequest] = useState({ email: '' });
   const done = { label: t('common.done'), onPress: () => goBack('/profile') };
 
   if (verified) {
@@ -56,19 +56,19 @@ function CurrentStep() {
       />
     );
   }
-  if (!email) return <AddressForm onSent={setEmail} />;
-  return <CodeForm email={email} onRestart={() => setEmail(null)} />;
+  if (!isSent) return <AddressForm typed={email} onSent={setRequest} />;
+  return <CodeForm email={email} onRestart={() => setRequest({ email })} />;
 }
 
-function AddressForm({ onSent }) {
+function AddressForm({ typed, onSent }) {
   const { t } = useTranslation();
   const domains = useMe().university.emailDomains.join(', ');
   const requestCode = useRequestVerificationCode();
   const form = useSchemaForm(emailSchema, {
-    defaultValues: { email: '' },
+    defaultValues: { email: typed },
     async onSubmit({ email }) {
       await requestCode.mutateAsync({ email });
-      onSent(email);
+      onSent({ email, isSent: true });
     },
   });
 
@@ -80,9 +80,11 @@ function AddressForm({ onSent }) {
         name="email"
         kind="email"
         label={t('verify.email')}
-        hint={t('verify.domains', { domains })}
         onSubmitEditing={form.submit}
       />
+      <Text variant="detail" color="muted">
+        {t('verify.domains', { domains })}
+      </Text>
     </FormScreen>
   );
 }
