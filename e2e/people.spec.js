@@ -2,7 +2,7 @@ import { befriend, startChat } from '../server/test/messaging/support.js';
 import { addCourse } from '../server/test/support/catalog.js';
 import { connect } from '../server/test/support/socket.js';
 import { composer, exactly, pair } from './support/chat.js';
-import { button } from './support/controls.js';
+import { button, image } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 
 const answer = (page, name) => button(page.getByRole('dialog'), name).click();
@@ -71,10 +71,16 @@ test('someone who is blocked stops seeing "Online" and "Connected", and is not t
   const profile = await open(`/people/${badr.id}`, { user: amal });
   await expect(exactly(chat, 'Online')).toBeVisible();
   await expect(exactly(profile, 'Connected')).toBeVisible();
+  const list = await open('/me/connections', { user: amal });
+  await expect(async () => {
+    live.send({ type: 'heartbeat' });
+    await expect(image(list, 'Online')).toBeVisible({ timeout: 1000 });
+  }).toPass();
 
   await badr.ok.put(`/blocks/${amal.id}`);
   await expect(exactly(profile, 'Connected')).toBeHidden();
   await expect(shown(chat, /Online|Last seen|block/i)).toBeHidden();
+  await expect(shown(list, 'No connections yet')).toBeVisible();
   await expect(composer(chat)).toBeVisible();
   await live.close();
 });

@@ -154,6 +154,24 @@ test('a push is a banner that opens its chat, or a system alert in the backgroun
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a banner goes once its chat is read', async () => {
+  const answers = chatOf([message(1, 'badr', 'Hello')]);
+  const [unread] = answers['GET /conversations'].items;
+  await openApp('/profile', { answers });
+  await connect();
+  const link = '/conversations/c1';
+  await receive({ type: 'notification', title: 'Badr', body: 'Ping', link });
+  await receive({ type: 'conversation', conversation: unread });
+  expect(screen.getByText('Ping')).toBeOnTheScreen();
+
+  await receive({
+    type: 'conversation',
+    conversation: { ...unread, unreadCount: 0 },
+  });
+  expect(screen.queryByText('Ping')).toBeNull();
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(link);
+});
+
 test('a banner is in the device’s language, whatever the account’s', async () => {
   await openApp('/profile', {
     language: 'ar',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, PagedList, ScreenHeader } from '@/components/ui';
+import { Button, PagedList, ScreenHeader, useIsCramped } from '@/components/ui';
 import { useBlock, useBlocked } from '@/hooks/connections/useBlock';
 import { PersonRow } from './PersonRow';
 
@@ -7,10 +7,12 @@ export function BlockedScreen() {
   const { t } = useTranslation();
   const blocked = useBlocked();
   const { unblock } = useBlock();
+  const isCramped = useIsCramped();
 
   const renderPerson = (person) => (
     <PersonRow
       person={person}
+      actionsBelow={isCramped}
       actions={
         <Button
           compact

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListRow, Text } from '@/components/ui';
+import { ListRow, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useLocalName } from '@/hooks/useLocale';
 import { studiesOf } from '@/lib/connections/describe';
+import { PersonAvatar } from './PersonAvatar';
 
 /** A person in a list. One's own university goes without saying, unless `showUniversity`. */
 export function PersonRow({ person, reason, showUniversity, ...row }) {
@@ -17,7 +18,7 @@ export function PersonRow({ person, reason, showUniversity, ...row }) {
     <ListRow
       title={person.displayName}
       subtitle={isAtHome && studies ? studies : university}
-      leading={<Avatar name={person.displayName} url={person.avatarUrl} />}
+      leading={<PersonAvatar person={person} />}
       href={`/people/${person.id}`}
       {...row}
     >

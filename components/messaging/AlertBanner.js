@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Card, IconButton, ListRow } from '@/components/ui';
+import { Avatar, Card, IconButton, ListRow, UserText } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { SECOND } from '@/domain/time';
 import { openAlert } from '@/hooks/messaging/useAlerts';
@@ -31,7 +31,6 @@ export function AlertBanner({ alert, onDismiss }) {
       <Card flush style={styles.card}>
         <ListRow
           title={alert.title}
-          subtitle={alert.body}
           lines={1}
           leading={<Avatar icon="notifications" size={36} />}
           onPress={open}
@@ -43,7 +42,16 @@ export function AlertBanner({ alert, onDismiss }) {
               onPress={onDismiss}
             />
           }
-        />
+        >
+          <UserText
+            variant="detail"
+            color="muted"
+            numberOfLines={2}
+            style={styles.body}
+          >
+            {alert.body}
+          </UserText>
+        </ListRow>
       </Card>
     </View>
   );
@@ -51,5 +59,6 @@ export function AlertBanner({ alert, onDismiss }) {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', start: SPACE.sm, end: SPACE.sm },
+  body: { alignSelf: 'flex-start', maxWidth: '100%' },
   card: { boxShadow: '0 6px 24px #00000040' },
 });

@@ -32,16 +32,17 @@ export function ConversationMenu({ conversation, open, onClose, onDeleted }) {
       onPress: () => mute.mutate({ id, muted: !muted }),
     },
     partner && {
-      label: t(blocked ? 'chat.unblock' : 'chat.block'),
-      icon: 'block',
-      needsNetwork: true,
-      onPress: () => (blocked ? unblock : block)(partner),
-    },
-    partner && {
       label: t('chat.report'),
       icon: 'flag',
       needsNetwork: true,
       onPress: () => setReporting(true),
+    },
+    partner && {
+      label: t(blocked ? 'chat.unblock' : 'chat.block'),
+      icon: 'block',
+      destructive: !blocked,
+      needsNetwork: true,
+      onPress: () => (blocked ? unblock : block)(partner),
     },
     {
       label: t('chat.delete'),

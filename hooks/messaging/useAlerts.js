@@ -39,11 +39,18 @@ export function useAlerts() {
       quietly(systemAlerts.show(alertOf(frame)));
   });
 
-  // A deleted text must not stay on show.
-  useServerEvent('message_deleted', ({ conversationId }) => {
+  function withdraw(conversationId) {
     const link = `/conversations/${conversationId}`;
     if (banner?.link === link) setBanner(null);
     quietly(systemAlerts.dismiss(link));
+  }
+
+  // A text that is deleted, or read on any device, must not stay on show.
+  useServerEvent('message_deleted', ({ conversationId }) =>
+    withdraw(conversationId)
+  );
+  useServerEvent('conversation', ({ conversation: { id, unreadCount } }) => {
+    if (unreadCount === 0) withdraw(id);
   });
 
   return { banner, dismiss: () => setBanner(null) };

@@ -1,8 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isOnline } from '@/domain/messaging';
 import { SECOND } from '@/domain/time';
-import { useFormat } from '@/hooks/useLocale';
 import { serverNow } from '@/lib/api/clock';
 import { useChatState } from '@/stores/chat';
 
@@ -13,20 +11,14 @@ function watchClock(onTick) {
   return () => clearInterval(ticking);
 }
 
-/** `{ online, label }`. The label is null when the user's presence may not be shown. */
+/** `{ online, seenAt }`, as far as chat has heard. `seenAt` is null if it has not. */
 export function usePresence(userId) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const seenAt = useChatState(({ presence }) => Date.parse(presence[userId]));
-  const online = useSyncExternalStore(watchClock, () =>
-    isOnline(seenAt, serverNow())
+  const seenAt = useChatState(
+    ({ presence }) => Date.parse(presence[userId]) || null
   );
-
-  if (!seenAt) return { online: false, label: null };
-  const label = online
-    ? t('chat.online')
-    : t('chat.lastSeen', {
-        when: format.dayTime(seenAt, serverNow(), { midSentence: true }),
-      });
-  return { online, label };
+  const online = useSyncExternalStore(
+    watchClock,
+    () => seenAt !== null && isOnline(seenAt, serverNow())
+  );
+  return { online, seenAt };
 }

@@ -12,14 +12,13 @@ function Content({ conversation, ...composer }) {
   const styles = useStyles();
   const { block, unblock } = useBlock();
   const { partner, blocked, isRequest } = conversation;
-  const name = partner?.displayName;
 
   if (!partner) return <Notice message={t('chat.accountDeleted')} />;
   if (blocked) {
     return (
       <Notice
         icon="block"
-        message={t('chat.youBlocked', { name })}
+        message={t('chat.youBlocked', { name: partner.displayName })}
         action={{
           label: t('chat.unblock'),
           needsNetwork: true,
@@ -33,7 +32,7 @@ function Content({ conversation, ...composer }) {
       {isRequest && (
         <Row style={styles.request}>
           <Text variant="detail" color="muted" style={styles.fill}>
-            {t('chat.requestExplained', { name })}
+            {t('chat.requestExplained')}
           </Text>
           <Button
             compact

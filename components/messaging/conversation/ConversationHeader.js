@@ -10,24 +10,39 @@ import {
 } from '@/components/ui';
 import { COLUMN_WIDTH, SPACE, TARGET } from '@/constants/layout';
 import { usePresence } from '@/hooks/messaging/usePresence';
+import { useFormat } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
+import { serverNow } from '@/lib/api/clock';
 import { goBack } from '@/lib/navigation/goBack';
 import { useChatState } from '@/stores/chat';
 import { ConversationMenu } from '../ConversationMenu';
 
 const ROOM_FOR_BUTTONS = 3 * TARGET;
 
-function PartnerTitle({ conversation: { id, partner, blocked }, name }) {
+/** The line under the partner's name, if any. It `isLively` while they are here. */
+function useStatus({ id, partner }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const isOnline = useOnline();
-  const presence = usePresence(partner?.id);
+  const format = useFormat();
+  const hasNetwork = useOnline();
+  const { online, seenAt } = usePresence(partner?.id);
   const isTyping = useChatState(({ typing }) => id in typing);
   const isConnected = useChatState((state) => state.isConnected);
 
-  let status = isTyping ? t('chat.typing') : presence.label;
-  if (isOnline && !isConnected) status = t('chat.connecting');
-  const isLively = isConnected && (isTyping || presence.online);
+  if (hasNetwork && !isConnected) return { text: t('chat.connecting') };
+  if (isConnected && (isTyping || online))
+    return {
+      text: t(isTyping ? 'chat.typing' : 'chat.online'),
+      isLively: true,
+    };
+  if (!seenAt) return null;
+  const when = format.dayTime(seenAt, serverNow(), { midSentence: true });
+  return { text: t('chat.lastSeen', { when }) };
+}
+
+function PartnerTitle({ conversation, name }) {
+  const { partner, blocked } = conversation;
+  const { width } = useWindowDimensions();
+  const status = useStatus(conversation);
   const hasProfile = partner && !blocked;
   const Surface = hasProfile ? Touchable : View;
 
@@ -47,11 +62,11 @@ function PartnerTitle({ conversation: { id, partner, blocked }, name }) {
         {status && (
           <Text
             variant="caption"
-            color={isLively ? 'brand' : 'muted'}
+            color={status.isLively ? 'brand' : 'muted'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
           >
-            {status}
+            {status.text}
           </Text>
         )}
       </View>

@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, QueryState } from '@/components/ui';
+import { Column, QueryState, ScreenHeader } from '@/components/ui';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { ConversationFoot } from './ConversationFoot';
 import { ConversationHeader } from './ConversationHeader';
+import { KeyboardSpace } from './KeyboardSpace';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
+import { SkeletonBubbles } from './SkeletonBubbles';
 
 export function ConversationScreen({ id }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const { conversation, query } = useConversation(id);
   const [replyToId, setReplyToId] = useState(null);
   const [menuKey, setMenuKey] = useState(null);
@@ -27,16 +25,16 @@ export function ConversationScreen({ id }) {
   const onReply = canWrite ? setReplyToId : undefined;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-bottom}
-      style={styles.fill}
-    >
-      {conversation && <ConversationHeader conversation={conversation} />}
+    <Column grow gap="none">
+      {conversation ? (
+        <ConversationHeader conversation={conversation} />
+      ) : (
+        <ScreenHeader title={t('tabs.messages')} />
+      )}
       <Column grow gap="none">
         <QueryState
           query={query}
+          skeleton={<SkeletonBubbles />}
           isEmpty={() => rows.length === 0}
           empty={{
             icon: 'chat-bubble-outline',
@@ -64,13 +62,12 @@ export function ConversationScreen({ id }) {
           onEndReply={() => setReplyToId(null)}
         />
       )}
+      <KeyboardSpace />
       <MessageMenu
         row={menuRow}
         onReply={onReply}
         onClose={() => setMenuKey(null)}
       />
-    </KeyboardAvoidingView>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -20,6 +20,7 @@ export function ChatList() {
     <>
       <PagedList
         query={inbox}
+        header={<NoAlertsNotice />}
         keyboardDismissMode="on-drag"
         empty={{
           icon: 'chat-bubble-outline',
@@ -37,7 +38,6 @@ export function ChatList() {
           />
         )}
       />
-      <NoAlertsNotice />
       {chosen && (
         <ConversationMenu
           conversation={chosen}

@@ -1,8 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { PersonAvatar } from '@/components/connections/PersonAvatar';
 import {
-  Avatar,
   Badge,
   Column,
   Icon,
@@ -12,7 +12,6 @@ import {
   useIsCramped,
 } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
-import { usePresence } from '@/hooks/messaging/usePresence';
 import { useFormat } from '@/hooks/useLocale';
 import { serverNow } from '@/lib/api/clock';
 import { menuGestures } from '../menuGestures';
@@ -26,7 +25,6 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, partner, unreadCount, muted, isRequest } = conversation;
-  const { online } = usePresence(partner?.id);
   const isToday = isSameDay(activeAt, serverNow());
   const isCramped = useIsCramped(ROOM_FOR_BADGE);
   const request = isRequest && (
@@ -40,12 +38,7 @@ export function ChatRow({ conversation, pending, activeAt, onMenu, onDelete }) {
       {...menuGestures(() => !isSwiped && onMenu(id), t('common.more'))}
       style={styles.row}
     >
-      <Avatar
-        name={partner?.displayName}
-        url={partner?.avatarUrl}
-        size={52}
-        online={online}
-      />
+      <PersonAvatar person={partner} size={52} />
       <Column grow gap="none">
         <Row>
           <Row grow>

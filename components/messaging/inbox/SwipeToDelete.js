@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
+import { I18nManager, PixelRatio, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
@@ -65,7 +65,10 @@ export function SwipeToDelete({ id, onDelete, children }) {
 
 const useStyles = createStyles((colors) => ({
   row: { backgroundColor: colors.background },
-  behind: { width: 112, backgroundColor: colors.dangerSoft },
+  behind: {
+    width: 112 * PixelRatio.getFontScale(),
+    backgroundColor: colors.dangerSoft,
+  },
   action: {
     flex: 1,
     alignItems: 'center',
