@@ -140,6 +140,24 @@ test('a question still waits for its answer after leaving and coming back', asyn
   await expect(page).toHaveURL(/\/threads\/(?!new)/);
 });
 
+test('a first answer that arrives under another page is there on going back', async ({
+  server,
+  model,
+  open,
+}) => {
+  const page = await open('/threads/new', { user: await server.signUp() });
+  const held = model.hold();
+  await ask(page, 'What is a mirror?');
+  await shown(page, 'Make study plan').click();
+  const answered = page.waitForResponse(/messages$/);
+  sendAnswer(await held, 'It reflects light.');
+  await answered;
+
+  await page.goBack();
+  await expect(shown(page, 'It reflects light.')).toBeVisible();
+  await expect(page).toHaveURL(/\/threads\/(?!new)/);
+});
+
 test('a study plan is made, saved, listed and deleted', async ({
   server,
   open,

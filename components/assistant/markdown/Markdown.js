@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 import { Column, Divider, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MONOSPACE } from '@/constants/monospace';
@@ -7,7 +7,7 @@ import { readMarkdown } from '@/lib/assistant/readMarkdown';
 import { viewFlow } from '@/lib/i18n/textFlow';
 import { Spans } from './Spans';
 
-const NARROWEST_COLUMN = 104;
+const narrowestTable = (columns) => columns * 88 * PixelRatio.getFontScale();
 
 /** Basic Markdown as native text, in the text's own direction. HTML stays text. */
 export function Markdown({ text }) {
@@ -89,7 +89,7 @@ function Block({ token, direction }) {
           tabIndex={0}
           contentContainerStyle={[
             styles.table,
-            { minWidth: token.header.length * NARROWEST_COLUMN },
+            { minWidth: narrowestTable(token.header.length) },
           ]}
         >
           {[token.header, ...token.rows].map((cells, row) => (

@@ -1,5 +1,5 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
@@ -28,7 +28,9 @@ export function ThreadScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = useLocalSearchParams();
-  const threadId = id === NEW_THREAD ? undefined : id;
+  const isFocused = useIsFocused();
+  const [startedId, setStartedId] = useState();
+  const threadId = id === NEW_THREAD ? startedId : id;
   const me = useMe();
   const isOnline = useOnline();
   const thread = useThread(threadId).data;
@@ -37,45 +39,54 @@ export function ThreadScreen() {
   const [firstCourseId, setFirstCourseId] = useState(null);
   const { ask, pending, failure } = useQuestion(threadId, (answer) => {
     AccessibilityInfo.announceForAccessibility(t('hakeem.answered'));
-    if (!threadId) navigation.setParams({ id: answer.threadId });
+    setStartedId(answer.threadId);
   });
   const courseId = thread
     ? thread.courseId
     : (pending?.courseId ?? firstCourseId);
   const isAsking = Boolean(pending);
+  const exists = messages.error?.status !== 404;
+
+  // Under another page, a browser's Back button would restore the old URL.
+  useEffect(() => {
+    if (isFocused && threadId && threadId !== id)
+      navigation.setParams({ id: threadId });
+  }, [isFocused, threadId, id, navigation]);
 
   return (
     <>
       <ScreenHeader title={t('tabs.hakeem')} />
-      <ChipRow style={styles.chips}>
-        <CoursePicker
-          chip
-          value={courseId}
-          onChange={(chosen) =>
-            threadId
-              ? tag.mutate({ id, courseId: chosen })
-              : setFirstCourseId(chosen)
-          }
-          universityId={me.universityId}
-          preferred={me.courses}
-          clearLabel={t('hakeem.noCourse')}
-          canAdd={false}
-          disabled={!isOnline || isAsking}
-        />
-        <Chip
-          icon="event"
-          label={t('plans.make')}
-          href={courseId ? `/plans/new?courseId=${courseId}` : '/plans/new'}
-        />
-      </ChipRow>
+      {exists && (
+        <ChipRow style={styles.chips}>
+          <CoursePicker
+            chip
+            value={courseId}
+            onChange={(chosen) =>
+              threadId
+                ? tag.mutate({ id: threadId, courseId: chosen })
+                : setFirstCourseId(chosen)
+            }
+            universityId={me.universityId}
+            preferred={me.courses}
+            clearLabel={t('hakeem.noCourse')}
+            canAdd={false}
+            disabled={!isOnline || isAsking}
+          />
+          <Chip
+            icon="event"
+            label={t('plans.make')}
+            href={courseId ? `/plans/new?courseId=${courseId}` : '/plans/new'}
+          />
+        </ChipRow>
+      )}
       <Column grow>
         <QueryState query={messages}>
           {() => <History messages={messages} pending={pending} />}
         </QueryState>
       </Column>
-      {messages.error?.status !== 404 && (
+      {exists && (
         <QuestionBar
-          draftId={id}
+          draftId={threadId ?? NEW_THREAD}
           isAsking={isAsking}
           failure={failure}
           onAsk={(text) => ask({ courseId, text })}
