@@ -61,6 +61,11 @@ test('a free user who opens a recording gets the Paywall, and no video is reques
   await expectAccessible(page);
   expect(videoRequests).toEqual([]);
 
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await expect(
+    shown(page, 'This account has no active purchase.')
+  ).toBeVisible();
+
   await page.getByRole('button', { name: 'Subscribe to Pro' }).click();
   await untilPlayable(page);
   expect(videoRequests.length).toBeGreaterThan(0);

@@ -150,3 +150,20 @@ test('a slot that was removed by mistake comes back with Undo', async ({
   await button(page, 'Undo').click();
   await expect(shown(page, '09:00–10:30 Gulf time')).toBeVisible();
 });
+
+test('a slot that another student takes first leads back to the open ones', async ({
+  server,
+  open,
+}) => {
+  const tutor = await addTutor(server);
+  const slot = await addSlot(tutor, server.clock.now() + 2 * DAY);
+  const page = await open(
+    `/bookings/new?tutorId=${tutor.id}&slotId=${slot.id}`,
+    { user: await server.signUp() }
+  );
+  await expect(button(page, 'Send request')).toBeVisible();
+  await (await server.signUp()).ok.post('/bookings', { slotId: slot.id });
+  await button(page, 'Send request').click();
+  await button(page, 'Choose another time').click();
+  await expect(shown(page, 'No open slots')).toBeVisible();
+});

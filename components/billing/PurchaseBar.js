@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Footer } from '@/components/ui';
+import { Button, Footer, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { usePurchase, useRestore } from '@/hooks/billing/useBilling';
 import { showToast } from '@/lib/feedback/toast';
@@ -11,17 +11,18 @@ export function PurchaseBar({ tier, onUnlocked }) {
   const restore = useRestore();
 
   function announce(user) {
-    if (!user) return;
-    if (user.tier === 'free') {
-      showToast(t('billing.nothingToRestore'), { icon: 'info-outline' });
-      return;
-    }
+    if (!user || user.tier === 'free') return;
     showToast(t('billing.active', { tier: t(`billing.tiers.${user.tier}`) }));
     if (user.tier !== me.tier) onUnlocked?.();
   }
 
   return (
     <Footer>
+      {restore.isSuccess && me.tier === 'free' && (
+        <Text role="alert" variant="detail" color="muted" center>
+          {t('billing.nothingToRestore')}
+        </Text>
+      )}
       {tier && (
         <Button
           label={t('billing.subscribe', { tier: t(`billing.tiers.${tier}`) })}

@@ -8,7 +8,7 @@ import {
   SheetList,
 } from '@/components/ui';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
-import { useLocalName } from '@/hooks/useLocale';
+import { useLanguage, useLocalName } from '@/hooks/useLocale';
 import { filterUniversities } from '@/lib/catalog/filterUniversities';
 
 export function UniversitySheet({ open, onClose, onPick, ...choices }) {
@@ -40,6 +40,7 @@ function UniversityChoices({
 }) {
   const { t } = useTranslation();
   const localName = useLocalName();
+  const alphabet = new Intl.Collator(useLanguage());
   const [typed, setTyped] = useState('');
   const universities = useAllUniversities();
   const offered = (universities.data ?? []).filter(
@@ -50,7 +51,8 @@ function UniversityChoices({
   const nameOf = ({ name, nameAr }) => localName(name, nameAr);
   // The shorter a matching name, the more of it was typed.
   const byLength = (a, b) => nameOf(a).length - nameOf(b).length;
-  if (typed.trim()) offered.sort(byLength);
+  const byName = (a, b) => alphabet.compare(nameOf(a), nameOf(b));
+  offered.sort(typed.trim() ? byLength : byName);
 
   return (
     <>

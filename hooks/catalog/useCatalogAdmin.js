@@ -32,7 +32,10 @@ export const useRestricted = () =>
   useAdminList(['restricted'], admin.fetchRestricted);
 
 export const useCoverage = () =>
-  useAdminList(['coverage'], admin.fetchCoverage);
+  usePagedQuery({
+    queryKey: ['catalog', 'coverage'],
+    fetchPage: admin.fetchCoverage,
+  });
 
 // Never from the cache: a form starts from it, and would save what is out of date.
 export const useRecord = (type, id) =>

@@ -35,6 +35,8 @@ export function EntryRow({ entry, type = entry.type, ...row }) {
       }
       title={localName(entryName(entry), entry.nameAr)}
       subtitle={detailLine(department, place, reviews)}
+      // Two entries may differ only in their last words.
+      lines={4}
       {...row}
     />
   );

@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, ListRow, Text, UserText } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  Text,
+  useIsCramped,
+  UserText,
+} from '@/components/ui';
 import { useCloseQueueItem } from '@/hooks/catalog/useCatalogAdmin';
 import { useConfirmedMerge } from '@/hooks/catalog/useConfirmedMerge';
 import { useDetailLine } from '@/hooks/useDetailLine';
@@ -15,6 +23,7 @@ export function QueueCard({
   const { t } = useTranslation();
   const detailLine = useDetailLine();
   const format = useFormat();
+  const isCramped = useIsCramped(340);
   const close = useCloseQueueItem();
   const mergeInto = useConfirmedMerge('professor');
 
@@ -38,6 +47,8 @@ export function QueueCard({
             other.department,
             t('ratings.reviews', { count: other.reviewCount })
           )}
+          lines={4}
+          actionsBelow={isCramped}
           actions={
             <Button
               compact

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
   Field,
   FormScreen,
@@ -22,6 +23,8 @@ import { serverNow } from '@/lib/api/clock';
 import { goBack } from '@/lib/navigation/goBack';
 import { LessonCard } from './LessonCard';
 
+const SLOT_IS_GONE = ['slot_taken', 'slot_passed'];
+
 function BookingForm({ tutor, slotId }) {
   const { t } = useTranslation();
   const request = useRequestBooking();
@@ -35,16 +38,17 @@ function BookingForm({ tutor, slotId }) {
     },
   });
 
+  const anotherTime = {
+    label: t('tutoring.request.other'),
+    onPress: () => goBack(`/tutors/${tutor.id}`),
+  };
+
   if (!slot) {
-    const action = {
-      label: t('tutoring.request.other'),
-      onPress: () => goBack(`/tutors/${tutor.id}`),
-    };
     return (
       <EmptyState
         icon="event-busy"
         title={t('tutoring.request.gone')}
-        action={action}
+        action={anotherTime}
       />
     );
   }
@@ -58,6 +62,11 @@ function BookingForm({ tutor, slotId }) {
       form={form}
       submitLabel={t('tutoring.request.send')}
       guardChanges
+      footer={
+        SLOT_IS_GONE.includes(request.error?.code) && (
+          <Button compact variant="plain" {...anotherTime} />
+        )
+      }
     >
       <LessonCard
         person={tutor}
