@@ -1,4 +1,4 @@
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useModeratorList } from '@/hooks/moderation/useModeratorList';
 import { useWrite } from '@/hooks/useWrite';
 import {
   fetchReportedAnswers,
@@ -16,11 +16,7 @@ export const useReportAnswer = (threadId) =>
   });
 
 export const useReportedAnswers = () =>
-  usePagedQuery({
-    queryKey: REPORTS_KEY,
-    fetchPage: fetchReportedAnswers,
-    meta: { persist: false },
-  });
+  useModeratorList(REPORTS_KEY, fetchReportedAnswers);
 
 export const useMarkReviewed = () =>
   useWrite({ mutationFn: markReviewed, invalidates: [REPORTS_KEY] });

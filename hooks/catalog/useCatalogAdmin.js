@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useModeratorList } from '@/hooks/moderation/useModeratorList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useWrite } from '@/hooks/useWrite';
 import * as admin from '@/lib/catalog/adminService';
@@ -18,7 +19,7 @@ const useCatalogWrite = (mutationFn) =>
   useWrite({ mutationFn, invalidates: EVERYWHERE });
 
 const useAdminList = (key, fetchPage) =>
-  usePagedQuery({ queryKey: ['catalog', 'admin', ...key], fetchPage, meta });
+  useModeratorList(['catalog', 'admin', ...key], fetchPage);
 
 export const useQueue = (kind) =>
   useAdminList(['queue', kind], (cursor) => admin.fetchQueue(kind, cursor));
