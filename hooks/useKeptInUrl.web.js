@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation, useRoute } from 'expo-router';
 import { useCallback } from 'react';
 
-// New parameters redraw the navigator, which is too much for every keystroke.
-const PAUSE = 500;
+// New parameters redraw the navigator, which must hold up neither typing nor the tap on a result.
+const PAUSE = 3000;
 
 /** Copies `params` into the URL once they stand still, so that a reload finds them. */
 export function useKeptInUrl(params) {
