@@ -145,4 +145,12 @@ test('a wrong password does not delete the account, and the right one does', asy
   await button(page, 'Delete my account').click();
   await expect(page).toHaveURL('/sign-in');
   expect((await user.get('/me')).status).toBe(401);
+
+  // The toast that says so stays clear of both buttons below it.
+  const toast = page.getByRole('alert');
+  const gap = async () => {
+    const { y, height } = await toast.boundingBox();
+    return (await button(page, 'Sign in').boundingBox()).y - (y + height);
+  };
+  await expect.poll(gap).toBeGreaterThan(0);
 });

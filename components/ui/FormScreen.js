@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { revealFocused } from '@/lib/keyboard/revealFocused';
+import { useFooterHeight } from '@/stores/overlays';
 import { Footer } from './Footer';
 import { FormError } from './FormError';
 import { ScrollScreen } from './ScrollScreen';
@@ -28,7 +29,7 @@ export function FormScreen({
 }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(bottom);
+  const footerHeight = useFooterHeight();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful, submitCount } =
     useFormState({
       control: form.control,
@@ -52,11 +53,7 @@ export function FormScreen({
       >
         {children}
       </ScrollScreen>
-      <Footer
-        onLayout={({ nativeEvent }) =>
-          setFooterHeight(nativeEvent.layout.height)
-        }
-      >
+      <Footer>
         <FormError form={form} />
         {hasFieldErrors && (
           <Text variant="detail" color="danger" center>

@@ -4,19 +4,19 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
-import { useOverlays } from '@/stores/overlays';
+import { useFooterHeight, useOverlays } from '@/stores/overlays';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Clears the tab bar, or a footer with its button.
-const BAR_CLEARANCE = 88;
+const TALLEST_TAB_BAR = 80;
 
 /** Draws the current toast at the foot. Each sheet has a host too, above it, and the topmost one draws. */
 export function ToastHost({ sheetId }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isTopmost = useOverlays(({ sheetIds }) => sheetIds.at(-1) === sheetId);
+  const bar = Math.max(useFooterHeight(), bottom + TALLEST_TAB_BAR);
   const current = useToaster().toasts.find(({ visible }) => visible);
   if (!current || !isTopmost) return null;
   const { icon, action } = current.meta;
@@ -34,7 +34,7 @@ export function ToastHost({ sheetId }) {
       enabled={!sheetId}
       style={[
         styles.layer,
-        sheetId ? { top: top + SPACE.sm } : { bottom: bottom + BAR_CLEARANCE },
+        sheetId ? { top: top + SPACE.sm } : { bottom: bar + SPACE.sm },
       ]}
     >
       <View role="alert" style={styles.toast}>
