@@ -28,7 +28,6 @@ export function SuggestedReviews() {
             leading={<Avatar name={professor.name} size={40} />}
             title={professor.name}
             subtitle={courseName(course)}
-            lines={1}
             trailing={
               <Column>
                 <Badge icon="star" tone="brand" label={t('pages.rate')} />

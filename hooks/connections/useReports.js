@@ -1,4 +1,4 @@
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useModeratorList } from '@/hooks/moderation/useModeratorList';
 import { useWrite } from '@/hooks/useWrite';
 import {
   dismissReport,
@@ -13,18 +13,11 @@ import { PEOPLE_KEY } from './keys';
 const QUEUE_KEY = ['admin', 'people'];
 const invalidates = [['admin'], PEOPLE_KEY];
 
-// A ruling erases a reported message, so the queue leaves no copy on the device.
-const useQueue = (name, fetchPage) =>
-  usePagedQuery({
-    queryKey: [...QUEUE_KEY, name],
-    fetchPage,
-    staleTime: 0,
-    meta: { persist: false },
-  });
-
 export const useReport = () => useWrite({ mutationFn: report });
-export const useReportQueue = () => useQueue('reports', fetchReports);
-export const useSuspended = () => useQueue('suspended', fetchSuspended);
+export const useReportQueue = () =>
+  useModeratorList([...QUEUE_KEY, 'reports'], fetchReports);
+export const useSuspended = () =>
+  useModeratorList([...QUEUE_KEY, 'suspended'], fetchSuspended);
 export const useDismissReport = () =>
   useWrite({ mutationFn: dismissReport, invalidates });
 export const useSuspend = () => useWrite({ mutationFn: suspend, invalidates });
