@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import {
   Chip,
@@ -19,6 +19,7 @@ import {
   useThreadMessages,
 } from '@/hooks/assistant/useThreads';
 import { useOnline } from '@/hooks/useOnline';
+import { announce } from '@/lib/feedback/announce';
 import { NEW_THREAD } from '@/stores/questionDrafts';
 import { History } from './History';
 import { QuestionBar } from './QuestionBar';
@@ -38,7 +39,7 @@ export function ThreadScreen() {
   const tag = useTagThread();
   const [firstCourseId, setFirstCourseId] = useState(null);
   const { ask, pending, failure } = useQuestion(threadId, (answer) => {
-    AccessibilityInfo.announceForAccessibility(t('hakeem.answered'));
+    announce(t('hakeem.answered'));
     setStartedId(answer.threadId);
   });
   const courseId = thread

@@ -41,6 +41,19 @@ export function Bubble({
         startsRun && (isMine ? styles.myFirst : styles.theirFirst),
       ]}
     >
+      {startsRun && (
+        // The eye tells the sender by the bubble's side.
+        <Box
+          accessible
+          role="img"
+          aria-label={
+            isMine
+              ? t('chat.you')
+              : (partner?.displayName ?? t('people.deleted'))
+          }
+          style={styles.sender}
+        />
+      )}
       {replyTo && (
         <Box style={styles.inset}>
           <Quote
@@ -112,6 +125,7 @@ const useStyles = createStyles((colors) => ({
   theirs: { backgroundColor: colors.fill },
   myFirst: { borderTopEndRadius: SPACE.xs },
   theirFirst: { borderTopStartRadius: SPACE.xs },
+  sender: { position: 'absolute', width: 1, height: 1 },
   inset: { marginHorizontal: -SPACE.xs, marginTop: 1, marginBottom: SPACE.xs },
   // The time shares the line of a short message, and drops under a long one.
   body: {

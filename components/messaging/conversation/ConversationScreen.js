@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, QueryState, ScreenHeader } from '@/components/ui';
 import { useConversation } from '@/hooks/messaging/useConversation';
+import { useSpokenArrivals } from '@/hooks/messaging/useSpokenArrivals';
 import { ConversationFoot } from './ConversationFoot';
 import { ConversationHeader } from './ConversationHeader';
 import { KeyboardSpace } from './KeyboardSpace';
@@ -12,6 +13,7 @@ import { SkeletonBubbles } from './SkeletonBubbles';
 export function ConversationScreen({ id }) {
   const { t } = useTranslation();
   const { conversation, query } = useConversation(id);
+  useSpokenArrivals(conversation);
   const [replyToId, setReplyToId] = useState(null);
   const [menuKey, setMenuKey] = useState(null);
 
