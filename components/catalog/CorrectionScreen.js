@@ -14,7 +14,7 @@ import { correctionSchema, ENTRY_TYPES, MAX_LENGTH } from '@/domain/catalog';
 import { useEntry, useSuggestCorrection } from '@/hooks/catalog/useCatalog';
 import { useLocalName } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { entryName } from '@/lib/catalog/links';
+import { entryName } from '@/lib/catalog/names';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { pageHref } from '@/lib/navigation/links';

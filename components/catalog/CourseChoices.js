@@ -14,6 +14,7 @@ import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { titleOf } from '@/lib/catalog/names';
 import { NewCourseForm } from './NewCourseForm';
 
 const distinct = (courses) => [
@@ -97,7 +98,7 @@ export function CourseChoices({
           <OptionRow
             title={course.code}
             subtitle={detailLine(
-              course.title,
+              titleOf(course),
               !universityId &&
                 localName(course.universityName, course.universityNameAr)
             )}

@@ -12,8 +12,8 @@ import {
   rememberCourse,
   useCoursesById,
 } from '@/hooks/catalog/usePickerOptions';
+import { courseName } from '@/lib/catalog/names';
 import { CourseChoices } from './CourseChoices';
-import { courseName } from './courseName';
 
 /** An input whose value is a course's id, or with `multiple` a list of ids. */
 export function CoursePicker({

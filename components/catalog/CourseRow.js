@@ -1,6 +1,7 @@
 import { Avatar, ListRow } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { titleOf } from '@/lib/catalog/names';
 import { pageHref } from '@/lib/navigation/links';
 
 /** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */
@@ -16,7 +17,7 @@ export function CourseRow({ course, hideUniversity, ...row }) {
       href={pageHref('course', course.id)}
       leading={<Avatar icon="menu-book" square />}
       title={course.title}
-      subtitle={detailLine(course.code, university)}
+      subtitle={detailLine(titleOf(course) && course.code, university)}
       {...row}
     />
   );

@@ -10,19 +10,20 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { titleOf } from '@/lib/catalog/names';
 import { pageHref, withParams } from '@/lib/navigation/links';
 
 const PROFESSORS_SHOWN = 3;
 
 /** A course and its best professors, each with their score for that course. */
 export function MyCourseCard({ course, universityId, isLoading }) {
-  const { id, code, title, professors } = course;
+  const { id, code, professors } = course;
 
   return (
     <Card flush style={styles.card}>
       <ListRow
         title={code}
-        subtitle={title}
+        subtitle={titleOf(course)}
         lines={1}
         href={pageHref('course', id)}
       />

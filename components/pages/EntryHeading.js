@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, Text, Touchable } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
+import { titleOf } from '@/lib/catalog/names';
 import { pageHref } from '@/lib/navigation/links';
 import { EntryAvatar } from './EntryAvatar';
 
@@ -13,7 +14,7 @@ export function EntryHeading({ type, entry, compact }) {
   const { university } = entry;
   const detail = {
     professor: () => entry.department,
-    course: () => entry.code,
+    course: () => titleOf(entry) && entry.code,
     university: () => t(`emirates.${entry.emirate}`),
   }[type]();
 

@@ -15,6 +15,7 @@ import {
 import { SPACE } from '@/constants/layout';
 import { useChosenFirst } from '@/hooks/useChosenFirst';
 import { useOnline } from '@/hooks/useOnline';
+import { titleOf } from '@/lib/catalog/names';
 import { pageHref } from '@/lib/navigation/links';
 
 export function CourseFilter({ courses, courseId }) {
@@ -60,7 +61,7 @@ export function CoursesTaught({ courses }) {
                   {code}
                 </Text>
                 <Text variant="detail" color="muted" numberOfLines={1}>
-                  {title}
+                  {titleOf({ code, title })}
                 </Text>
               </Column>
               <ScoreChip value={overall} />

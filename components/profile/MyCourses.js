@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { courseName } from '@/components/catalog/courseName';
 import { Card, Column, ListRow, SectionTitle } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
+import { courseName } from '@/lib/catalog/names';
 
 export function MyCourses() {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { courseName } from '@/components/catalog/courseName';
 import {
   Avatar,
   Badge,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useReviewSuggestions } from '@/hooks/reviews/useReviewLists';
+import { courseName } from '@/lib/catalog/names';
 import { formHref } from '@/lib/navigation/links';
 
 /** The professors of my courses whom I have not rated. Nothing, if there are none. */

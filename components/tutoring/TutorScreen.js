@@ -22,6 +22,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useOpenConversation } from '@/hooks/messaging/useOpenConversation';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { titleOf } from '@/lib/catalog/names';
 import { OpenSlots } from './OpenSlots';
 import { TutorRating } from './TutorSummary';
 
@@ -60,7 +61,7 @@ function About({ tutor, isMe }) {
           <ListRow
             key={id}
             title={code}
-            subtitle={title}
+            subtitle={titleOf({ code, title })}
             href={`/courses/${id}`}
           />
         ))}

@@ -59,9 +59,11 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     start: GUTTER,
     end: GUTTER,
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
   },
   toast: {
+    flexShrink: 1,
     maxWidth: 480,
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,7 +74,12 @@ const useStyles = createStyles((colors) => ({
     boxShadow: '0 4px 16px #00000033',
     pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingVertical: SPACE.md, pointerEvents: 'none' },
+  message: {
+    flexShrink: 1,
+    minWidth: 0,
+    paddingVertical: SPACE.md,
+    pointerEvents: 'none',
+  },
   action: {
     minHeight: TARGET,
     minWidth: TARGET,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { entryName } from '@/lib/catalog/links';
+import { entryName } from '@/lib/catalog/names';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { useMerge } from './useCatalogAdmin';

@@ -6,7 +6,3 @@ export const editHref = (type, id) =>
 
 export const importHref = (university) =>
   withParams('/admin/import', { university });
-
-/** A professor's or university's name, or a course's code and title. */
-export const entryName = ({ name, code, title }) =>
-  code ? `${code} ${title}` : name;

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { courseName } from '@/components/catalog/courseName';
 import {
   Badge,
   Button,
@@ -20,6 +19,7 @@ import {
 } from '@/hooks/assistant/usePlans';
 import { useFormat } from '@/hooks/useLocale';
 import { toLocalDate } from '@/lib/assistant/calendarDate';
+import { courseName } from '@/lib/catalog/names';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';

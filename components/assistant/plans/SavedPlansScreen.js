@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { courseName } from '@/components/catalog/courseName';
 import {
   Avatar,
   IconButton,
@@ -10,6 +9,7 @@ import {
 import { useSavedPlans } from '@/hooks/assistant/usePlans';
 import { useFormat } from '@/hooks/useLocale';
 import { toLocalDate } from '@/lib/assistant/calendarDate';
+import { courseName } from '@/lib/catalog/names';
 
 export function SavedPlansScreen() {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import { ENTRY_TYPES } from '@/domain/catalog';
 import { useSearch } from '@/hooks/search/useSearch';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useTypedSearch } from '@/hooks/search/useTypedSearch';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { editHref } from '@/lib/catalog/links';
 import { ListSearch } from '../lists/ListSearch';
@@ -28,9 +28,8 @@ const KINDS = Object.keys(LISTS);
 
 export function CatalogAdminScreen() {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
-  const q = useDebounced(typed.trim());
+  const { q, field } = useTypedSearch();
   const matches = useSearch({ q });
   const add = { label: t('catalog.add.any'), onPress: () => setAdding(true) };
 
@@ -40,11 +39,7 @@ export function CatalogAdminScreen() {
         title={t('catalog.title')}
         actions={<IconButton icon="add" {...add} />}
       />
-      <ListSearch
-        label={t('catalog.findToEdit')}
-        value={typed}
-        onChange={setTyped}
-      />
+      <ListSearch label={t('catalog.findToEdit')} {...field} />
       {q ? (
         <PagedList
           query={matches}

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
-import { editHref, entryName } from '@/lib/catalog/links';
+import { editHref } from '@/lib/catalog/links';
+import { entryName } from '@/lib/catalog/names';
 
 export const ENTRY_ICONS = {
   professor: 'person',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, ListRow, SectionTitle } from '@/components/ui';
+import { titleOf } from '@/lib/catalog/names';
 import { PersonRow } from '../PersonRow';
 
 /** A person's courses, if they chose to show them, and our mutual connections. */
@@ -20,7 +21,7 @@ export function CommonGround({
               <ListRow
                 key={course.id}
                 title={course.code}
-                subtitle={course.title}
+                subtitle={titleOf(course)}
                 href={`/courses/${course.id}`}
                 trailing={course.shared && !isMe ? shared : undefined}
               />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { courseName } from '@/components/catalog/courseName';
 import { Avatar, ListRow, ScoreChip } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useEntry } from '@/hooks/catalog/useCatalog';
 import { useLocalName } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { entryName } from '@/lib/catalog/names';
 
 /** A link to one of our professors or courses. It has its height before it loads. */
 export function PageCard({ page, ...gestures }) {
@@ -13,7 +13,7 @@ export function PageCard({ page, ...gestures }) {
   const localName = useLocalName();
   const isCourse = page.kind === 'courses';
   const { data } = useEntry(isCourse ? 'course' : 'professor', page.id);
-  const name = data && (isCourse ? courseName(data) : data.name);
+  const name = data && entryName(data);
   const university = data?.university;
 
   return (

@@ -1,3 +1,0 @@
-/** Such as "MTH 103 · Calculus I". */
-export const courseName = ({ code, title }) =>
-  [code, title].filter(Boolean).join(' · ');
