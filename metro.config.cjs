@@ -33,7 +33,6 @@ const UNUSED = [
   // The camera's barcode scanner in a browser, which is a bundle of its own.
   /node_modules\/barcode-detector\//,
   // Components that their packages only re-export.
-  /react-i18next\/dist\/es\/(Icu)?Trans(WithoutContext)?\.js$/,
   /gesture-handler\/src\/components\/(Swipeable|DrawerLayout|Pressable\/index)\.tsx?$/,
   /keyboard-controller\/src\/components\/KeyboardToolbar\/index\.tsx$/,
 ];

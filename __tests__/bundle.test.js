@@ -4,7 +4,6 @@ import path from 'node:path';
 // Jest sees whole packages, so a screen's test would pass with an export that
 // metro.config.cjs has emptied, and the screen would then crash on a phone.
 const EMPTIED_IMPORTS = {
-  'react-i18next': /\b((Icu)?Trans(WithoutContext)?|nodesToString)\b/,
   'react-native-gesture-handler': /\b(Swipeable|DrawerLayout|Pressable)\b/,
   'react-native-keyboard-controller': /KeyboardToolbar/,
   'react-native-reanimated': /\w(In|Out)([A-Z]|\b)|Transition\b/,

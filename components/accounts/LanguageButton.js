@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setLanguage } from '@/stores/settings';
 
 /** Offers the other language, by its own name. */

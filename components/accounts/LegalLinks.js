@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function LegalLinks({ pages }) {
   const { t } = useTranslation();

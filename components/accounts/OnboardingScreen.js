@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { PhotoPicker } from '@/components/profile/PhotoPicker';
 import { StudyFields, studyValuesOf } from '@/components/profile/StudyFields';
 import {
@@ -14,6 +13,7 @@ import { useSignOut } from '@/hooks/accounts/useAuth';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useUpdateProfile } from '@/hooks/accounts/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();

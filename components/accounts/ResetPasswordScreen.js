@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Field,
@@ -15,6 +14,7 @@ import {
 } from '@/hooks/accounts/useAuth';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import logo from '@/assets/logo.png';
 import {
@@ -14,6 +13,7 @@ import { SPACE } from '@/constants/layout';
 import { signInSchema } from '@/domain/accounts';
 import { useSignIn } from '@/hooks/accounts/useAuth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LanguageButton } from './LanguageButton';
 
 export function SignInScreen() {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
 import { Column, Field, FormScreen, ScreenHeader, Text } from '@/components/ui';
 import { signUpSchema } from '@/domain/accounts';
 import { useSignUp } from '@/hooks/accounts/useAuth';
 import { useLanguage } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LegalLinks } from './LegalLinks';
 
 export function SignUpScreen() {

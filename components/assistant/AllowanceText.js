@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
 import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function AllowanceText(props) {
   const { t } = useTranslation();

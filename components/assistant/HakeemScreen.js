@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Avatar,
@@ -19,6 +18,7 @@ import { useAllowance } from '@/hooks/assistant/useAllowance';
 import { useDeleteThread, useThreads } from '@/hooks/assistant/useThreads';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 import { AllowanceText } from './AllowanceText';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -14,6 +13,7 @@ import {
   useReportedAnswers,
 } from '@/hooks/assistant/useAnswerReports';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { Markdown } from './markdown/Markdown';
 

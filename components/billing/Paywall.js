@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Column,
   Notice,
@@ -12,6 +11,7 @@ import { DAILY_MESSAGES, PAID_TIERS, tierIncludes } from '@/domain/tiers';
 import { useMe, useMeQuery } from '@/hooks/accounts/useMe';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useTiers } from '@/hooks/billing/useBilling';
+import { useTranslation } from '@/hooks/useTranslation';
 import { PurchaseBar } from './PurchaseBar';
 import { TierCard } from './TierCard';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button, Footer, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { usePurchase, useRestore } from '@/hooks/billing/useBilling';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 
 export function PurchaseBar({ tier, onUnlocked }) {

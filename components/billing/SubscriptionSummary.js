@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, Card, ListRow } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function SubscriptionSummary() {
   const { t } = useTranslation();

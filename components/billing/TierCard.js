@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Icon, Row, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function TierCard({ offer, selected, onPress }) {
   const { t } = useTranslation();

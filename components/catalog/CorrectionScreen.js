@@ -1,5 +1,4 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import {
   Column,
   Field,
@@ -14,6 +13,7 @@ import { correctionSchema, ENTRY_TYPES, MAX_LENGTH } from '@/domain/catalog';
 import { useEntry, useSuggestCorrection } from '@/hooks/catalog/useCatalog';
 import { useLocalName } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { entryName } from '@/lib/catalog/names';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';

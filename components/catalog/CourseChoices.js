@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -14,6 +13,7 @@ import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { titleOf } from '@/lib/catalog/names';
 import { NewCourseForm } from './NewCourseForm';
 

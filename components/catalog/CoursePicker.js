@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Chip,
@@ -12,6 +11,7 @@ import {
   rememberCourse,
   useCoursesById,
 } from '@/hooks/catalog/usePickerOptions';
+import { useTranslation } from '@/hooks/useTranslation';
 import { courseName } from '@/lib/catalog/names';
 import { CourseChoices } from './CourseChoices';
 

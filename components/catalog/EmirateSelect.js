@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Select } from '@/components/ui';
 import { EMIRATES } from '@/domain/emirates';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** An input whose value is an emirate. As a filter `chip` it can be cleared. */
 export function EmirateSelect(props) {

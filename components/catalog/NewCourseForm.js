@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Column,
@@ -9,6 +8,7 @@ import {
 import { newCourseSchema } from '@/domain/catalog';
 import { useAddCourse } from '@/hooks/catalog/usePickerOptions';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Starts from what the student `typed`: a code if it has a digit, else a title. */
 export function NewCourseForm({ universityId, typed, onAdded, onCancel }) {

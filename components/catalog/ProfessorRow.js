@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ScoreChip, Text } from '@/components/ui';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pageHref } from '@/lib/navigation/links';
 
 /** Give `hideUniversity` in a list of one university. Other props go to `ListRow`. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SelectTrigger } from '@/components/ui';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useSession } from '@/stores/session';
 import { UniversitySheet } from './UniversitySheet';
 

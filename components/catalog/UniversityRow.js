@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow, ScoreChip } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pageHref } from '@/lib/navigation/links';
 import { UniversityLogo } from './UniversityLogo';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Column,
   OptionRow,
@@ -9,6 +8,7 @@ import {
 } from '@/components/ui';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useLanguage, useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { filterUniversities } from '@/lib/catalog/filterUniversities';
 
 export function UniversitySheet({ open, onClose, onPick, ...choices }) {

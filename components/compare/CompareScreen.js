@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { UniversitySheet } from '@/components/catalog/UniversitySheet';
 import { ShareButton } from '@/components/pages/ShareButton';
 import { TypeChoice } from '@/components/ratings/TypeChoice';
@@ -13,6 +12,7 @@ import {
 } from '@/components/ui';
 import { comparedIds, MAX_COMPARED, MIN_COMPARED } from '@/domain/comparison';
 import { useCompared } from '@/hooks/reviews/useTargetPage';
+import { useTranslation } from '@/hooks/useTranslation';
 import { compareHref } from '@/lib/navigation/links';
 import { ComparedHeads } from './ComparedHeads';
 import { ComparisonTable } from './ComparisonTable';

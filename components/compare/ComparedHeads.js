@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EntryAvatar } from '@/components/pages/EntryAvatar';
 import {
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pageHref } from '@/lib/navigation/links';
 
 const ROOM_FOR_A_NAME = 90;

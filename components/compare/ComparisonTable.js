@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, ProgressBar, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { comparisonRows } from '@/domain/comparison';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { scaleEnds } from '@/lib/reviews/scaleEnds';
 
 export function ComparisonTable({ type, entries }) {

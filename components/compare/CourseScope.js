@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useCoursePage } from '@/hooks/reviews/useTargetPage';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Says that the numbers are for one course, and widens them to all when pressed. */
 export function CourseScope({ courseId }) {

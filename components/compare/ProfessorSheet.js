@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProfessorRow } from '@/components/catalog/ProfessorRow';
 import { Column, SearchField, Sheet, SheetList } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
@@ -7,6 +6,7 @@ import { useRankings } from '@/hooks/reviews/useReviewLists';
 import { useCoursePage } from '@/hooks/reviews/useTargetPage';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Picks a professor to compare with `beside`, if there is one yet. */
 export function ProfessorSheet({ open, onClose, onPick, ...choices }) {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button, PagedList, ScreenHeader, useIsCramped } from '@/components/ui';
 import { useBlock, useBlocked } from '@/hooks/connections/useBlock';
+import { useTranslation } from '@/hooks/useTranslation';
 import { PersonRow } from './PersonRow';
 
 export function BlockedScreen() {

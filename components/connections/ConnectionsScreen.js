@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ListChoice, PagedList, ScreenHeader } from '@/components/ui';
 import {
   useConnectionCounts,
   useConnections,
 } from '@/hooks/connections/useConnections';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { ConnectableRow } from './ConnectableRow';
 

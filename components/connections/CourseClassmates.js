@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -11,6 +10,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useClassmates } from '@/hooks/connections/usePeople';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ConnectableRow } from './ConnectableRow';
 import { FindableNotice } from './FindableNotice';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useUpdateProfile } from '@/hooks/accounts/useProfile';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Offers "Let classmates find me" to a student who has it off. */
 export function FindableNotice({ style }) {

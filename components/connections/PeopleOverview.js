@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, ListRow, PagedList, SectionTitle } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
@@ -7,6 +6,7 @@ import {
   useConnections,
 } from '@/hooks/connections/useConnections';
 import { useSuggestions } from '@/hooks/connections/usePeople';
+import { useTranslation } from '@/hooks/useTranslation';
 import { reasonFor } from '@/lib/connections/describe';
 import { ConnectableRow } from './ConnectableRow';
 import { FindableNotice } from './FindableNotice';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/ui';
 import { usePeopleSearch } from '@/hooks/connections/usePeople';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ConnectableRow } from './ConnectableRow';
 
 const renderConnectable = (person) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, SearchBar } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { PeopleOverview } from './PeopleOverview';
 import { PeopleResults } from './PeopleResults';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/moderation/ReasonSheet';
 import { useReport } from '@/hooks/connections/useReports';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Reports the message `messageId`, or else the user `userId`. */
 export function ReportSheet({ userId, messageId, ...sheet }) {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useConnect, useDisconnect } from '@/hooks/connections/useConnections';
 import { useOpenConversation } from '@/hooks/messaging/useOpenConversation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 

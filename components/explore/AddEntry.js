@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NewCourseSheet } from '@/components/catalog/NewCourseSheet';
 import { Avatar, Button, ListRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useBrowsedUniversity } from '@/hooks/search/useBrowsing';
+import { useTranslation } from '@/hooks/useTranslation';
 import { withParams } from '@/lib/navigation/links';
 
 /** The way to add what is missing, starting from `typed`: a button, or a list's last row. */

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
 import {
@@ -18,6 +17,7 @@ import {
   useSimilarProfessors,
 } from '@/hooks/search/useAddProfessor';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { pageHref } from '@/lib/navigation/links';
 import { LikelyMatches } from './LikelyMatches';

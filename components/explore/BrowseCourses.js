@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { CourseRow } from '@/components/catalog/CourseRow';
 import { PagedList } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useBrowsedUniversity } from '@/hooks/search/useBrowsing';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AddEntry } from './AddEntry';
 import { Filters } from './Filters';
 import { RecentSearches } from './RecentSearches';

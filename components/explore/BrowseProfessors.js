@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ProfessorRow } from '@/components/catalog/ProfessorRow';
 import { PagedList } from '@/components/ui';
 import { useRankings } from '@/hooks/reviews/useReviewLists';
@@ -8,6 +7,7 @@ import {
   useProfessorsAt,
 } from '@/hooks/search/useBrowsing';
 import { useDetailLine } from '@/hooks/useDetailLine';
+import { useTranslation } from '@/hooks/useTranslation';
 import { withParams } from '@/lib/navigation/links';
 import { AddEntry } from './AddEntry';
 import { Filters } from './Filters';

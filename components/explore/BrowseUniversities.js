@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { UniversityRow } from '@/components/catalog/UniversityRow';
 import { PagedList } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
 import { useRankings } from '@/hooks/reviews/useReviewLists';
 import { useLanguage, useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { compareHref, withParams } from '@/lib/navigation/links';
 import { byEmirate } from '@/lib/search/byEmirate';
 import { AddEntry } from './AddEntry';

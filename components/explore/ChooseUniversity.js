@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { UniversityRow } from '@/components/catalog/UniversityRow';
 import { PagedList } from '@/components/ui';
 import { useAllUniversities } from '@/hooks/catalog/usePickerOptions';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setUniversity } from '@/stores/explore';
 import { Filters } from './Filters';
 import { Section } from './Section';

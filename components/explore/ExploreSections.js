@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PageRehearsal } from '@/components/pages/PageRehearsal';
 import {
   IconButton,
@@ -7,6 +6,7 @@ import {
   SearchBar,
   SectionTabs,
 } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setSearchText, useExplore } from '@/stores/explore';
 import { rememberSearch } from '@/stores/recentSearches';
 

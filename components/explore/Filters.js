@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
 import { EmirateSelect } from '@/components/catalog/EmirateSelect';
 import { ChipRow } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setEmirate, setUniversity, useExplore } from '@/stores/explore';
 
 export function Filters({ emirateOnly }) {

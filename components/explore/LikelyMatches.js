@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ProfessorRow } from '@/components/catalog/ProfessorRow';
 import { Card, Column, Notice } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function LikelyMatches({ professors }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
+import { useTranslation } from '@/hooks/useTranslation';
 import { titleOf } from '@/lib/catalog/names';
 import { pageHref, withParams } from '@/lib/navigation/links';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Notice, Shelf } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useTranslation } from '@/hooks/useTranslation';
 import { MyCourseCard } from './MyCourseCard';
 import { Section } from './Section';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setSearchText } from '@/stores/explore';
 import {
   clearRecentSearches,

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button, PagedList } from '@/components/ui';
 import { useLikelyProfessor } from '@/hooks/reviews/useTargetPage';
 import { useBetterMatches, useSearch } from '@/hooks/search/useSearch';
+import { useTranslation } from '@/hooks/useTranslation';
 import { clearFilters } from '@/stores/explore';
 import { AddEntry } from './AddEntry';
 import { Filters } from './Filters';

@@ -1,6 +1,5 @@
 import * as Linking from 'expo-linking';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '@/components/accounts/LegalLinks';
 import {
   Button,
@@ -13,6 +12,7 @@ import {
 } from '@/components/ui';
 import { LEGAL_PAGES } from '@/constants/navigation';
 import { useMeta } from '@/hooks/accounts/useMeta';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function LegalScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Card, IconButton, ListRow, UserText } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { SECOND } from '@/domain/time';
 import { openAlert } from '@/hooks/messaging/useAlerts';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const SHOWN_FOR = 5 * SECOND;
 

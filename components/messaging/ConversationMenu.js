@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/connections/ReportSheet';
 import { ActionSheet } from '@/components/ui';
 import { useBlock } from '@/hooks/connections/useBlock';
@@ -8,6 +7,7 @@ import {
   useDeleteConversation,
   useMute,
 } from '@/hooks/messaging/useChatActions';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** What can be done with a whole conversation, from the list or from inside it. */
 export function ConversationMenu({ conversation, open, onClose, onDeleted }) {

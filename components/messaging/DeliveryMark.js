@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Box, Icon } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const MARKS = {
   sending: { name: 'schedule', color: 'muted' },

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { PagedList, ScreenHeader } from '@/components/ui';
 import { useAuditLog } from '@/hooks/moderation/useModeration';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AuditRow } from './AuditRow';
 
 export function AuditLogScreen() {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconButton, ListRow, Text, UserText } from '@/components/ui';
 import { useUndoRuling } from '@/hooks/moderation/useModeration';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { factsOfEntry, hrefOfEntry } from '@/lib/moderation/auditEntries';
 
 const ICONS = {

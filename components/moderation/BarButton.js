@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { useBar } from '@/hooks/moderation/useModeration';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 
 /** Bars a review's author after a question, or lifts the bar set through it. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Card, PagedList, Text, UserText } from '@/components/ui';
 import { useBars } from '@/hooks/moderation/useModeration';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { BarButton } from './BarButton';
 
 const keyOf = ({ reviewId }) => reviewId;

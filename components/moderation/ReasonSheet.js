@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Field,
   FormError,
@@ -9,6 +8,7 @@ import {
 } from '@/components/ui';
 import { MAX_REPORT_DETAILS, reportFormSchema } from '@/domain/reports';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { REPORT_TOPICS, writeReason } from '@/lib/moderation/reasons';
 

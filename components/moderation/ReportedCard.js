@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewBody } from '@/components/reviews/ReviewBody';
 import {
@@ -13,6 +12,7 @@ import {
 import { SPACE } from '@/constants/layout';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pageHref } from '@/lib/navigation/links';
 import { BarButton } from './BarButton';
 import { Reports } from './Reports';

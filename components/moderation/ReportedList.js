@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Footer, PagedList, Row, Text } from '@/components/ui';
 import { MAX_RULED_AT_ONCE } from '@/domain/reviews';
 import {
   useReportedReviews,
   useRuling,
 } from '@/hooks/moderation/useModeration';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ReportedCard } from './ReportedCard';
 import { RulingButtons } from './RulingButtons';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Column, Text, UserText } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readReason } from '@/lib/moderation/reasons';
 
 /** Each different reason once, with how often it was given. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/ui';
 import { DECISIONS } from '@/domain/reviews';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const LOOKS = {
   approve: { icon: 'check', variant: 'tonal' },

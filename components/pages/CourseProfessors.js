@@ -1,5 +1,4 @@
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Rank } from '@/components/ratings/Rank';
 import {
@@ -19,6 +18,7 @@ import { NEUTRAL_CRITERIA } from '@/domain/ratings';
 import { prefetchProfessor } from '@/hooks/reviews/useTargetPage';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pageHref } from '@/lib/navigation/links';
 
 const AT_FIRST = 5;

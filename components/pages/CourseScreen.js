@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CourseClassmates } from '@/components/connections/CourseClassmates';
 import { CourseRecordings } from '@/components/recordings/CourseRecordings';
@@ -16,6 +15,7 @@ import { SPACE } from '@/constants/layout';
 import { MAX_COMPARED } from '@/domain/comparison';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useCoursePage } from '@/hooks/reviews/useTargetPage';
+import { useTranslation } from '@/hooks/useTranslation';
 import { compareHref, withParams } from '@/lib/navigation/links';
 import { CourseProfessors } from './CourseProfessors';
 import { EntryHeading } from './EntryHeading';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, Text, Touchable } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { titleOf } from '@/lib/catalog/names';
 import { pageHref } from '@/lib/navigation/links';
 import { EntryAvatar } from './EntryAvatar';

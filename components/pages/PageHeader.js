@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton, ScreenHeader } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useSetSaved } from '@/hooks/reviews/useReviewWrites';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { pageHref, withParams } from '@/lib/navigation/links';
 import { ShareButton } from './ShareButton';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -15,6 +14,7 @@ import {
 import { SPACE } from '@/constants/layout';
 import { useChosenFirst } from '@/hooks/useChosenFirst';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { titleOf } from '@/lib/catalog/names';
 import { pageHref } from '@/lib/navigation/links';
 

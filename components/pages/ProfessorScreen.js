@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RatingSummary } from '@/components/ratings/RatingSummary';
 import { Column, Notice } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CourseFilter, CoursesTaught } from './ProfessorCourses';
 import { EntryHeading } from './EntryHeading';
 import { RatedPage } from './RatedPage';

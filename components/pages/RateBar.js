@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ButtonRow, Footer } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { compareHref, formHref } from '@/lib/navigation/links';
 import { draftKey, useHasDraft } from '@/stores/reviewDrafts';
 

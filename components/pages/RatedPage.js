@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Column, QueryState, Row, Select, Text } from '@/components/ui';
@@ -9,6 +8,7 @@ import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { formHref } from '@/lib/navigation/links';
 import { PageHeader } from './PageHeader';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { absoluteUrl } from '@/lib/api/urls';
 import { shareLink } from '@/lib/device/shareLink';
 import { showToast } from '@/lib/feedback/toast';

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { RatingSummary } from '@/components/ratings/RatingSummary';
 import {
   Card,
@@ -11,6 +10,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { entryPath, withParams } from '@/lib/navigation/links';
 import { EntryHeading } from './EntryHeading';
 import { RatedPage } from './RatedPage';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   IconTile,
   ScreenHeader,
@@ -6,6 +5,7 @@ import {
   TileGroup,
 } from '@/components/ui';
 import { useWaiting } from '@/hooks/moderation/useWaiting';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function AdminHubScreen() {
   const { t } = useTranslation();

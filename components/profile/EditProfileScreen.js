@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Field, FormScreen, ScreenHeader } from '@/components/ui';
 import { MAX_BIO_LENGTH, profileSchema } from '@/domain/accounts';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useUpdateProfile } from '@/hooks/accounts/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { PhotoPicker } from './PhotoPicker';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Column, ListRow, SectionTitle } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useTranslation } from '@/hooks/useTranslation';
 import { courseName } from '@/lib/catalog/names';
 
 export function MyCourses() {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActionSheet,
   Avatar,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useRemoveAvatar, useUploadAvatar } from '@/hooks/accounts/useProfile';
+import { useTranslation } from '@/hooks/useTranslation';
 import { canUseCamera } from '@/lib/accounts/canUseCamera';
 import { shrinkPhoto } from '@/lib/accounts/shrinkPhoto';
 import { openSettings } from '@/lib/device/openSettings';

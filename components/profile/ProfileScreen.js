@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { SubscriptionSummary } from '@/components/billing/SubscriptionSummary';
 import { SuggestedReviews } from '@/components/reviews/SuggestedReviews';
 import {
@@ -16,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useConnectionCounts } from '@/hooks/connections/useConnections';
+import { useTranslation } from '@/hooks/useTranslation';
 import { reloadAll } from '@/lib/query/client';
 import { MyCourses } from './MyCourses';
 import { ProfileSummary } from './ProfileSummary';

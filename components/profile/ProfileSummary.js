@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Column, Row, Text } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { studiesOf } from '@/lib/connections/describe';
 
 export function ProfileSummary() {

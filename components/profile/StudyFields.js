@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
 import { Choice, Field } from '@/components/ui';
 import { STUDY_YEARS } from '@/domain/accounts';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const YEARS = STUDY_YEARS.map((year) => ({ value: year, label: String(year) }));
 

@@ -1,11 +1,11 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { Button, IconButton, Row } from '@/components/ui';
 import { Directed } from '@/components/ui/Directed';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const MAX_WIDTH = 420;
 

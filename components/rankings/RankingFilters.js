@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { UniversityPicker } from '@/components/catalog/UniversityPicker';
 import { EmirateSelect } from '@/components/catalog/EmirateSelect';
 import { ChipRow, Select } from '@/components/ui';
 import { CRITERIA } from '@/domain/ratings';
 import { useDepartments } from '@/hooks/catalog/useCatalog';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const setFilter = (name) => (value) =>
   router.setParams({ [name]: value ?? undefined });

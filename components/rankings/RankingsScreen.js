@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ShareButton } from '@/components/pages/ShareButton';
 import { TypeChoice } from '@/components/ratings/TypeChoice';
@@ -9,6 +8,7 @@ import { HOME } from '@/constants/navigation';
 import { EMIRATES } from '@/domain/emirates';
 import { CRITERIA } from '@/domain/ratings';
 import { useRankings } from '@/hooks/reviews/useReviewLists';
+import { useTranslation } from '@/hooks/useTranslation';
 import { withParams } from '@/lib/navigation/links';
 import { RankedRow } from './RankedRow';
 import { ProfessorFilters, UniversityFilters } from './RankingFilters';

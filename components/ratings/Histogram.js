@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, ProgressBar, Row, Text } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** `counts` holds the reviews with one star, then two, up to five. */
 export function Histogram({ counts }) {

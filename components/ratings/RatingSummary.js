@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Column, Divider, Row, ScoreChip, Text } from '@/components/ui';
 import { CRITERIA, MIN_REVIEWS, NEUTRAL_CRITERIA } from '@/domain/ratings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CriterionBar, NeutralScale } from './CriterionBar';
 import { Histogram } from './Histogram';
 

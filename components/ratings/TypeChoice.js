@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Switches the `type` in the URL between professors and universities. */
 export function TypeChoice({ label, type }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useCourseRecordings } from '@/hooks/recordings/useRecordings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { RecordingRow } from './RecordingRow';
 
 export function CourseRecordings({ courseId }) {

@@ -1,10 +1,10 @@
 import { VideoView } from 'expo-video';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Choice, Notice } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { PLAYBACK_SPEEDS } from '@/domain/recordings';
 import { useLecturePlayer } from '@/hooks/recordings/useLecturePlayer';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const FULLSCREEN = { enable: true, orientation: 'landscape' };
 

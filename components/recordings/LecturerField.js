@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Field, Select } from '@/components/ui';
 import { useCoursePage } from '@/hooks/reviews/useTargetPage';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Shown once a course with professors is chosen. */
 export function LecturerField({ form }) {

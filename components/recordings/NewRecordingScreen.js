@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Choice, Field, FormScreen, ScreenHeader } from '@/components/ui';
 import { PAID_TIERS } from '@/domain/tiers';
 import { useAddRecording } from '@/hooks/recordings/useRecordings';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { FORM_SCHEMAS } from '@/lib/recordings/formSchemas';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, PagedList, ScreenHeader } from '@/components/ui';
 import { toClockTime } from '@/domain/recordings';
 import {
@@ -6,6 +5,7 @@ import {
   useDeleteRecording,
 } from '@/hooks/recordings/useRecordings';
 import { useDetailLine } from '@/hooks/useDetailLine';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 
 export function RecordingLibraryScreen() {

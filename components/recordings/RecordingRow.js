@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, ListRow, ProgressBar } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { isWatched, toClockTime } from '@/domain/recordings';
 import { useDetailLine } from '@/hooks/useDetailLine';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function RecordingRow({ recording }) {
   const { t } = useTranslation();

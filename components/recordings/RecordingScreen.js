@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Paywall } from '@/components/billing/Paywall';
 import {
   Card,
@@ -12,6 +11,7 @@ import {
 } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { usePlayback, useRecording } from '@/hooks/recordings/useRecordings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LecturePlayer } from './LecturePlayer';
 
 export function RecordingScreen() {

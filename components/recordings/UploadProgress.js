@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Button, Column, ProgressBar, Row, Text } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function UploadProgress({ progress, onCancel }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { SelectTrigger } from '@/components/ui';
 import { MAX_VIDEO_GIGABYTES, VIDEO_TYPES } from '@/domain/recordings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pickFile } from '@/lib/device/pickFile';
 
 export function VideoFileField({ value, onChange, error }) {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow, Notice, PagedList, ScreenHeader } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { HOME } from '@/constants/navigation';
 import { useMyReviews } from '@/hooks/reviews/useReviewLists';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formHref, pageHref } from '@/lib/navigation/links';
 import { OwnReviewCard } from './OwnReviewCard';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Notice, Row, Text } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { publicGrade } from '@/domain/reviews';
 import { useDeleteReview } from '@/hooks/reviews/useReviewWrites';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { draftKey, dropDraft } from '@/stores/reviewDrafts';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/moderation/ReasonSheet';
 import { useReportReview } from '@/hooks/reviews/useReviewWrites';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Open while there is a `review` to report. */
 export function ReportSheet({ review, onClose }) {

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, Text, UserText } from '@/components/ui';
 import { CRITERIA } from '@/domain/ratings';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** What a review says: its course and facts, its text and its stars. */
 export function ReviewBody({ review }) {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, Column, Icon, Row, ScoreChip, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 // Others' reviews are dated the first of a month in UTC, which is still the
 // month before on a phone west of Greenwich.

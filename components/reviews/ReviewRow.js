@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Chip, Column, IconButton, Row } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useToggleHelpful } from '@/hooks/reviews/useReviewWrites';
 import { useOnline } from '@/hooks/useOnline';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ReviewBody } from './ReviewBody';
 import { ReviewByline } from './ReviewByline';
 

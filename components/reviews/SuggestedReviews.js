@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
@@ -9,6 +8,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useReviewSuggestions } from '@/hooks/reviews/useReviewLists';
+import { useTranslation } from '@/hooks/useTranslation';
 import { courseName } from '@/lib/catalog/names';
 import { formHref } from '@/lib/navigation/links';
 

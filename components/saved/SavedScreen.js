@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { CourseRow } from '@/components/catalog/CourseRow';
 import { ProfessorRow } from '@/components/catalog/ProfessorRow';
 import {
@@ -11,6 +10,7 @@ import { HOME } from '@/constants/navigation';
 import { MAX_COMPARED, MIN_COMPARED } from '@/domain/comparison';
 import { useSaved } from '@/hooks/reviews/useReviewLists';
 import { useSetSaved } from '@/hooks/reviews/useReviewWrites';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { compareHref } from '@/lib/navigation/links';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow, SwitchRow } from '@/components/ui';
 import { useSignOut } from '@/hooks/accounts/useAuth';
 import { usePreference } from '@/hooks/accounts/usePreference';
+import { useTranslation } from '@/hooks/useTranslation';
 
 // Profile and Settings both offer these.
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Field, FormScreen, ScreenHeader, Text } from '@/components/ui';
 import { changePasswordSchema } from '@/domain/accounts';
 import { useChangePassword } from '@/hooks/accounts/useAuth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 

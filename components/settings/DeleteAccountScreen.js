@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Checkbox,
   Field,
@@ -10,6 +9,7 @@ import {
 import { deleteAccountSchema } from '@/domain/accounts';
 import { useDeleteAccount } from '@/hooks/accounts/useAuth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 
 export function DeleteAccountScreen() {

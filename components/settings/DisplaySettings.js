@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/ui';
 import { LANGUAGES } from '@/domain/accounts';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setLanguage, setTheme, THEMES, useSettings } from '@/stores/settings';
 import { SettingsGroup } from './SettingsGroup';
 

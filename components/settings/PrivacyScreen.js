@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   ListRow,
   Notice,
@@ -11,6 +10,7 @@ import { MESSAGE_POLICIES } from '@/domain/accounts';
 import { useMe } from '@/hooks/accounts/useMe';
 import { usePreference } from '@/hooks/accounts/usePreference';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { SettingsGroup } from './SettingsGroup';
 
 export function PrivacyScreen() {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Card, ListRow, ScreenHeader, ScrollScreen } from '@/components/ui';
 import { LEGAL_PAGES } from '@/constants/navigation';
@@ -6,6 +5,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useExportOwnData } from '@/hooks/accounts/useProfile';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LeavingRows, NotificationSwitch } from './AccountRows';
 import { DisplaySettings } from './DisplaySettings';
 import { SettingsGroup } from './SettingsGroup';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   Field,
@@ -16,6 +15,7 @@ import {
   useRequestVerificationCode,
 } from '@/hooks/accounts/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { goBack } from '@/lib/navigation/goBack';
 
 export function VerifyStudentScreen() {

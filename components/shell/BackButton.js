@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { goBack } from '@/lib/navigation/goBack';
 import { parentOf } from '@/lib/navigation/parentOf';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { Button, Card, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useOverlays } from '@/stores/overlays';
 
 export function ConfirmHost() {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { Directed } from '@/components/ui/Directed';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { queryClient } from '@/lib/query/client';
 import { AppearanceProvider } from './AppearanceProvider';
 

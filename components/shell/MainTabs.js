@@ -1,9 +1,9 @@
 import { MaterialIcons } from '@react-native-vector-icons/material-icons';
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
-import { useTranslation } from 'react-i18next';
 import { TABS } from '@/constants/navigation';
 import { useDirection } from '@/hooks/useLocale';
 import { useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const { Trigger } = NativeTabs;
 

@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
 import { Icon, useIsCramped } from '@/components/ui';
 import { TYPE } from '@/constants/layout';
 import { TABS } from '@/constants/navigation';
 import { createStyles, useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 // In a browser the native tabs become a pill that covers the top of the page.
 export function MainTabs({ badges }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '@/components/ui';
 import { TONES } from '@/constants/colors';
@@ -6,6 +5,7 @@ import { SPACE } from '@/constants/layout';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useOnline } from '@/hooks/useOnline';
 import { useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The "Sample data" and "Offline" lines under every header. */
 export function StatusStrips() {

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { usePageTitle } from '@/hooks/usePageTitle';
+import { useTranslation } from '@/hooks/useTranslation';
 import { StatusStrips } from './StatusStrips';
 import { useHeaderOptions } from './useHeaderOptions';
 

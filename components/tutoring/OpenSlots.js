@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { groupByDay } from '@/lib/tutoring/slotTimes';
 
 function Day({ slots, disabled }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { TUTOR_STATUSES } from '@/domain/tutoring';
 import { useApplications, useRuleOnTutor } from '@/hooks/tutoring/useTutors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';

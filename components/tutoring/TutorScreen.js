@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PersonHeading } from '@/components/connections/profile/PersonHeading';
 import { PersonMenu } from '@/components/connections/profile/PersonMenu';
@@ -22,6 +21,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useOpenConversation } from '@/hooks/messaging/useOpenConversation';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { titleOf } from '@/lib/catalog/names';
 import { OpenSlots } from './OpenSlots';
 import { TutorRating } from './TutorSummary';

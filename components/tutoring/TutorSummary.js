@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Column, Icon, Row, Text } from '@/components/ui';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const SUBJECTS_SHOWN = 4;
 

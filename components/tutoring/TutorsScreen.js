@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Card, Chip, ChipRow, PagedList, Select } from '@/components/ui';
@@ -7,6 +6,7 @@ import { SPACE } from '@/constants/layout';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { useTutors } from '@/hooks/tutoring/useTutors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { TutorSummary } from './TutorSummary';
 

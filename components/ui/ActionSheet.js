@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { afterSheetCloses } from '@/lib/device/afterSheetCloses';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';

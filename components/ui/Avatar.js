@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { absoluteUrl } from '@/lib/api/urls';
 import { initialsOf } from '@/lib/initials';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { errorMessage } from '@/lib/i18n/errors';
 import { Notice } from './Notice';
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTranslation } from '@/hooks/useTranslation';
 import { revealFocused } from '@/lib/keyboard/revealFocused';
 import { useFooterHeight } from '@/stores/overlays';
 import { Footer } from './Footer';

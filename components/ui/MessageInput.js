@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE, TARGET } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { claimSendKey, rowsFor } from '@/lib/messaging/composerInput';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';

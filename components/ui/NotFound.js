@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { HOME } from '@/constants/navigation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EmptyState } from './EmptyState';
 
 export function NotFound() {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from './Button';
 import { Box } from './primitives';
 import { QueryState } from './QueryState';

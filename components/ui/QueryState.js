@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { errorMessage } from '@/lib/i18n/errors';
 import { EmptyState } from './EmptyState';
 import { NotFound } from './NotFound';

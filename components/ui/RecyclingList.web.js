@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { startTransition, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sortChildren } from '@/lib/device/sortChildren';
 import { Button } from './Button';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TONES } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
 import { useGrounds } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Box } from './primitives';
 import { Text } from './Text';
 

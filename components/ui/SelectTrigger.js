@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Chip } from './Chip';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Column, Row } from './Layout';
 import { Box } from './primitives';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TARGET } from '@/constants/layout';
 import { STARS } from '@/domain/ratings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Row } from './Layout';

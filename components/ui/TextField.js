@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { textLength } from '@/domain/text';
+import { useTranslation } from '@/hooks/useTranslation';
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import * as accounts from '@/lib/accounts/service';
 import { signOut } from '@/lib/accounts/signOut';

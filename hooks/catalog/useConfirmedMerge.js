@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { entryName } from '@/lib/catalog/names';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';

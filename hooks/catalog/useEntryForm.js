@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { editHref } from '@/lib/catalog/links';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';

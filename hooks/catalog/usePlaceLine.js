@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDetailLine } from '@/hooks/useDetailLine';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Gives a function that says where in an imported file something stands. */
 export function usePlaceLine() {

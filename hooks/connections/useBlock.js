@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import { block, fetchBlocked, unblock } from '@/lib/connections/service';
 import { confirm } from '@/lib/feedback/confirm';

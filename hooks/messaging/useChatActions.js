@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import { confirm } from '@/lib/feedback/confirm';
 import { setChatDraft } from '@/stores/chat';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { endOf } from '@/domain/tutoring';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Words a slot or a booking in Gulf time, whatever the phone's own zone. */
 export function useLessonFormat() {

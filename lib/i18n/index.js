@@ -1,13 +1,12 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import ar from '@/locales/ar.json';
 import en from '@/locales/en.json';
 import { directionOf, isolateIn } from './direction';
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en }, ar: { translation: ar } },

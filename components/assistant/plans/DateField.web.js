@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame, Icon, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE, TYPE } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
 import { useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { toLocalDate } from '@/lib/assistant/calendarDate';
 
 // A browser words a date in its own language and order, so the app's wording

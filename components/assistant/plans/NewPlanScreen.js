@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Field, FormScreen, ScreenHeader } from '@/components/ui';
 import { examDateRange, MAX_HOURS_PER_WEEK } from '@/domain/studyPlans';
@@ -7,6 +6,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useMakePlan } from '@/hooks/assistant/usePlans';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { planFormSchema } from '@/lib/assistant/planForm';
 import { DateField } from './DateField';

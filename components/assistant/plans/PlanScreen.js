@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Button,
@@ -18,6 +17,7 @@ import {
   useSavePlan,
 } from '@/hooks/assistant/usePlans';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { toLocalDate } from '@/lib/assistant/calendarDate';
 import { courseName } from '@/lib/catalog/names';
 import { confirm } from '@/lib/feedback/confirm';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   IconButton,
@@ -8,6 +7,7 @@ import {
 } from '@/components/ui';
 import { useSavedPlans } from '@/hooks/assistant/usePlans';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { toLocalDate } from '@/lib/assistant/calendarDate';
 import { courseName } from '@/lib/catalog/names';
 

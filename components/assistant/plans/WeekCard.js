@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { toLocalDate } from '@/lib/assistant/calendarDate';
 
 export function WeekCard({ week, startsOn, topics, hours }) {

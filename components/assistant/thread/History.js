@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { Button, EmptyState, ScrollScreen } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ReportAnswerSheet } from './ReportAnswerSheet';
 import { Answer, Question, Thinking } from './Turns';
 

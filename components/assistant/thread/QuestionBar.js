@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { FieldFrame, Footer, MessageInput, Notice } from '@/components/ui';
 import { questionSchema } from '@/domain/assistant';
 import { validate } from '@/domain/validation';
 import { useMeta } from '@/hooks/accounts/useMeta';
 import { useLanguage } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { errorMessage, fieldMessage } from '@/lib/i18n/errors';
 import { setQuestionDraft, useQuestionDrafts } from '@/stores/questionDrafts';
 import { AllowanceText } from '../AllowanceText';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Field, FormError, Sheet, SubmitButton } from '@/components/ui';
 import { reportSchema, MAX_REASON_LENGTH } from '@/domain/reports';
 import { useReportAnswer } from '@/hooks/assistant/useAnswerReports';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 
 export function ReportAnswerSheet({ message, onClose }) {

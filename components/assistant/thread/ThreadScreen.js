@@ -1,6 +1,5 @@
 import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import {
@@ -19,6 +18,7 @@ import {
   useThreadMessages,
 } from '@/hooks/assistant/useThreads';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { announce } from '@/lib/feedback/announce';
 import { NEW_THREAD } from '@/stores/questionDrafts';
 import { History } from './History';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import {
   Badge,
@@ -11,6 +10,7 @@ import {
 } from '@/components/ui';
 import { RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { createStyles, useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Markdown } from '../markdown/Markdown';
 
 export function Question({ text, onLayout }) {

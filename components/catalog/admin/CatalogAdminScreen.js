@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActionSheet,
   Chip,
@@ -12,6 +11,7 @@ import {
 import { ENTRY_TYPES } from '@/domain/catalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useTypedSearch } from '@/hooks/search/useTypedSearch';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { editHref } from '@/lib/catalog/links';
 import { ListSearch } from '../lists/ListSearch';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui';
 import { courseEditSchema, newCourseSchema } from '@/domain/catalog';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EntryForm } from './EntryForm';
 
 export function CourseEditor({ record }) {

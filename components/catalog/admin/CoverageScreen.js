@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -14,6 +13,7 @@ import { GUTTER, SPACE } from '@/constants/layout';
 import { useCoverage } from '@/hooks/catalog/useCatalogAdmin';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat, useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { importHref } from '@/lib/catalog/links';
 import { entryPath } from '@/lib/navigation/links';
 import { UniversityLogo } from '../UniversityLogo';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, Card, Divider } from '@/components/ui';
 import { useKeepApart } from '@/hooks/catalog/useCatalogAdmin';
 import { useConfirmedMerge } from '@/hooks/catalog/useConfirmedMerge';
 import { useDetailLine } from '@/hooks/useDetailLine';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CardActions } from './CardActions';
 import { EntryRow } from './EntryRow';
 

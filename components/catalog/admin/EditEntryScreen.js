@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { QueryState, ScreenHeader, SkeletonForm } from '@/components/ui';
 import { ENTRY_TYPES } from '@/domain/catalog';
 import { useRecord } from '@/hooks/catalog/useCatalogAdmin';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CourseEditor } from './CourseEditor';
 import { ProfessorEditor } from './ProfessorEditor';
 import { UniversityEditor } from './UniversityEditor';

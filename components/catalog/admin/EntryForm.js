@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Field, FormScreen } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UniversityPicker } from '../UniversityPicker';
 import { RecordFacts } from './RecordFacts';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '@/components/ui';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { editHref } from '@/lib/catalog/links';
 import { entryName } from '@/lib/catalog/names';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet, SheetList } from '@/components/ui';
 import { useConfirmedMerge } from '@/hooks/catalog/useConfirmedMerge';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { afterSheetCloses } from '@/lib/device/afterSheetCloses';
 import { ListSearch } from '../lists/ListSearch';
 import { EntryRow } from './EntryRow';

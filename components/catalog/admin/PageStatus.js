@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/ui';
 import { PROFESSOR_STATUSES } from '@/domain/catalog';
 import { useSetStatus } from '@/hooks/catalog/useCatalogAdmin';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 
 /** Opens, locks or withdraws a professor's page, at once and after asking. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Field, SwitchRow } from '@/components/ui';
 import { newProfessorSchema, professorEditSchema } from '@/domain/catalog';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EntryForm } from './EntryForm';
 import { PageStatus } from './PageStatus';
 import { TaughtCourses } from './TaughtCourses';

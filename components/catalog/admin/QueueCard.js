@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -12,6 +11,7 @@ import { useCloseQueueItem } from '@/hooks/catalog/useCatalogAdmin';
 import { useConfirmedMerge } from '@/hooks/catalog/useConfirmedMerge';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { editHref } from '@/lib/catalog/links';
 import { CardActions } from './CardActions';
 import { EntryRow } from './EntryRow';

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, ChipRow, PagedList } from '@/components/ui';
 import {
   useDuplicates,
   useQueue,
   useRestricted,
 } from '@/hooks/catalog/useCatalogAdmin';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UniversityPicker } from '../UniversityPicker';
 import { DuplicateCard } from './DuplicateCard';
 import { EntryRow } from './EntryRow';

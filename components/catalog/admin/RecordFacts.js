@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/ui';
 import { usePlaceLine } from '@/hooks/catalog/usePlaceLine';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readSource } from '@/lib/catalog/readSource';
 import { pageHref } from '@/lib/navigation/links';
 import { MergeRow } from './MergeRow';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSetTeaches } from '@/hooks/catalog/useCatalogAdmin';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { CoursePicker } from '../CoursePicker';
 

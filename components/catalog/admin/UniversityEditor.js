@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Field, FormScreen } from '@/components/ui';
 import { newUniversitySchema } from '@/domain/catalog';
 import { useEntryForm } from '@/hooks/catalog/useEntryForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EmirateSelect } from '../EmirateSelect';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -9,6 +8,7 @@ import {
   ScrollScreen,
 } from '@/components/ui';
 import { useImport, useImportPreview } from '@/hooks/catalog/useCatalogAdmin';
+import { useTranslation } from '@/hooks/useTranslation';
 import { errorMessage } from '@/lib/i18n/errors';
 import { ENTRY_KINDS, ImportReport } from './ImportReport';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Card,
   Chip,
@@ -9,6 +8,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { SkippedRows } from './SkippedRows';
 
 export const ENTRY_KINDS = ['universities', 'professors', 'courses', 'links'];

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -10,6 +9,7 @@ import {
   ScrollScreen,
   Text,
 } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { pickFile } from '@/lib/device/pickFile';
 import { UniversityPicker } from '../UniversityPicker';
 import { FileImport } from './FileImport';

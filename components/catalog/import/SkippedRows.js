@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Column, ListRow, SectionTitle, Text } from '@/components/ui';
 import { usePlaceLine } from '@/hooks/catalog/usePlaceLine';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function SkippedRows({ report: { skipped, skippedCount } }) {
   const { t } = useTranslation();

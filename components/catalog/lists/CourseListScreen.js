@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useTypedSearch } from '@/hooks/search/useTypedSearch';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CourseRow } from '../CourseRow';
 import { NewCourseSheet } from '../NewCourseSheet';
 import { ListSearch } from './ListSearch';

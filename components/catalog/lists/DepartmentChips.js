@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui';
 import { useDepartments } from '@/hooks/catalog/useCatalog';
 import { useChosenFirst } from '@/hooks/useChosenFirst';
 import { useDetailLine } from '@/hooks/useDetailLine';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function DepartmentChips({ universityId, value, onChange }) {
   const { t } = useTranslation();

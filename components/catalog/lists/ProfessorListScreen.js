@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useProfessors } from '@/hooks/catalog/useCatalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useTypedSearch } from '@/hooks/search/useTypedSearch';
+import { useTranslation } from '@/hooks/useTranslation';
 import { withParams } from '@/lib/navigation/links';
 import { ProfessorRow } from '../ProfessorRow';
 import { DepartmentChips } from './DepartmentChips';

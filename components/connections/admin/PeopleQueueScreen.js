@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ListChoice,
@@ -11,6 +10,7 @@ import {
   useRestore,
   useSuspended,
 } from '@/hooks/connections/useReports';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { showToast } from '@/lib/feedback/toast';
 import { PersonRow } from '../PersonRow';

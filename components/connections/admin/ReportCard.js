@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Badge,
   ButtonRow,
@@ -12,6 +11,7 @@ import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { useDismissReport, useSuspend } from '@/hooks/connections/useReports';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 import { showToast } from '@/lib/feedback/toast';
 import { readReason } from '@/lib/moderation/reasons';

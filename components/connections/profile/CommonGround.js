@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Badge, Card, ListRow, SectionTitle } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { titleOf } from '@/lib/catalog/names';
 import { PersonRow } from '../PersonRow';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Column, Notice, Text } from '@/components/ui';
 import { useBlock } from '@/hooks/connections/useBlock';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useConnectionActions } from '../useConnectionActions';
 
 /** Two buttons side by side, of which only the first may be filled. */

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Column, Text, Touchable } from '@/components/ui';
 import { SPACE, TARGET } from '@/constants/layout';
 import { useLocalName } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { studiesOf } from '@/lib/connections/describe';
 
 /** The top of a student's or a tutor's page. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton } from '@/components/ui';
 import { useBlock } from '@/hooks/connections/useBlock';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ReportSheet } from '../ReportSheet';
 
 export function PersonMenu({ person }) {

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import {
   Card,
   ListRow,
@@ -11,6 +10,7 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
 import { usePerson } from '@/hooks/connections/usePeople';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CommonGround } from './CommonGround';
 import { PersonActions } from './PersonActions';
 import { PersonHeading } from './PersonHeading';

@@ -1,11 +1,11 @@
 import { Link } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Box, Icon, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { textDirection } from '@/domain/text';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readLinks } from '@/lib/messaging/links';
 import { DeliveryMark } from '../DeliveryMark';
 import { menuGestures } from '../menuGestures';

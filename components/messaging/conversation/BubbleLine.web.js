@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '@/components/ui';
 import { RADIUS, TARGET } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GROUP_MEMBER } from '@/lib/keyboard/groups';
 
 /** Places a bubble on its side, with a menu button for the mouse and the keyboard. */

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, IconButton, MessageInput, Row, Text } from '@/components/ui';
 import { MAX_MESSAGE_LENGTH, messageText } from '@/domain/messaging';
 import { textLength } from '@/domain/text';
 import { useChat } from '@/hooks/messaging/useChat';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setChatDraft, useChatDrafts } from '@/stores/chat';
 import { Quote } from './Quote';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Notice, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useBlock } from '@/hooks/connections/useBlock';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Composer } from './Composer';
 
 function Content({ conversation, ...composer }) {

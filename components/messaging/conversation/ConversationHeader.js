@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Avatar,
@@ -12,6 +11,7 @@ import { COLUMN_WIDTH, SPACE, TARGET } from '@/constants/layout';
 import { usePresence } from '@/hooks/messaging/usePresence';
 import { useFormat } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { goBack } from '@/lib/navigation/goBack';
 import { useChatState } from '@/stores/chat';

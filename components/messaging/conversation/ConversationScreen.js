@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, QueryState, ScreenHeader } from '@/components/ui';
 import { useConversation } from '@/hooks/messaging/useConversation';
 import { useSpokenArrivals } from '@/hooks/messaging/useSpokenArrivals';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ConversationFoot } from './ConversationFoot';
 import { ConversationHeader } from './ConversationHeader';
 import { KeyboardSpace } from './KeyboardSpace';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The line that a confirmed booking posts. */
 export function LessonLine({ message: { bookingId, bookingStart } }) {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Badge, Button, IconButton, Skeleton } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UPWARD_GROUP } from '@/lib/keyboard/groups';
 import { MessageCell } from './MessageCell';
 import { MessageRow } from './MessageRow';

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ReportSheet } from '@/components/connections/ReportSheet';
 import { ActionSheet } from '@/components/ui';
@@ -8,6 +7,7 @@ import { isStillDeletable } from '@/domain/messaging';
 import { useChat } from '@/hooks/messaging/useChat';
 import { useDeleteMessage } from '@/hooks/messaging/useChatActions';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { showToast } from '@/lib/feedback/toast';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Badge, Box, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Bubble } from './Bubble';
 import { BubbleLine } from './BubbleLine';
 import { LessonLine } from './LessonLine';

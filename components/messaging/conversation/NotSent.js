@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, Text } from '@/components/ui';
 import { useChat } from '@/hooks/messaging/useChat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { errorMessage } from '@/lib/i18n/errors';
 
 /** Under a message of the outbox: why it has not gone, and a way to try again. */

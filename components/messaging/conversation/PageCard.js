@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ScoreChip } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useEntry } from '@/hooks/catalog/useCatalog';
 import { useLocalName } from '@/hooks/useLocale';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { entryName } from '@/lib/catalog/names';
 
 /** A link to one of our professors or courses. It has its height before it loads. */

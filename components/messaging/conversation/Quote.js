@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable, UserText } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { excerptOf } from '@/domain/messaging';
 import { createStyles, useColors } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The start of the message that a reply answers. It has no text once deleted. */
 export function Quote({ message, partner, ground, onPress, ...gestures }) {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Skeleton } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const WIDTHS = ['55%', '40%', '70%', '50%'];
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/ui';
 import { useDeleteConversation } from '@/hooks/messaging/useChatActions';
 import { useInbox } from '@/hooks/messaging/useInbox';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useChatState } from '@/stores/chat';
 import { ConversationMenu } from '../ConversationMenu';
 import { ChatRow } from './ChatRow';

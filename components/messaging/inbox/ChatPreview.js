@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Text, UserText } from '@/components/ui';
 import { excerptOf } from '@/domain/messaging';
+import { useTranslation } from '@/hooks/useTranslation';
 import { readLinks } from '@/lib/messaging/links';
 import { useChatDrafts, useChatState } from '@/stores/chat';
 import { DeliveryMark } from '../DeliveryMark';

@@ -1,5 +1,4 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PersonAvatar } from '@/components/connections/PersonAvatar';
 import {
@@ -13,6 +12,7 @@ import {
 } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { menuGestures } from '../menuGestures';
 import { ChatPreview } from './ChatPreview';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeopleResults } from '@/components/connections/PeopleResults';
 import { Column, SearchBar } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ChatList } from './ChatList';
 import { MessageablePerson } from './MessageablePerson';
 

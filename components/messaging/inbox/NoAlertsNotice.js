@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/ui';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { usePushPermission } from '@/hooks/messaging/usePushPermission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { openSettings } from '@/lib/device/openSettings';
 
 export function NoAlertsNotice() {

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { I18nManager, PixelRatio, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -7,6 +6,7 @@ import { SPACE } from '@/constants/layout';
 import { useDirection } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { createStyles } from '@/hooks/useTheme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { viewFlow } from '@/lib/i18n/textFlow';
 
 /**

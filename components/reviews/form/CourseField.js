@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Chip, Column, Row } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
+import { useTranslation } from '@/hooks/useTranslation';
 import { likelyCourses } from '@/lib/reviews/formValues';
 
 const QUICK_PICKS = 6;

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Checkbox, Column, Field, Select, SwitchRow } from '@/components/ui';
 import { GRADES } from '@/domain/reviews';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** What a review tells about its author: the grade, and the name. */
 export function DisclosureFields({ form }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Choice,
   Column,
@@ -11,6 +10,7 @@ import {
 import { EntryHeading } from '@/components/pages/EntryHeading';
 import { CRITERIA, NEUTRAL_CRITERIA, STARS } from '@/domain/ratings';
 import { useReviewForm } from '@/hooks/reviews/useReviewForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { scaleEnds } from '@/lib/reviews/scaleEnds';
 import { CourseField } from './CourseField';
 import { DisclosureFields } from './DisclosureFields';

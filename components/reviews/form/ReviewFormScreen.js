@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   QueryState,
@@ -10,6 +9,7 @@ import {
 import { useMe } from '@/hooks/accounts/useMe';
 import { useMyReviews } from '@/hooks/reviews/useReviewLists';
 import { useCoursePage, useTargetPage } from '@/hooks/reviews/useTargetPage';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { likelyCourses } from '@/lib/reviews/formValues';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card, Column, Notice, SectionTitle } from '@/components/ui';
 import { toIso } from '@/domain/time';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useMeta } from '@/hooks/accounts/useMeta';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { asOthersSee } from '@/lib/reviews/formValues';
 import { ReviewBody } from '../ReviewBody';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Column, Field, Notice } from '@/components/ui';
 import { REVIEW_LENGTH } from '@/domain/reviews';
 import { textLength } from '@/domain/text';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The text, and what to rephrase in it for as long as those words are there. */
 export function ReviewTextField({ form, type, problems }) {

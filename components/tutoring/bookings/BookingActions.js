@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button, Column, Text } from '@/components/ui';
 import { LAPSES } from '@/domain/tutoring';
 import { useActOnBooking } from '@/hooks/tutoring/useBookings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 
 export function BookingActions({ booking }) {

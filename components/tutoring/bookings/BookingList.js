@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
@@ -10,6 +9,7 @@ import {
 } from '@/components/ui';
 import { useBookings } from '@/hooks/tutoring/useBookings';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { STATE_LOOKS } from './states';
 
 function BookingRow({ booking }) {

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import {
   Column,
   Notice,
@@ -10,6 +9,7 @@ import {
   UserText,
 } from '@/components/ui';
 import { useBooking } from '@/hooks/tutoring/useBookings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { BookingActions } from './BookingActions';
 import { LessonCard } from './LessonCard';
 import { RateForm } from './RateForm';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Divider, ListRow } from '@/components/ui';
 import { priceOf } from '@/domain/tutoring';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** With whom, when and for how much. `role` is the other person's; they may be gone. */
 export function LessonCard({ person, role, lesson }) {

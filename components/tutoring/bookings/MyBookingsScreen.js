@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ListChoice, ScreenHeader } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { BookingList } from './BookingList';
 

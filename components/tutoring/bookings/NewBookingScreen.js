@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -19,6 +18,7 @@ import {
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useRequestBooking } from '@/hooks/tutoring/useBookings';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { goBack } from '@/lib/navigation/goBack';
 import { LessonCard } from './LessonCard';

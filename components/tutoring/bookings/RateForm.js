@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Field, FormScreen, StarInput } from '@/components/ui';
 import { REVIEW_LENGTH } from '@/domain/reviews';
 import { tutorReviewSchema } from '@/domain/tutoring';
 import { useActOnBooking } from '@/hooks/tutoring/useBookings';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The one rating of a completed lesson, under the lesson's `children`. */
 export function RateForm({ id, children }) {

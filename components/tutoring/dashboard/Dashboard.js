@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
@@ -11,6 +10,7 @@ import {
 } from '@/components/ui';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { useAddSlot, useRemoveSlot } from '@/hooks/tutoring/useTutors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
 import { showToast } from '@/lib/feedback/toast';
 import { BookingList } from '../bookings/BookingList';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { QueryState, ScreenHeader, SkeletonForm } from '@/components/ui';
 import { useOwnTutoring } from '@/hooks/tutoring/useTutors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/lib/feedback/toast';
 import { goBack } from '@/lib/navigation/goBack';
 import { OfferForm } from './OfferForm';

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Choice,
   Field,
@@ -13,6 +12,7 @@ import { DURATIONS, slotSchema } from '@/domain/tutoring';
 import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { useAddSlot, useOwnTutoring } from '@/hooks/tutoring/useTutors';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { serverNow } from '@/lib/api/clock';
 import { goBack } from '@/lib/navigation/goBack';
 import { plannableDays, startTimesOn } from '@/lib/tutoring/slotTimes';

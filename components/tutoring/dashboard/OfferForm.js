@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Field, FormScreen } from '@/components/ui';
 import {
@@ -9,6 +8,7 @@ import {
 import { useMe } from '@/hooks/accounts/useMe';
 import { useSaveOffer } from '@/hooks/tutoring/useTutors';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { typedNumber } from '@/lib/typedNumber';
 
 const offerSchema = tutorProfileSchema.extend({

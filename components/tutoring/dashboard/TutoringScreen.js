@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Notice, QueryState, ScreenHeader } from '@/components/ui';
 import { useOwnTutoring } from '@/hooks/tutoring/useTutors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { Dashboard } from './Dashboard';
 import { OfferForm } from './OfferForm';
 

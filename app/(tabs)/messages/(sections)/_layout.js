@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { SectionTabs } from '@/components/ui/SectionTabs';
 import { useConnectionCounts } from '@/hooks/connections/useConnections';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export default function MessagesSections() {
   const { t } = useTranslation();
