@@ -86,9 +86,9 @@ test('another course of the same professor gets a review of its own', async ({
   const courses = page
     .getByRole('radiogroup', { name: 'Suggested courses' })
     .getByRole('radio');
-  await expect(courses).toHaveText([second.code, first.code]);
+  await expect(courses).toHaveText([first.code, second.code]);
 
-  await courses.first().click();
+  await courses.last().click();
   await expect(reviewText(page)).toHaveValue('');
   await fillProfessorReview(page, MY_TEXT);
   await button(page, 'Publish').click();

@@ -6,5 +6,5 @@ const TRANSLATIONS = {
   ar: { t: i18n.getFixedT('ar') },
 };
 
-/** Gives i18next's `t`. The hook of react-i18next, set up anew in each part, slowed a page's opening by a tenth. */
+/** Gives i18next's `t`. react-i18next's hook sets itself up in every part, which makes pages open slower. */
 export const useTranslation = () => TRANSLATIONS[useLanguage()];

@@ -23,7 +23,8 @@ export function Skeleton({
   );
 }
 
-function Loading(props) {
+/** Holds `Skeleton`s, and tells a screen reader what they stand for. */
+export function Loading(props) {
   const { t } = useTranslation();
   return (
     <Box

@@ -39,7 +39,7 @@ export { SelectTrigger } from './SelectTrigger';
 export { Sheet } from './Sheet';
 export { SheetList } from './SheetList';
 export { Shelf } from './Shelf';
-export { Skeleton, SkeletonForm, SkeletonRows } from './Skeleton';
+export { Loading, Skeleton, SkeletonForm, SkeletonRows } from './Skeleton';
 export { StarInput } from './StarInput';
 export { SubmitButton } from './SubmitButton';
 export { SwitchRow } from './SwitchRow';

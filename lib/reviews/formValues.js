@@ -61,13 +61,13 @@ export function asOthersSee(
   };
 }
 
-/** Courses to offer with one tap: the student's own first, and of those the professor's. */
+/** Courses to offer with one tap: the professor's first, and of those the student's own. */
 export function likelyCourses(professor, user) {
   const enrolled =
     user.universityId === professor.universityId ? user.courses : [];
   const isTaught = ({ id }) => professor.courseIds.includes(id);
   const shared = enrolled.filter(isTaught);
-  const all = [...shared, ...enrolled, ...professor.courses];
+  const all = [...shared, ...professor.courses, ...enrolled];
   const candidates = shared.length > 0 ? shared : professor.courses;
   return {
     courses: all.filter(
