@@ -2,10 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isOnline } from '#domain/messaging.js';
 import { MINUTE, toIso } from '#domain/time.js';
-import { connect } from '../support/socket.js';
 import { useServer } from '../support/useServer.js';
-import { addLesson } from '../tutoring/support.js';
-import { befriend, goOnline, inboxOf, startChat } from './support.js';
+import { befriend, goOnline, startChat } from './support.js';
 
 const server = await useServer();
 server.clock.freeze();
@@ -26,11 +24,9 @@ test('a heartbeat reaches partners and connections, and nobody else', async () =
   const [friend, stranger, blocked] = await Promise.all(
     [1, 2, 3].map(() => goOnline(server))
   );
-  await a.live.say(id, 'hello');
   await befriend(a, friend);
   await stranger.ok.put(`/connections/${a.id}`);
-  const ended = await a.ok.post('/conversations', { userId: blocked.id });
-  await a.live.say(ended.id, 'goodbye');
+  await a.ok.post('/conversations', { userId: blocked.id });
   await a.ok.put(`/blocks/${blocked.id}`);
 
   const isThatBeat = await beat(a);
@@ -46,7 +42,6 @@ test('a heartbeat reaches partners and connections, and nobody else', async () =
 
 test('a user who hides being online shows no presence', async () => {
   const { a, b, id } = await startChat(server);
-  await befriend(a, b);
   await a.ok.patch('/me', { showOnline: false });
   const isHiddenBeat = await beat(a);
   await a.live.next('presence', await beat(b));
@@ -54,37 +49,6 @@ test('a user who hides being online shows no presence', async () => {
   assert.equal(b.live.all('presence').some(isHiddenBeat), false);
   const { partner } = await b.ok.get(`/conversations/${id}`);
   assert.equal(partner.lastSeenAt, null);
-});
-
-test('a stranger sees no presence until they are answered', async () => {
-  const { a: stranger, b, id } = await startChat(server);
-  const seenAt = async () =>
-    (await stranger.ok.get(`/conversations/${id}`)).partner.lastSeenAt;
-  await beat(b);
-  assert.equal(await seenAt(), null);
-
-  await stranger.live.say(id, 'hello');
-  await beat(b);
-  await b.live.next('presence', await beat(stranger));
-  assert.equal(await seenAt(), null);
-  assert.deepEqual(stranger.live.all('presence'), []);
-
-  await b.live.say(id, 'hi');
-  await stranger.live.next(
-    'conversation',
-    (f) => f.conversation.partner.lastSeenAt
-  );
-  await stranger.live.next('presence', await beat(b));
-  assert.notEqual(await seenAt(), null);
-});
-
-test('a tutor sees the presence of a student who has not written', async () => {
-  const { tutor, student } = await addLesson(server);
-  const live = await connect(server, tutor);
-  student.live = await connect(server, student);
-  await live.next('presence', await beat(student));
-  const { items } = await inboxOf(tutor);
-  assert.equal(items[0].partner.lastSeenAt, toIso(server.clock.now()));
 });
 
 for (const [cause, hide] of Object.entries({
@@ -107,7 +71,7 @@ for (const [cause, hide] of Object.entries({
 }
 
 test('a block sends nothing to someone who saw no presence', async () => {
-  const { a, b: stranger } = await startChat(server);
+  const [a, stranger] = [await goOnline(server), await goOnline(server)];
   const friend = await goOnline(server);
   const shy = await goOnline(server, { showOnline: false });
   await befriend(a, friend);

@@ -32,9 +32,6 @@ const selectWatchers = precompile((db, { ids, showOnline }) => {
   const partners = users
     .innerJoin('members', 'members.userId', 'users.id')
     .select(['users.id as userId', 'partnerId as watcherId'])
-    // Said twice, since PostgreSQL would otherwise scan every member.
-    .where(inJson(db, 'members.userId', ids))
-    .where(sql`(members."sentCount" > 0 or ${shareLesson(me, partner)})`)
     .where(sql`not ${blockedEitherWay(me, partner)}`);
   // A block also removes the connection.
   const connections = users
@@ -46,7 +43,7 @@ const selectWatchers = precompile((db, { ids, showOnline }) => {
 
 /**
  * Who may see the presence of each of these users, as `{ userId, watcherId }`: their
- * connections, whom they share a lesson with, and whom they have written to.
+ * connections and conversation partners.
  */
 export const listWatchers = (db, userIds) =>
   selectWatchers(db, { ids: JSON.stringify(userIds), showOnline: 1 });

@@ -45,13 +45,8 @@ export const presentAlert = ({ message, members }, recipientId) => ({
   link: `/conversations/${message.conversationId}`,
 });
 
-const hasPartnerWritten = (member) => member.sentCount < member.lastSeq;
-
-// Anyone can open a conversation, so that alone shows nothing. `listWatchers` agrees.
 const seesPresence = (member) =>
-  member.partnerShowsOnline &&
-  canReachPartner(member) &&
-  (!member.areStrangers || hasPartnerWritten(member));
+  member.partnerShowsOnline && canReachPartner(member);
 
 const presentPartner = (member) => ({
   id: member.partnerId,
@@ -90,5 +85,5 @@ export const presentConversation = (member) => ({
   unreadCount: member.unreadCount,
   muted: member.muted,
   blocked: member.hasBlocked,
-  isRequest: member.areStrangers && hasPartnerWritten(member),
+  isRequest: member.areStrangers && member.sentCount < member.lastSeq,
 });
