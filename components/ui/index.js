@@ -44,6 +44,5 @@ export { StarInput } from './StarInput';
 export { SubmitButton } from './SubmitButton';
 export { SwitchRow } from './SwitchRow';
 export { Text, UserText } from './Text';
-export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useIsCramped } from './useIsCramped';

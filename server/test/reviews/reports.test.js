@@ -149,3 +149,21 @@ test('a tutor’s reviews are reported like any other, and go with the tutor’s
   await tutor.ok.delete('/me', { password: PASSWORD });
   assert.deepEqual((await author.ok.get('/me/reviews')).items, []);
 });
+
+test('a signed review never takes the place of a deleted anonymous one that was reported', async () => {
+  const { rate, submit } = await addClass(server);
+  const [unnamed, named, reporter] = await signUpMany(server, 3);
+  const signed = { anonymous: false };
+  for (const [author, choices] of [
+    [unnamed, {}],
+    [named, signed],
+  ]) {
+    const review = await rate(author, choices);
+    await reportBy([reporter], review);
+    await author.ok.delete(`/reviews/${review.id}`);
+  }
+
+  assertRefused(await submit(unnamed, signed), 409, 'must_stay_anonymous');
+  assert.equal((await rate(unnamed)).anonymous, true);
+  assert.equal((await rate(named, signed)).author.id, named.id);
+});
