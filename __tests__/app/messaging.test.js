@@ -127,3 +127,10 @@ test('a deleted user’s conversation has no composer', async () => {
   expect(await screen.findByText(/حُذف هذا الحساب/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('رسالة')).toBeNull();
 });
+
+test('a suspended account is told why it has no chats', async () => {
+  await openApp('/messages', { user: { suspended: true } });
+  expect(
+    await screen.findByText('Your account is suspended.')
+  ).toBeOnTheScreen();
+});

@@ -1,5 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useOnline } from '@/hooks/useOnline';
+import { useSession } from '@/stores/session';
+
+// Chat does not run for a suspended account, so no request brings this refusal.
+const SUSPENDED = { status: 403, code: 'account_suspended' };
 
 /**
  * Chat data lives in its own store. This gives a fetch into that store the shape
@@ -7,12 +11,13 @@ import { useOnline } from '@/hooks/useOnline';
  */
 export function useChatFetch({ data, hasMore, load, loadMore }) {
   const isOnline = useOnline();
+  const isSuspended = useSession(({ user }) => user?.suspended);
   const first = useMutation({ mutationFn: load, networkMode: 'always' });
   const more = useMutation({ mutationFn: loadMore, networkMode: 'always' });
 
   return {
     data,
-    error: first.error,
+    error: isSuspended ? SUSPENDED : first.error,
     isPaused: !isOnline,
     isFetching: first.isPending,
     hasNextPage: hasMore && isOnline,
