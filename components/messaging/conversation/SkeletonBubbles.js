@@ -21,6 +21,11 @@ export function SkeletonBubbles() {
 }
 
 const styles = StyleSheet.create({
-  thread: { flex: 1, gap: SPACE.sm, justifyContent: 'flex-end', padding: SPACE.md },
+  thread: {
+    flex: 1,
+    gap: SPACE.sm,
+    justifyContent: 'flex-end',
+    padding: SPACE.md,
+  },
   mine: { alignSelf: 'flex-end' },
 });
