@@ -10,9 +10,24 @@ import {
 } from './support/chat.js';
 import { button, image } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { settle } from './support/tour.js';
 
 const numbered = (count) =>
   Array.from({ length: count }, (_, index) => `line ${index + 1}`);
+const topOf = async (page, text) => (await exactly(page, text).boundingBox()).y;
+
+const OFTEN = { intervals: [50] };
+
+async function scrollUp(page) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -1500);
+}
+
+const scrollUpTo = (page, text) =>
+  expect(async () => {
+    await scrollUp(page);
+    await expect(exactly(page, text)).toBeInViewport({ timeout: 200 });
+  }).toPass(OFTEN);
 
 test('drafts never cross, and a sent text is no longer a draft', async ({
   server,
@@ -39,7 +54,7 @@ test('drafts never cross, and a sent text is no longer a draft', async ({
   await expect(chatWith(a, 'Dana Sorour')).not.toContainText(/Draft|Request/);
 });
 
-test('a long chat opens at the unread divider, and older pages do not move it', async ({
+test('a long chat opens at the unread divider, and a new message does not move it', async ({
   server,
   open,
 }) => {
@@ -51,21 +66,46 @@ test('a long chat opens at the unread divider, and older pages do not move it', 
   await live.close();
 
   const b = await open(url, { user: badr });
-  await expect(exactly(b, '40 unread messages')).toBeInViewport();
   await expect(exactly(b, 'line 140')).toBeAttached();
-  const topOf = async () => (await exactly(b, 'line 161').boundingBox()).y;
-  const before = await topOf();
+  await settle(b);
+  await expect(exactly(b, '40 unread messages')).toBeInViewport();
+  const before = await topOf(b, 'line 161');
   await sayAs(server, amal, id, 'newest');
   await expect(image(b, '1 unread message')).toBeVisible();
-  expect(await topOf()).toBeCloseTo(before, -1);
+  expect(await topOf(b, 'line 161')).toBeCloseTo(before, -1);
 
-  await b.mouse.move(200, 400);
-  await expect(async () => {
-    await b.mouse.wheel(0, -1500);
-    await expect(exactly(b, 'line 1')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  await scrollUpTo(b, 'line 1');
   await button(b, 'Go to the latest message').click();
   await expect(exactly(b, 'newest')).toBeInViewport();
+});
+
+test('an older page does not move a reader who waits for it at the top', async ({
+  server,
+  open,
+}) => {
+  const { amal, id } = await pair(server);
+  await sayAs(server, amal, id, ...numbered(200));
+  const a = await open('/messages', { user: amal });
+  const olderPages = [];
+  await a.route(/messages\?.*before=/, (route) => olderPages.push(route));
+  await chatWith(a, 'Badr Nouri').click();
+
+  await expect(async () => {
+    await scrollUp(a);
+    expect(olderPages).toHaveLength(1);
+  }).toPass(OFTEN);
+  const [olderPage] = olderPages;
+  const oldest = new URL(olderPage.request().url()).searchParams.get('before');
+  await scrollUpTo(a, `line ${oldest}`);
+  await scrollUp(a);
+  await settle(a);
+
+  const second = `line ${Number(oldest) + 1}`;
+  const before = await topOf(a, second);
+  await olderPage.continue();
+  await expect(exactly(a, `line ${oldest - 10}`)).toBeAttached();
+  await settle(a);
+  expect(await topOf(a, second)).toBeCloseTo(before, -1);
 });
 
 test('a screen reader meets the messages from the top down', async ({

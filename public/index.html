@@ -77,6 +77,11 @@
       [data-keys='upwards'] > div > div {
         display: block;
       }
+      /* A chat holds its place by a message. Held by its loading row or a spacer,
+         it would follow that to the start of the history. */
+      [data-keys='upwards'] > div > :is(:first-child, :empty) {
+        overflow-anchor: none;
+      }
       /* A mouse that drags a row swipes it, and does not carry off its link. */
       a {
         -webkit-user-drag: none;
