@@ -1,5 +1,5 @@
 import { fixturePath, upload } from '../server/test/catalog/importing.js';
-import { button } from './support/controls.js';
+import { answerDialog, button } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 
 async function chooseFile(page, label, file) {
@@ -109,19 +109,17 @@ test('a moderator merges a duplicate, then withdraws the page', async ({
     'Nadia F. Qorrani,Art,,'
   );
   const page = await open('/admin/catalog?show=duplicate', { user: admin });
-  const confirmWith = (name) =>
-    page.getByRole('dialog').getByRole('button', { name }).click();
 
   await button(page, 'Merge').click();
   await page.getByRole('dialog').getByText('Nadia F. Qorrani').click();
-  await confirmWith('Merge');
+  await answerDialog(page, 'Merge');
   await expect(shown(page, 'No likely duplicates')).toBeVisible();
 
   await page.getByPlaceholder('Find an entry to edit').fill('qorrani');
   await page.getByRole('link', { name: /Nadia F. Qorrani/ }).click();
   await expect(shown(page, 'Nadia Qorrani')).toBeVisible();
   await page.getByRole('radio', { name: 'Withdrawn' }).click();
-  await confirmWith('Withdraw');
+  await answerDialog(page, 'Withdraw');
   await expect(page.getByRole('radio', { name: 'Withdrawn' })).toBeChecked();
   expect((await admin.ok.get('/professors?universityId=aud')).items).toEqual(
     []

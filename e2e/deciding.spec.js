@@ -44,16 +44,13 @@ test('Compare shows five criteria side by side, with the higher value highlighte
     ['WiFi', '4.0', '4.0'],
     ['Cost value', '3.0, highest', '2.0'],
   ]) {
-    const left = await image(
-      page,
-      `${criterion}, ${sharjah}, ${first}`
-    ).boundingBox();
-    const right = await image(
-      page,
-      `${criterion}, ${dubai}, ${second}`
-    ).boundingBox();
-    expect(right.y).toBe(left.y);
-    expect(right.x).toBeGreaterThan(left.x);
+    const left = image(page, `${criterion}, ${sharjah}, ${first}`);
+    const right = image(page, `${criterion}, ${dubai}, ${second}`);
+    const offset = async () => {
+      const [from, to] = [await left.boundingBox(), await right.boundingBox()];
+      return { down: to.y - from.y, isToTheRight: to.x > from.x };
+    };
+    await expect.poll(offset).toEqual({ down: 0, isToTheRight: true });
   }
   await expectAccessible(page);
 });

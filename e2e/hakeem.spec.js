@@ -25,6 +25,9 @@ const test = base.extend({
   ],
 });
 
+// Gulf midnight would renew an allowance in the middle of a test.
+test.beforeAll(({ server }) => server.clock.freeze());
+
 async function ask(page, text) {
   await page.getByLabel('Your question').fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();

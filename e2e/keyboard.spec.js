@@ -178,15 +178,24 @@ test('Tab follows a list of recycled rows down and up, or jumps past it', async 
   for (const number of numbers)
     await addProfessor(server, { name: `Aaliya ${number}` });
   const page = await open('/explore', { user: await server.signUp() });
-  const numbersIn = (names) =>
-    names.map((name) => Number(/Aaliya (\d\d)/.exec(name)?.[1]));
+  const rows = link(page, 'Aaliya');
+  const drawn = async () =>
+    (await rows.allTextContents())
+      .map((text) => /Aaliya (\d\d)/.exec(text)[1])
+      .join();
+
+  // Rows are loaded, drawn and put in order as the list scrolls.
+  async function move(from, to) {
+    await expect.poll(drawn).toContain([from, to].sort().join());
+    await tabThrough(page, 1, to > from ? 'Tab' : 'Shift+Tab');
+    await expect(link(page, `Aaliya ${to}`)).toBeFocused();
+  }
 
   await tabTo(page, link(page, 'Aaliya 10'));
-  expect(numbersIn(await tabThrough(page, 59))).toEqual(numbers.slice(1));
-  expect(await link(page, 'Aaliya').count()).toBeLessThan(40);
-  expect(numbersIn(await tabThrough(page, 59, 'Shift+Tab'))).toEqual(
-    numbers.slice(0, -1).reverse()
-  );
+  for (const number of numbers.slice(1)) await move(number - 1, number);
+  expect(await rows.count()).toBeLessThan(40);
+  for (const number of numbers.slice(1).reverse())
+    await move(number, number - 1);
 
   await page.keyboard.press('Shift+Tab');
   await expect(button(page, 'Jump past the list')).toBeFocused();

@@ -29,9 +29,11 @@ test('a message shows within two seconds, and raises the badge by one', async ({
   await expect(image(a, 'Sent')).toBeVisible();
   await expectAccessible(b);
 
-  await b.getByRole('alert').getByText('Are you coming?').click();
+  // A banner lasts five seconds, so the first may have gone by now.
+  await say(a, 'We start at nine');
+  await b.getByRole('alert').getByText('We start at nine').click();
   await expect(b).toHaveURL(url);
-  await expect(image(a, 'Read')).toBeVisible();
+  await expect(image(a, 'Read')).toHaveCount(2);
   await composer(b).pressSequentially('Yes');
   await expect(exactly(a, 'Typing…')).toBeVisible();
   await composer(b).press('Enter');
@@ -110,6 +112,7 @@ test('two minutes after the app closes, the header shows last seen', async ({
     .poll(async () => (await badr.ok.get('/me')).lastSeenAt)
     .not.toBeNull();
   await b.close();
+  await expect.poll(() => server.context.chat.peers.has(badr.id)).toBe(false);
   server.clock.advance(2 * MINUTE);
 
   const a = await open(url, { user: amal });

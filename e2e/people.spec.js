@@ -2,10 +2,8 @@ import { befriend, startChat } from '../server/test/messaging/support.js';
 import { addCourse } from '../server/test/support/catalog.js';
 import { connect } from '../server/test/support/socket.js';
 import { composer, exactly, pair } from './support/chat.js';
-import { button, image } from './support/controls.js';
+import { answerDialog, button, image } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
-
-const answer = (page, name) => button(page.getByRole('dialog'), name).click();
 
 test('two classmates find each other, connect live and open their chat', async ({
   server,
@@ -54,7 +52,7 @@ test('a person found in the other script is reported, blocked and unblocked', as
 
   await button(page, 'More').click();
   await button(page, 'Block').click();
-  await answer(page, 'Block');
+  await answerDialog(page, 'Block');
   await expect(shown(page, 'You blocked this person')).toBeVisible();
   await page.goto('/me/blocked');
   await page.getByRole('button', { name: /^Unblock/ }).click();
@@ -99,7 +97,7 @@ test('a moderator reads a reported message, suspends its sender and restores the
   await expectAccessible(page);
 
   await button(page, 'Suspend').last().click();
-  await answer(page, 'Suspend');
+  await answerDialog(page, 'Suspend');
   await expect(shown(page, 'Essays for sale')).toBeHidden();
   await page.getByRole('radio', { name: 'Suspended' }).click();
   await expect(shown(page, 'Amal Karam')).toBeVisible();

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { AVATAR } from '../domain/accounts.js';
 import { button, field } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
+import { settle } from './support/tour.js';
 
 test('a large photo is shrunk before it is uploaded', async ({
   server,
@@ -81,6 +82,7 @@ for (const look of [
     server,
     open,
   }) => {
+    test.slow();
     const visits = [
       [
         undefined,
@@ -104,6 +106,7 @@ for (const look of [
       for (const url of urls) {
         await page.goto(url);
         await expect(page.getByRole('button').first()).toBeVisible();
+        await settle(page);
         await expectAccessible(page);
       }
     }

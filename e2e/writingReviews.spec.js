@@ -1,13 +1,12 @@
 import { addCourse, addProfessor } from '../server/test/support/catalog.js';
 import { signUpMany } from '../server/test/support/client.js';
 import { addClass, CIVIL_TEXT } from '../server/test/support/reviews.js';
-import { button, link } from './support/controls.js';
+import { answerDialog, button, link } from './support/controls.js';
 import { expect, expectAccessible, shown, test } from './support/index.js';
 import {
   fillProfessorReview,
   giveStars,
   MY_TEXT,
-  reviewsInOrder,
   reviewText,
   star,
   UNIVERSITY_CRITERIA,
@@ -69,7 +68,7 @@ test('rating again opens the form prefilled, and saving updates the review', asy
   await expect(
     page.getByRole('article').filter({ hasText: MY_TEXT })
   ).toBeInViewport();
-  expect((await reviewsInOrder(page))[0]).toContain(MY_TEXT);
+  await expect(page.getByRole('article').first()).toContainText(MY_TEXT);
   expect((await user.ok.get(path)).reviewCount).toBe(3);
 });
 
@@ -165,7 +164,7 @@ test('a university review is written, edited and deleted', async ({
   await expectAccessible(page);
 
   await button(page, 'Delete').click();
-  await button(page, 'Delete').last().click();
+  await answerDialog(page, 'Delete');
   await expect(shown(page, "You haven't written a review yet")).toBeVisible();
 });
 

@@ -22,7 +22,15 @@ export const composer = (page) =>
   page.getByRole('textbox', { name: 'Message' });
 export const exactly = (page, text) => shown(page, text, { exact: true });
 export const chatWith = (page, name) => page.getByRole('link', { name });
-export const hold = (locator) => locator.click({ delay: 700 });
+
+/** Holds a message down until its menu opens. */
+export async function hold(message) {
+  const page = message.page();
+  await message.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
 
 export async function say(page, text) {
   await composer(page).fill(text);

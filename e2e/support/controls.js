@@ -12,6 +12,9 @@ export const field = (page, name) =>
 export const image = (page, name) =>
   page.getByRole('img', { name, exact: true });
 
+export const answerDialog = (page, name) =>
+  button(page.getByRole('dialog'), name).click();
+
 export async function signIn(page, email, password = PASSWORD) {
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);

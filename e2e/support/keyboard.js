@@ -23,31 +23,26 @@ export async function typeIn(page, field, text) {
   await page.keyboard.type(text);
 }
 
-function describeFocus() {
+/** The name of the control that has the focus without showing it, if any. */
+function unseenFocus() {
   const { document, getComputedStyle, innerWidth } = globalThis;
   const control = document.activeElement;
   if (control === document.body) return null;
   const { left, right } = control.getBoundingClientRect();
-  return {
-    name: control.ariaLabel ?? control.textContent,
-    isSeen:
-      !control.closest('[aria-hidden=true]') &&
-      control.checkVisibility({ opacityProperty: true }) &&
-      right > 0 &&
-      left < innerWidth &&
-      getComputedStyle(control).outlineStyle !== 'none',
-  };
+  const isSeen =
+    !control.closest('[aria-hidden=true]') &&
+    control.checkVisibility({ opacityProperty: true }) &&
+    right > 0 &&
+    left < innerWidth &&
+    getComputedStyle(control).outlineStyle !== 'none';
+  return isSeen ? null : (control.ariaLabel ?? control.textContent);
 }
 
-/** The names of the controls that Tab visits, each of which must show its focus. */
+/** Presses Tab so many times. Each control that it visits must show its focus. */
 export async function tabThrough(page, presses, key = 'Tab') {
-  const names = [];
-  while (names.length < presses) {
+  for (let pressed = 0; pressed < presses; pressed += 1) {
     await page.keyboard.press(key);
     await page.evaluate(() => new Promise(globalThis.requestAnimationFrame));
-    const focus = await page.evaluate(describeFocus);
-    if (focus) expect(focus).toMatchObject({ name: focus.name, isSeen: true });
-    names.push(focus?.name);
+    await expect.poll(() => page.evaluate(unseenFocus)).toBeNull();
   }
-  return names;
 }
