@@ -100,6 +100,7 @@ test('the camera opens once allowed, and closes without a photo', async () => {
   await openApp('/me/edit', { answers });
   await press('Add a photo');
   await press('Take a photo');
+  expect(await screen.findByLabelText('Switch camera')).toBeOnTheScreen();
   await press('Cancel');
   await waitFor(() =>
     expect(screen.queryByLabelText('Switch camera')).toBeNull()

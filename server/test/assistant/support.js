@@ -5,10 +5,10 @@ import { useServer } from '../support/useServer.js';
 export async function useHakeem(env) {
   const model = await startModel();
   after(model.close);
-  return {
-    model,
-    server: await useServer({ env: { AI_URL: model.url, ...env } }),
-  };
+  const server = await useServer({ env: { AI_URL: model.url, ...env } });
+  // Gulf midnight would renew an allowance in the middle of a test.
+  server.clock.freeze();
+  return { model, server };
 }
 
 /** A new thread of the student's, with `ask(text)` and `texts()`, oldest first. */

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAILY_ADDITIONS } from '#domain/catalog.js';
 import { DAY } from '#domain/time.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, signUpMany } from '../support/client.js';
+import { readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer();
@@ -32,9 +33,7 @@ test('a name that exists is offered, not doubled', async () => {
 });
 
 test('ten students who add one professor and one course at once make one of each', async () => {
-  const students = await Promise.all(
-    Array.from({ length: 10 }, () => server.signUp())
-  );
+  const students = await signUpMany(server, 10);
   for (const [path, body] of [
     ['/professors', { name: 'Mira Kestrel', universityId: 'hct' }],
     [
@@ -163,18 +162,6 @@ test('additions are limited per day, and lists page through them', async () => {
   server.clock.advance(DAY);
   assert.equal((await add(900)).status, 201);
 
-  for (const path of [
-    '/courses?universityId=didi&',
-    '/courses?',
-    '/professors?',
-  ]) {
-    const { items } = await keen.ok.get(`${path}limit=200`);
-    let page = await keen.ok.get(`${path}limit=2`);
-    const paged = [...page.items];
-    while (page.nextCursor) {
-      page = await keen.ok.get(`${path}limit=2&cursor=${page.nextCursor}`);
-      paged.push(...page.items);
-    }
-    assert.deepEqual(paged, items);
-  }
+  for (const path of ['/courses?universityId=didi', '/courses', '/professors'])
+    assert.deepEqual(await readAll(keen, path, 2), await readAll(keen, path));
 });

@@ -17,7 +17,7 @@ test('after a merge, the first spelling imports as the same professor, with the 
   );
   const [into, from] = await list('professors', 'uaeu');
   const [course] = await list('courses', 'uaeu');
-  assert.equal((await review(from, course)).status < 300, true);
+  assert.equal((await review(from, course)).status, 200);
 
   const merged = await admin.ok.post(`/admin/professors/${from.id}/merge`, {
     intoId: into.id,

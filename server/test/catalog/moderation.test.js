@@ -69,10 +69,10 @@ test('a locked page takes no review, and a withdrawn one stays away until reopen
 
   await setStatus('locked');
   assert.equal((await student.get(`/professors/${salem.id}`)).status, 200);
-  assert.ok((await review(salem, course)).status >= 400);
+  assertRefused(await review(salem, course), 409, 'professor_locked');
 
   await setStatus('withdrawn');
-  assert.ok((await student.get(`/professors/${salem.id}`)).status >= 400);
+  assertRefused(await student.get(`/professors/${salem.id}`), 404, 'not_found');
   assert.deepEqual((await student.ok.get('/search?q=salem+darwani')).items, []);
   const report = await importAt(
     'aue',
@@ -100,7 +100,7 @@ test('a locked page takes no review, and a withdrawn one stays away until reopen
   );
 
   await setStatus('active');
-  assert.ok((await review(salem, course)).status < 300);
+  assert.equal((await review(salem, course)).status, 200);
   assert.deepEqual(await auditedFor(salem.id), [
     'professor.locked',
     'professor.reopened',

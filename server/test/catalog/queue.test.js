@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused, UNIVERSITY } from '../support/client.js';
+import { readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
 import { upload } from './importing.js';
 
 const server = await useServer();
+server.clock.freeze('2027-03-09T10:17:43Z');
 const admin = await server.signUpAdmin();
 const student = await server.signUp({ displayName: 'Sara Unknown' });
 
@@ -14,7 +16,6 @@ const add = (name) =>
   student.ok.post('/professors', { name, universityId: 'uaeu' });
 
 test('additions and corrections are queued with no trace of the student', async () => {
-  server.clock.freeze('2027-03-09T10:17:43Z');
   await admin.ok.post('/admin/professors', {
     name: 'Huda Al-Tarifi',
     universityId: 'uaeu',
@@ -102,18 +103,10 @@ test('likely duplicates come once each, until a moderator keeps them apart', asy
   await upload(admin.ok, ['professor', ...names].join('\n'), {
     university: 'aus',
   });
-  async function pairs() {
-    const found = [];
-    let cursor = '';
-    do {
-      const page = await admin.ok.get(
-        `/admin/catalog/duplicates?limit=1${cursor}`
-      );
-      found.push(...page.items.map(({ professors }) => professors));
-      cursor = page.nextCursor && `&cursor=${page.nextCursor}`;
-    } while (cursor);
-    return found;
-  }
+  const pairs = async () =>
+    (await readAll(admin, '/admin/catalog/duplicates', 1)).map(
+      ({ professors }) => professors
+    );
   const namesOf = (found) =>
     found.map((pair) => pair.map(({ name }) => name).sort());
 

@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import pLimit from 'p-limit';
 import { MINUTE } from '#domain/time.js';
 import { spawnServer } from '../support/cli.js';
-import { assertRefused, createClient, PASSWORD } from '../support/client.js';
+import {
+  assertRefused,
+  createClient,
+  PASSWORD,
+  signUpMany,
+} from '../support/client.js';
 import { useServer } from '../support/useServer.js';
 
 const server = await useServer();
@@ -19,9 +24,7 @@ async function statusesOf(count, request) {
 
 test('500 sign-ins from one address within a minute all succeed', async () => {
   server.clock.freeze();
-  const students = await Promise.all(
-    Array.from({ length: 50 }, () => server.signUp())
-  );
+  const students = await signUpMany(server, 50);
   const signIn = (index) =>
     server.guest.post('/auth/signin', {
       email: students[index % 50].email,

@@ -4,7 +4,7 @@ import { DAY } from '#domain/time.js';
 import { transaction } from '#server/db/transaction.js';
 import { changeUser } from '#server/features/accounts/rules/profile.js';
 import { postBookingLine } from '#server/features/messaging/rules/bookings.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, signUpMany } from '../support/client.js';
 import { useServer } from '../support/useServer.js';
 import { befriend, historyOf, inboxOf, startChat } from './support.js';
 
@@ -41,9 +41,7 @@ test('connecting lifts the request label live', async () => {
 });
 
 test('thirty conversations a day may be started with strangers', async () => {
-  const [a, friend, ...others] = await Promise.all(
-    Array.from({ length: 33 }, () => server.signUp())
-  );
+  const [a, friend, ...others] = await signUpMany(server, 33);
   const open = ({ id }) => a.post('/conversations', { userId: id });
   const last = others.pop();
   for (const other of others) assert.equal((await open(other)).status, 200);

@@ -108,6 +108,7 @@ describe('two processes on one PostgreSQL', { skip }, () => {
 
   test('a retry delivers a message that was stored but never announced', async () => {
     const { a, b, id } = await startChat(first, second);
+    // Only a socket that is older than the message can have missed it.
     await sleep(5);
     await query(`insert into messages (id, "conversationId", seq, "senderId", "clientId", text, "createdAt")
       values ('${messageIdOf(a.id, 'c1')}', '${id}', 1, '${a.id}', 'c1', 'orphan', ${Date.now()});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCourse, addProfessor } from '../support/catalog.js';
 import { assertRefused, UNIVERSITY } from '../support/client.js';
-import { idsOf } from '../support/lists.js';
+import { idsOf, readAll } from '../support/lists.js';
 import { useServer } from '../support/useServer.js';
 import { find, searchPath } from './support.js';
 
@@ -101,15 +101,7 @@ test('pages hold every match once', async () => {
   for (let count = 0; count < 7; count += 1) {
     added.push(await addProfessor(server, { name: 'Petra Wolkow' }));
   }
-  const seen = [];
-  let cursor;
-  do {
-    const page = await student.ok.get(
-      searchPath('wolkow', { limit: 3, ...(cursor && { cursor }) })
-    );
-    seen.push(...idsOf(page.items));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const seen = idsOf(await readAll(student, searchPath('wolkow'), 3));
   assert.deepEqual(seen.sort(), idsOf(added).sort());
 });
 
