@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -15,12 +14,14 @@ import { SPACE } from '@/constants/layout';
 import { useChosenFirst } from '@/hooks/useChosenFirst';
 import { useOnline } from '@/hooks/useOnline';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUrlParam } from '@/hooks/useUrlParam';
 import { titleOf } from '@/lib/catalog/names';
 import { pageHref } from '@/lib/navigation/links';
 
 export function CourseFilter({ courses, courseId }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const [, chooseCourse] = useUrlParam('courseId');
   const ordered = useChosenFirst(courses, 'id', courseId);
   const options = [{ id: null, code: t('pages.allCourses') }, ...ordered];
 
@@ -33,7 +34,7 @@ export function CourseFilter({ courses, courseId }) {
           label={code}
           selected={id === courseId}
           disabled={!isOnline && id !== courseId}
-          onPress={() => router.setParams({ courseId: id ?? undefined })}
+          onPress={() => chooseCourse(id)}
         />
       ))}
     </ChipRow>

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { CoursePicker } from '@/components/catalog/CoursePicker';
 import { Card, Chip, ChipRow, PagedList, Select } from '@/components/ui';
@@ -8,11 +8,11 @@ import { useLessonFormat } from '@/hooks/tutoring/useLessonFormat';
 import { useTutors } from '@/hooks/tutoring/useTutors';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
+import { useUrlParam } from '@/hooks/useUrlParam';
 import { TutorSummary } from './TutorSummary';
 
 const PRICE_CAPS = ['50', '75', '100', '150', '200', '300', '500'];
 
-const chooseCourse = (id) => router.setParams({ courseId: id ?? undefined });
 const clearFilters = () =>
   router.setParams({ courseId: undefined, maxRate: undefined });
 
@@ -26,7 +26,7 @@ export function TutorsScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const lesson = useLessonFormat();
-  const { courseId } = useLocalSearchParams();
+  const [courseId, chooseCourse] = useUrlParam('courseId');
   const [maxRate, chooseMaxRate] = useUrlChoice('maxRate', [
     null,
     ...PRICE_CAPS,

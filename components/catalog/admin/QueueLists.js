@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Badge, ChipRow, PagedList } from '@/components/ui';
 import {
@@ -7,6 +6,7 @@ import {
   useRestricted,
 } from '@/hooks/catalog/useCatalogAdmin';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUrlParam } from '@/hooks/useUrlParam';
 import { UniversityPicker } from '../UniversityPicker';
 import { DuplicateCard } from './DuplicateCard';
 import { EntryRow } from './EntryRow';
@@ -35,7 +35,7 @@ export function StudentQueue({ kind }) {
 
 export function DuplicateQueue() {
   const { t } = useTranslation();
-  const { universityId } = useLocalSearchParams();
+  const [universityId, setUniversityId] = useUrlParam('universityId');
   // Comparing all names again takes a moment, so a settled pair leaves at once.
   const [settled, setSettled] = useState([]);
   const pairs = useDuplicates(universityId);
@@ -50,9 +50,7 @@ export function DuplicateQueue() {
           <UniversityPicker
             chip
             value={universityId}
-            onChange={(id) =>
-              router.setParams({ universityId: id ?? undefined })
-            }
+            onChange={setUniversityId}
             clearLabel={t('pickers.allUniversities')}
           />
         </ChipRow>

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import {
   Button,
@@ -10,6 +9,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUrlParam } from '@/hooks/useUrlParam';
 import { pickFile } from '@/lib/device/pickFile';
 import { UniversityPicker } from '../UniversityPicker';
 import { FileImport } from './FileImport';
@@ -22,7 +22,7 @@ const SOURCES = {
 
 export function ImportScreen() {
   const { t } = useTranslation();
-  const { university } = useLocalSearchParams();
+  const [university, setUniversity] = useUrlParam('university');
   const [file, setFile] = useState(null);
   // Any type will do: the server goes by content.
   const pick = async () => setFile((await pickFile()) ?? file);
@@ -30,7 +30,7 @@ export function ImportScreen() {
   const universityPicker = (
     <UniversityPicker
       value={university}
-      onChange={(id) => router.setParams({ university: id ?? undefined })}
+      onChange={setUniversity}
       placeholder={t('catalog.import.fromFile')}
       clearLabel={t('catalog.import.fromFile')}
       hint={t('catalog.import.universityHint')}

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
 import { useProfessors } from '@/hooks/catalog/useCatalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useTypedSearch } from '@/hooks/search/useTypedSearch';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUrlParam } from '@/hooks/useUrlParam';
 import { withParams } from '@/lib/navigation/links';
 import { ProfessorRow } from '../ProfessorRow';
 import { DepartmentChips } from './DepartmentChips';
@@ -11,7 +12,8 @@ import { ListSearch } from './ListSearch';
 
 export function ProfessorListScreen() {
   const { t } = useTranslation();
-  const { id: universityId, department } = useLocalSearchParams();
+  const { id: universityId } = useLocalSearchParams();
+  const [department, setDepartment] = useUrlParam('department');
   const { q, field } = useTypedSearch();
   const professors = useProfessors({ universityId, department });
   const matches = useSearch({ type: 'professor', universityId, q });
@@ -49,7 +51,7 @@ export function ProfessorListScreen() {
         <DepartmentChips
           universityId={universityId}
           value={department}
-          onChange={(name) => router.setParams({ department: name })}
+          onChange={setDepartment}
         />
       )}
       <PagedList
