@@ -5,11 +5,21 @@ import { serverNow } from '@/lib/api/clock';
 import { useChatState } from '@/stores/chat';
 
 const TICK = 5 * SECOND;
+const watchers = new Set();
+let ticking;
 
+// One timer serves every avatar, and runs only while one has a presence to age.
 function watchClock(onTick) {
-  const ticking = setInterval(onTick, TICK);
-  return () => clearInterval(ticking);
+  if (watchers.size === 0)
+    ticking = setInterval(() => watchers.forEach((tell) => tell()), TICK);
+  watchers.add(onTick);
+  return () => {
+    watchers.delete(onTick);
+    if (watchers.size === 0) clearInterval(ticking);
+  };
 }
+
+const ignoreClock = () => () => {};
 
 /** `{ online, seenAt }`, as far as chat has heard. `seenAt` is null if it has not. */
 export function usePresence(userId) {
@@ -17,7 +27,7 @@ export function usePresence(userId) {
     ({ presence }) => Date.parse(presence[userId]) || null
   );
   const online = useSyncExternalStore(
-    watchClock,
+    seenAt === null ? ignoreClock : watchClock,
     () => seenAt !== null && isOnline(seenAt, serverNow())
   );
   return { online, seenAt };
