@@ -24,7 +24,7 @@ export const findRecipient = (db, senderId, id) =>
 const me = sql.ref('users.id');
 const partner = sql.ref('members.partnerId');
 
-const selectWatchers = precompile((db, { ids, showOnline }) => {
+function watchersOf(db, { ids, showOnline }) {
   const users = db
     .selectFrom('users')
     .where(inJson(db, 'users.id', ids))
@@ -39,7 +39,9 @@ const selectWatchers = precompile((db, { ids, showOnline }) => {
     .select(['users.id as userId', 'otherId as watcherId'])
     .where('state', '=', sql.lit('connected'));
   return partners.union(connections);
-});
+}
+
+const selectWatchers = precompile(watchersOf);
 
 /**
  * Who may see the presence of each of these users, as `{ userId, watcherId }`: their
@@ -51,6 +53,18 @@ export const listWatchers = (db, userIds) =>
 /** The same for a user who hides being online: who would see it otherwise. */
 export const listFormerWatchers = (db, userId) =>
   selectWatchers(db, { ids: JSON.stringify([userId]), showOnline: 0 });
+
+/** The user's one row of `listWatchers` for this watcher, if there is one. */
+export const findWatcher = (db, userId, watcherId) =>
+  db
+    .selectFrom(
+      watchersOf(db, { ids: JSON.stringify([userId]), showOnline: 1 }).as(
+        'watchers'
+      )
+    )
+    .selectAll()
+    .where('watcherId', '=', watcherId)
+    .executeTakeFirst();
 
 const selectUsableSessions = precompile((db, { ids }) =>
   db

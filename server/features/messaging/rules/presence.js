@@ -1,4 +1,8 @@
-import { listFormerWatchers, listWatchers } from '../queries/people.js';
+import {
+  findWatcher,
+  listFormerWatchers,
+  listWatchers,
+} from '../queries/people.js';
 import { sendToUser } from './live.js';
 
 // One frame for every cause, and only to those who saw the user, so a block does not show.
@@ -9,11 +13,8 @@ function withdraw(tx, watchers) {
 }
 
 export async function hideFromBlocked(tx, { userId, blockedId }) {
-  const watchers = await listWatchers(tx.db, [userId]);
-  withdraw(
-    tx,
-    watchers.filter(({ watcherId }) => watcherId === blockedId)
-  );
+  const watcher = await findWatcher(tx.db, userId, blockedId);
+  if (watcher) withdraw(tx, [watcher]);
 }
 
 export const hideSuspended = async (tx, { userId }) =>
