@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Card, IconButton, ListRow, UserText } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { SECOND } from '@/domain/time';
 import { openAlert } from '@/hooks/messaging/useAlerts';
 import { useTranslation } from '@/hooks/useTranslation';
+import { announceAlert } from '@/lib/feedback/announce';
 
 const SHOWN_FOR = 5 * SECOND;
 
@@ -16,7 +17,7 @@ export function AlertBanner({ alert, onDismiss }) {
   const dismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${alert.title}. ${alert.body}`);
+    announceAlert(`${alert.title}. ${alert.body}`);
     const timer = setTimeout(() => dismiss(), SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [alert]);

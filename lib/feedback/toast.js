@@ -1,8 +1,8 @@
 import { toast } from '@backpackapp-io/react-native-toast';
-import { AccessibilityInfo } from 'react-native';
 import { SECOND } from '@/domain/time';
 import { i18n } from '@/lib/i18n';
 import { errorMessage } from '@/lib/i18n/errors';
+import { announceAlert } from './announce';
 
 /** `action` is `{ label, onPress }`, such as Undo. */
 export function showToast(message, { icon = 'check-circle', action } = {}) {
@@ -11,7 +11,7 @@ export function showToast(message, { icon = 'check-circle', action } = {}) {
     duration: (action ? 8 : 4) * SECOND,
     meta: { icon, action },
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceAlert(message);
 }
 
 /** Offers `retry` only where trying again can help. */
