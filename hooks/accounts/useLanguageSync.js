@@ -14,7 +14,7 @@ export function useLanguageSync() {
   const language = useLanguage();
   const me = useMe();
   const isOnline = useOnline();
-  const isBehind = Boolean(me) && !me.suspended && me.language !== language;
+  const isBehind = Boolean(me) && me.language !== language;
   const { mutate } = useMutation({
     mutationFn: updateProfile,
     onSuccess: setSessionUser,

@@ -7,7 +7,7 @@ import { useSession } from '@/stores/session';
 import { useServerEvent } from './useServerEvent';
 
 export function useRunChat() {
-  const token = useSession(({ token, user }) => !user?.suspended && token);
+  const token = useSession(({ token }) => token);
   useLayoutEffect(() => (token ? startChat(token) : undefined), [token]);
 
   // Reading the profile shows whether the session ended or the account is suspended.
