@@ -20,6 +20,7 @@ export { Column, Divider, Row } from './Layout';
 export { ListChoice } from './ListChoice';
 export { ListRow } from './ListRow';
 export { MessageInput } from './MessageInput';
+export { NotFound } from './NotFound';
 export { Notice } from './Notice';
 export { OptionRow } from './OptionRow';
 export { PagedList } from './PagedList';

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
+import { IconButton, NotFound, PagedList, ScreenHeader } from '@/components/ui';
+import { useIsUnknownUniversity } from '@/hooks/catalog/useCatalog';
 import { useCourseOptions } from '@/hooks/catalog/usePickerOptions';
 import { useTypedSearch } from '@/hooks/search/useTypedSearch';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,11 +15,21 @@ export function CourseListScreen() {
   const [isAdding, setAdding] = useState(false);
   const { q, field } = useTypedSearch();
   const courses = useCourseOptions({ universityId, q });
+  const isUnknown = useIsUnknownUniversity(universityId);
   const add = {
     label: t('catalog.add.course'),
     needsNetwork: true,
     onPress: () => setAdding(true),
   };
+
+  if (isUnknown) {
+    return (
+      <>
+        <ScreenHeader title={t('catalog.courses')} />
+        <NotFound />
+      </>
+    );
+  }
 
   return (
     <>

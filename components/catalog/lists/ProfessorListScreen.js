@@ -1,6 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { IconButton, PagedList, ScreenHeader } from '@/components/ui';
-import { useProfessors } from '@/hooks/catalog/useCatalog';
+import { IconButton, NotFound, PagedList, ScreenHeader } from '@/components/ui';
+import {
+  useIsUnknownUniversity,
+  useProfessors,
+} from '@/hooks/catalog/useCatalog';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useTypedSearch } from '@/hooks/search/useTypedSearch';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -17,11 +20,21 @@ export function ProfessorListScreen() {
   const { q, field } = useTypedSearch();
   const professors = useProfessors({ universityId, department });
   const matches = useSearch({ type: 'professor', universityId, q });
+  const isUnknown = useIsUnknownUniversity(universityId);
   const add = {
     label: t('catalog.add.professor'),
     needsNetwork: true,
     href: withParams('/professors/new', { universityId, name: q }),
   };
+
+  if (isUnknown) {
+    return (
+      <>
+        <ScreenHeader title={t('catalog.professors')} />
+        <NotFound />
+      </>
+    );
+  }
 
   return (
     <>
