@@ -49,5 +49,15 @@ export async function resolveLinkedFile({ config }, name) {
       'The media folder has no such file.'
     );
   }
-  return parts.join('/');
+  const videoPath = parts.join('/');
+  // @fastify/static refuses to serve it, since on Windows it would be a separator.
+  if (videoPath.includes('\\')) {
+    throw fieldError(
+      422,
+      'videoPath',
+      'video_name_unplayable',
+      'A path with a backslash cannot be played. Rename the file or its folder.'
+    );
+  }
+  return videoPath;
 }
