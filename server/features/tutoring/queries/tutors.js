@@ -4,6 +4,7 @@ import { insertRows } from '#server/db/insertRows.js';
 import { moveRows } from '#server/db/moveRows.js';
 import { precompile } from '#server/db/precompile.js';
 import { precompilePage } from '#server/db/precompilePage.js';
+import { currentId } from '#server/features/catalog/queries/entries.js';
 import {
   THEM,
   withPerson,
@@ -60,7 +61,7 @@ export const listTutorsOfCourse = cheapestFirst((db, { courseId }) =>
     .selectFrom('tutorSubjects')
     .crossJoin('tutors')
     .whereRef('tutors.userId', '=', 'tutorSubjects.tutorId')
-    .where('tutorSubjects.courseId', '=', courseId)
+    .where('tutorSubjects.courseId', '=', currentId('courses', courseId))
 );
 
 export const listApplications = precompilePage(
