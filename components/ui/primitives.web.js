@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
   someLines: {
     ...CLAMPED,
     display: '-webkit-box',
-    overflow: 'clip',
+    // Chromium puts the ellipsis past the edge of a line that is aligned to its end.
+    overflowY: 'clip',
     WebkitBoxOrient: 'vertical',
   },
 });
