@@ -6,7 +6,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsCramped } from './useIsCramped';
 
-/** A segmented control for a few short `options` of `{ value, label }`. */
+/**
+ * A segmented control for a few short `options` of `{ value, label }`. In a window
+ * narrower than `evenFrom`, each segment is as wide as its label needs.
+ */
 export function Choice({
   label,
   hideLabel,
@@ -16,11 +19,12 @@ export function Choice({
   value,
   onChange,
   disabled,
+  evenFrom,
   style,
   ref,
 }) {
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const isCramped = useIsCramped(evenFrom);
 
   return (
     <FieldFrame

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import {
   ActionSheet,
-  Chip,
-  ChipRow,
   IconButton,
+  ListChoice,
   PagedList,
   ScreenHeader,
 } from '@/components/ui';
@@ -74,17 +73,16 @@ function Queues() {
 
   return (
     <>
-      <ChipRow role="radiogroup" aria-label={t('catalog.title')}>
-        {KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={t(`catalog.queue.${kind}.name`)}
-            selected={kind === shown}
-            onPress={() => show(kind)}
-          />
-        ))}
-      </ChipRow>
+      <ListChoice
+        label={t('catalog.title')}
+        options={KINDS.map((value) => ({
+          value,
+          label: t(`catalog.queue.${value}.name`),
+        }))}
+        evenFrom={390}
+        value={shown}
+        onChange={show}
+      />
       <List key={shown} kind={shown} />
     </>
   );
