@@ -66,11 +66,11 @@ test('refused requests count towards the limits', async () => {
 });
 
 test('two processes share the limits', { skip }, async (t) => {
-  const processes = await Promise.all([
-    spawnServer(server.env),
-    spawnServer(server.env),
-  ]);
-  t.after(() => Promise.all(processes.map((process) => process.stop())));
+  // This server's minute then lasts however long the flood takes.
+  server.clock.freeze();
+  const other = await spawnServer(server.env);
+  t.after(() => other.stop());
+  const processes = [other, server];
   const { email, token } = await processes[0].signUp();
 
   for (let guess = 0; guess < 10; guess++)
