@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** Turns true once a frame was painted with `isReady` true. What it then reveals never blocks input. */
+/** True while `isReady` is, from the frame after it is first painted. What it then reveals never blocks input. */
 export function useAfterPaint(isReady = true) {
   const [isPainted, setPainted] = useState(false);
 
@@ -12,8 +12,11 @@ export function useAfterPaint(isReady = true) {
         startTransition(() => setPainted(true))
       );
     });
-    return () => cancelAnimationFrame(frame);
+    return () => {
+      cancelAnimationFrame(frame);
+      setPainted(false);
+    };
   }, [isReady]);
 
-  return isPainted;
+  return isReady && isPainted;
 }

@@ -66,11 +66,13 @@
       [role='radio'] {
         scroll-margin-block: 32px 72px;
       }
-      /* A covered screen keeps its layout, so its lists are not measured twice more. */
+      /* A covered screen keeps its layout, so its lists are not measured twice more.
+         One that is drawn ahead comes last in the page, yet must stay behind. */
       @supports (content-visibility: hidden) {
         [aria-hidden='true'][style*='display: none'] {
           display: flex !important;
           content-visibility: hidden;
+          z-index: -1;
         }
       }
       /* As flex boxes, all of a chat's rows would be laid out for each one added. */

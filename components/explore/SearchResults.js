@@ -1,5 +1,5 @@
 import { Button, PagedList } from '@/components/ui';
-import { useLikelyProfessor } from '@/hooks/reviews/useTargetPage';
+import { useLikelyProfessor } from '@/hooks/search/useLikelyProfessor';
 import { useBetterMatches, useSearch } from '@/hooks/search/useSearch';
 import { useTranslation } from '@/hooks/useTranslation';
 import { clearFilters } from '@/stores/explore';

@@ -7,6 +7,7 @@ import { REVIEW_SORTS } from '@/domain/reviews';
 import { useScrolledPast } from '@/hooks/reviews/useScrolledPast';
 import { useTargetPage } from '@/hooks/reviews/useTargetPage';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useIsDrawnAhead } from '@/hooks/useIsDrawnAhead';
 import { useOnline } from '@/hooks/useOnline';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUrlChoice } from '@/hooks/useUrlChoice';
@@ -21,64 +22,84 @@ const forgetReveal = () => router.setParams({ reveal: undefined });
  * filters live in the URL, so that a reload and the back button keep them.
  */
 export function RatedPage({ type, id, courseId, Overview }) {
+  const [sort] = useUrlChoice('sort', REVIEW_SORTS);
+  const isOpen = !useIsDrawnAhead();
+  // Subscribing on opening reloads a page that went stale while it waited.
+  const query = useTargetPage(
+    type,
+    id,
+    { courseId, sort },
+    { subscribed: isOpen }
+  );
+  // The scores fill the first screen, so they are painted before the list and the bars are built.
+  const isPainted = useAfterPaint(isOpen && Boolean(query.data));
+  const hasHeader = useAfterPaint(isOpen);
+
+  if (isPainted)
+    return (
+      <WholePage
+        type={type}
+        courseId={courseId}
+        query={query}
+        Overview={Overview}
+      />
+    );
+  return (
+    <>
+      {hasHeader && <PageHeader type={type} />}
+      <QueryState query={query}>
+        {({ firstPage }) => (
+          <Column gap="lg" style={styles.header}>
+            <Overview page={firstPage} scoresOnly />
+          </Column>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+function WholePage({ type, courseId, query, Overview }) {
   const { t } = useTranslation();
   const { reveal } = useLocalSearchParams();
-  const [sort] = useUrlChoice('sort', REVIEW_SORTS);
-  const query = useTargetPage(type, id, { courseId, sort });
   const [isScrolled, onScroll] = useScrolledPast();
-  // The scores fill the first screen, so they are painted before the list and the bars are built.
-  const isPainted = useAfterPaint(Boolean(query.data));
-  const hasHeader = useAfterPaint();
+  const page = query.data.firstPage;
+  const empty = {
+    icon: 'rate-review',
+    title: t(page.courseId ? 'pages.noCourseReviews' : 'pages.noReviews'),
+    message: page.locked ? undefined : t('pages.beFirst'),
+    action: page.locked
+      ? undefined
+      : {
+          label: t('pages.writeFirst'),
+          needsNetwork: true,
+          href: formHref(type, page.id, { courseId }),
+        },
+  };
 
   return (
     <>
-      {hasHeader && (
-        <PageHeader
-          type={type}
-          entry={isPainted && query.data?.firstPage}
-          isScrolled={isScrolled}
-        />
-      )}
+      <PageHeader type={type} entry={page} isScrolled={isScrolled} />
       <QueryState query={query}>
-        {({ firstPage: page }) =>
-          !isPainted ? (
-            <Column gap="lg" style={styles.header}>
-              <Overview page={page} scoresOnly />
-            </Column>
-          ) : (
-            <>
-              <ReviewList
-                type={type}
-                query={query}
-                revealId={reveal}
-                onRevealed={forgetReveal}
-                onScroll={onScroll}
-                header={
-                  <AboveReviews
-                    Overview={Overview}
-                    page={page}
-                    isOutdated={query.isPlaceholderData}
-                  />
-                }
-                empty={{
-                  icon: 'rate-review',
-                  title: t(
-                    page.courseId ? 'pages.noCourseReviews' : 'pages.noReviews'
-                  ),
-                  message: page.locked ? undefined : t('pages.beFirst'),
-                  action: page.locked
-                    ? undefined
-                    : {
-                        label: t('pages.writeFirst'),
-                        needsNetwork: true,
-                        href: formHref(type, page.id, { courseId }),
-                      },
-                }}
-              />
-              <RateBar type={type} page={page} />
-            </>
-          )
-        }
+        {() => (
+          <>
+            <ReviewList
+              type={type}
+              query={query}
+              revealId={reveal}
+              onRevealed={forgetReveal}
+              onScroll={onScroll}
+              header={
+                <AboveReviews
+                  Overview={Overview}
+                  page={page}
+                  isOutdated={query.isPlaceholderData}
+                />
+              }
+              empty={empty}
+            />
+            <RateBar type={type} page={page} />
+          </>
+        )}
       </QueryState>
     </>
   );

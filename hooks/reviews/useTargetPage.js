@@ -1,11 +1,8 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { queryClient } from '@/lib/query/client';
 import { REVIEW_KEYS } from '@/lib/reviews/cache';
 import { fetchEntry, fetchReviews } from '@/lib/reviews/service';
-
-const READING_TIME = 500;
 
 // A page comes with its first reviews, so one request draws the whole screen.
 function describePage(type, id, { courseId, sort = 'newest' } = {}) {
@@ -21,26 +18,21 @@ function describePage(type, id, { courseId, sort = 'newest' } = {}) {
 }
 
 /** A professor or university, with its reviews as `items`. */
-export const useTargetPage = (type, id, filters) =>
-  usePagedQuery({ ...describePage(type, id, filters), keepPrevious: true });
+export const useTargetPage = (type, id, filters, options) =>
+  usePagedQuery({
+    ...describePage(type, id, filters),
+    keepPrevious: true,
+    ...options,
+  });
 
 /** Starts loading a professor ahead, as when a finger lands on their row. */
 export function prefetchProfessor(id, filters) {
   const { queryKey, fetchPage } = describePage('professor', id, filters);
-  queryClient.prefetchInfiniteQuery({
+  return queryClient.prefetchInfiniteQuery({
     queryKey,
     queryFn: () => fetchPage(),
     initialPageParam: null,
   });
-}
-
-/** Loads the professor who is likely to be opened next, once that has held for a moment. */
-export function useLikelyProfessor(id) {
-  useEffect(() => {
-    if (!id) return;
-    const timer = setTimeout(() => prefetchProfessor(id), READING_TIME);
-    return () => clearTimeout(timer);
-  }, [id]);
 }
 
 export const useCoursePage = (id) =>

@@ -1,0 +1,2 @@
+/** A phone builds a screen when it opens; only its data is loaded ahead. */
+export function drawAhead() {}
