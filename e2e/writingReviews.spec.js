@@ -157,6 +157,7 @@ test('a university review is written, edited and deleted', async ({
 
   await page.goto('/me/reviews');
   await link(page, 'Edit').click();
+  await expect(reviewText(page)).toHaveValue(MY_TEXT);
   await reviewText(page).fill(CIVIL_TEXT);
   await button(page, 'Update review').click();
   await expect(page).toHaveURL('/me/reviews');
