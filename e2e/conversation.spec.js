@@ -119,10 +119,8 @@ test('a screen reader meets the messages from the top down', async ({
 
   const lines = exactly(b, /^line \d$/);
   await expect(lines).toHaveText(numbered(4));
-  const [first, last] = [lines.first(), lines.last()];
-  expect((await first.boundingBox()).y).toBeLessThan(
-    (await last.boundingBox()).y
-  );
+  await settle(b);
+  expect(await topOf(b, 'line 1')).toBeLessThan(await topOf(b, 'line 4'));
 });
 
 test('text keeps its own direction and stays text, and our links become cards', async ({

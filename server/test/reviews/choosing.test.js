@@ -65,6 +65,21 @@ test('rankings allow for sample size, show the plain mean and page with ranks', 
   );
 });
 
+test('a department is ranked within its university', async () => {
+  const physicsAt = (id) =>
+    readAll(
+      reader,
+      `/rankings/professors?department=PHYSICS&universityId=${id}`,
+      1
+    );
+  assert.deepEqual(namesOf(await physicsAt('zayed-university')), [
+    'Few Perfect',
+    'Almost Rated',
+    'Rated Poorly',
+  ]);
+  assert.deepEqual(await physicsAt('ajman-university'), []);
+});
+
 test('three reviews by one student rank nobody, even once the account is gone', async () => {
   const { rate, read } = await addClass(server, { department: 'Music' });
   const author = await server.signUp();

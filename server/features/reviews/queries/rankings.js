@@ -11,6 +11,19 @@ const selectRanked = (db) =>
     .where('totals.courseId', '=', sql.lit(WHOLE))
     .where('score', '>', sql.lit(0));
 
+// Checks a university's ranked ids against an index, so that only the rows kept are read.
+// The `|| ''` keeps the planner from reading and sorting the whole department instead.
+const inDepartmentAt = (universityId, key) => (row) =>
+  row(
+    sql`"targetId" || ''`,
+    'in',
+    row
+      .selectFrom('professors')
+      .select('id')
+      .where('departmentKey', '=', key)
+      .where('universityId', '=', universityId)
+  );
+
 export const listRankedProfessors = (
   db,
   { universityId, department, ...page }
@@ -30,7 +43,9 @@ export const listRankedProfessors = (
         : row('kind', '=', 'professor')
     )
     .$if(Boolean(department), (query) =>
-      query.where('departmentKey', '=', departmentKey(department))
+      universityId
+        ? query.where(inDepartmentAt(universityId, departmentKey(department)))
+        : query.where('departmentKey', '=', departmentKey(department))
     )
     .$call(pageBy(['score', 'targetId'], page, 'desc'))
     .execute();
