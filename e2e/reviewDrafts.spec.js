@@ -31,6 +31,25 @@ test('a draft survives leaving and a restart, until it is discarded', async ({
   await expect(link(page, 'Rate')).toBeVisible();
 });
 
+test('typed text stays when a review from another device arrives under it', async ({
+  server,
+  open,
+}) => {
+  const { path, rate } = await addClass(server);
+  const user = await server.signUp();
+  const page = await open(`${path}/review`, { user });
+  await fillProfessorReview(page, MY_TEXT);
+  await rate(user);
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await page.reload();
+
+  await expect(button(page, 'Update review')).toBeVisible();
+  await expect(reviewText(page)).toHaveValue(MY_TEXT);
+  await button(page, 'Update review').click();
+  await expect(page.getByRole('article')).toHaveText([new RegExp(MY_TEXT)]);
+  await expect(link(page, 'Finish draft')).toBeHidden();
+});
+
 test('a course that was searched for is still chosen after a reload', async ({
   server,
   open,

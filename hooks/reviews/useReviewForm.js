@@ -18,15 +18,28 @@ const SCHEMAS = {
   university: universityReviewSchema,
 };
 
+// A review written on another device can arrive under a draft that was begun as new.
+function findDraftKey({ targetId, review, courseId, start }) {
+  const own = draftKey(targetId, review?.id);
+  const begun = readDraft(draftKey(targetId));
+  const isForThis =
+    begun &&
+    (begun.course?.id ?? null) === courseId &&
+    hasOwnWork(begun.values, start);
+  return isForThis && !readDraft(own) ? draftKey(targetId) : own;
+}
+
 /**
  * The form for a new review, or for editing `review`. Every change is kept as a
  * draft until it is published. `problems` are what the last try was refused for.
  */
 export function useReviewForm({ type, targetId, review, course, onPublished }) {
-  const key = draftKey(targetId, review?.id);
   const courseId = course?.id ?? null;
   const save = useSaveReview(type, targetId);
   const [start] = useState(() => startingValues(type, review));
+  const [key] = useState(() =>
+    findDraftKey({ targetId, review, courseId, start })
+  );
   const [draft, setDraft] = useState(() => readDraft(key));
 
   const form = useSchemaForm(SCHEMAS[type], {
