@@ -32,7 +32,7 @@ export function PrivacyScreen() {
           href={`/people/${me.id}`}
         />
       </SettingsGroup>
-      <SettingsGroup title={t('privacy.messagePolicy')}>
+      <SettingsGroup role="radiogroup" title={t('privacy.messagePolicy')}>
         {MESSAGE_POLICIES.map((value) => (
           <OptionRow
             key={value}

@@ -1,10 +1,13 @@
 import { Card, Column, SectionTitle } from '@/components/ui';
 
-export function SettingsGroup({ title, flush = true, children }) {
+/** With a `role`, the title also names the group for a screen reader. */
+export function SettingsGroup({ title, role, flush = true, children }) {
   return (
     <Column gap="md">
       <SectionTitle title={title} />
-      <Card flush={flush}>{children}</Card>
+      <Card flush={flush} role={role} aria-label={role && title}>
+        {children}
+      </Card>
     </Column>
   );
 }
