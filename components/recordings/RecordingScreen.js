@@ -12,6 +12,7 @@ import {
 import { RADIUS } from '@/constants/layout';
 import { usePlayback, useRecording } from '@/hooks/recordings/useRecordings';
 import { useTranslation } from '@/hooks/useTranslation';
+import { titleOf } from '@/lib/catalog/names';
 import { LecturePlayer } from './LecturePlayer';
 
 export function RecordingScreen() {
@@ -45,6 +46,7 @@ function Unlocked({ recording }) {
   const playback = usePlayback(recording.id);
   if (playback.error?.code === 'tier_required')
     return <Locked {...recording} />;
+  const course = { code: recording.courseCode, title: recording.courseTitle };
 
   return (
     <ScrollScreen>
@@ -61,8 +63,8 @@ function Unlocked({ recording }) {
       <Card flush>
         <ListRow
           icon="menu-book"
-          title={recording.courseTitle}
-          subtitle={recording.courseCode}
+          title={course.title}
+          subtitle={titleOf(course) && course.code}
           href={`/courses/${recording.courseId}`}
         />
         {recording.professorId && (
