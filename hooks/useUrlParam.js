@@ -1,7 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-/** `[value, set]` for the URL's parameter `name`. Setting null takes it out of the URL. */
-export function useUrlParam(name) {
-  const set = (value) => router.setParams({ [name]: value ?? undefined });
-  return [useLocalSearchParams()[name], set];
-}
+/** Sets the URL's parameter `name`. Null takes it out of the URL. */
+export const setUrlParam = (name) => (value) =>
+  router.setParams({ [name]: value ?? undefined });
+
+/** `[value, set]` for the URL's parameter `name`. */
+export const useUrlParam = (name) => [
+  useLocalSearchParams()[name],
+  setUrlParam(name),
+];

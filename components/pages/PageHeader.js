@@ -5,6 +5,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useSetSaved } from '@/hooks/reviews/useReviewWrites';
 import { useLocalName } from '@/hooks/useLocale';
 import { useTranslation } from '@/hooks/useTranslation';
+import { editHref } from '@/lib/catalog/links';
 import { showToast } from '@/lib/feedback/toast';
 import { pageHref, withParams } from '@/lib/navigation/links';
 import { ShareButton } from './ShareButton';
@@ -21,7 +22,7 @@ export function PageHeader({ type, entry, isScrolled }) {
   // A header that is set again redraws the navigator, so it depends on no more than it shows.
   const { id, saved } = entry;
   const name = entry.code ?? localName(entry.name, entry.nameAr);
-  const open = (path) => () => router.push(withParams(path, { type, id }));
+  const open = (href) => () => router.push(href);
 
   return (
     <>
@@ -50,12 +51,12 @@ export function PageHeader({ type, entry, isScrolled }) {
           {
             icon: 'edit-note',
             label: t('pages.suggestCorrection'),
-            onPress: open('/suggest-correction'),
+            onPress: open(withParams('/suggest-correction', { type, id })),
           },
           isAdmin && {
             icon: 'admin-panel-settings',
             label: t('pages.editEntry'),
-            onPress: open('/admin/catalog/edit'),
+            onPress: open(editHref(type, id)),
           },
         ]}
       />

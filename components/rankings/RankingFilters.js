@@ -5,9 +5,7 @@ import { ChipRow, Select } from '@/components/ui';
 import { CRITERIA } from '@/domain/ratings';
 import { useDepartments } from '@/hooks/catalog/useCatalog';
 import { useTranslation } from '@/hooks/useTranslation';
-
-const setFilter = (name) => (value) =>
-  router.setParams({ [name]: value ?? undefined });
+import { setUrlParam } from '@/hooks/useUrlParam';
 
 export function ProfessorFilters({ universityId, department }) {
   const { t } = useTranslation();
@@ -49,7 +47,7 @@ function DepartmentFilter({ universityId, department }) {
         label: name,
       }))}
       value={department}
-      onChange={setFilter('department')}
+      onChange={setUrlParam('department')}
     />
   );
 }
@@ -63,7 +61,7 @@ export function UniversityFilters({ emirate, criterion }) {
         chip
         placeholder={t('pickers.allEmirates')}
         value={emirate}
-        onChange={setFilter('emirate')}
+        onChange={setUrlParam('emirate')}
       />
       <Select
         chip
@@ -75,7 +73,7 @@ export function UniversityFilters({ emirate, criterion }) {
           label: t(`criteria.${value}.label`),
         }))}
         value={criterion}
-        onChange={setFilter('criterion')}
+        onChange={setUrlParam('criterion')}
       />
     </ChipRow>
   );
