@@ -166,7 +166,7 @@ test('a university review is written, edited and deleted', async ({
 
   await button(page, 'Delete').click();
   await answerDialog(page, 'Delete');
-  await expect(shown(page, "You haven't written a review yet")).toBeVisible();
+  await expect(shown(page, 'You haven’t written a review yet')).toBeVisible();
 });
 
 test('the list of universities counts a review that was just published', async ({

@@ -65,7 +65,7 @@ test('a barred student is told before writing anything', async () => {
       'GET /me/reviews': { ...listOf([]), barred: true },
     },
   });
-  expect(await screen.findByText("You can't write reviews")).toBeTruthy();
+  expect(await screen.findByText('You can’t write reviews')).toBeTruthy();
   expect(screen.queryByLabelText('Your review')).toBeNull();
 });
 

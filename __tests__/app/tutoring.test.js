@@ -100,7 +100,7 @@ test('within 12 hours a booking says why it cannot be cancelled', async () => {
     answers: { 'GET /bookings/b1': { ...booking, canCancel: false } },
   });
   expect(
-    await screen.findByText(/can't be cancelled within 12 hours/)
+    await screen.findByText(/can’t be cancelled within 12 hours/)
   ).toBeOnTheScreen();
   expect(screen.queryByText('Cancel booking')).toBeNull();
 });
