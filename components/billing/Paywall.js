@@ -60,7 +60,6 @@ export function Paywall({ reason = 'general', minTier = 'pro', onUnlocked }) {
                 <TierCard
                   key={offer.tier}
                   offer={offer}
-
                   selected={offer.tier === chosen}
                   onPress={
                     onSale.includes(offer.tier)
@@ -73,7 +72,7 @@ export function Paywall({ reason = 'general', minTier = 'pro', onUnlocked }) {
             <Text variant="detail" color="muted">
               {t('billing.alwaysFree', { count: DAILY_MESSAGES.free })}
             </Text>
-            {chosen && offers.every(({ price }) => !price) && (
+            {purchases && chosen && offers.every(({ price }) => !price) && (
               <Notice message={t('billing.noCharge')} />
             )}
           </ScrollScreen>
