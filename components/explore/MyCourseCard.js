@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Card,
   Column,
@@ -14,13 +14,17 @@ import { titleOf } from '@/lib/catalog/names';
 import { pageHref, withParams } from '@/lib/navigation/links';
 
 const PROFESSORS_SHOWN = 3;
+const USUAL_WIDTH = 300;
 
 /** A course and its best professors, each with their score for that course. */
 export function MyCourseCard({ course, universityId, isLoading }) {
   const { id, code, professors } = course;
+  const { width, fontScale } = useWindowDimensions();
+  // The edge of the next card shows that the shelf scrolls.
+  const widest = width - 2.5 * SPACE.lg;
 
   return (
-    <Card flush style={styles.card}>
+    <Card flush style={{ width: Math.min(USUAL_WIDTH * fontScale, widest) }}>
       <ListRow
         title={code}
         subtitle={titleOf(course)}
@@ -74,7 +78,6 @@ function BestProfessors({ professors, courseId, universityId }) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 280 },
   professors: { paddingVertical: SPACE.sm },
   professor: { minHeight: 44, paddingVertical: SPACE.xs },
   loading: { paddingVertical: SPACE.lg },
