@@ -191,9 +191,11 @@ test('a moderator uploads a recording, after a file that is no video, and delete
   await expectAccessible(page);
   await upload(await readFile(LECTURE));
 
+  const row = page.getByRole('link', { name: /Eigenvalues/ });
+  await expect(row).toContainText('Zayed University');
   await page.getByRole('button', { name: 'Delete “Eigenvalues”' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(page.getByRole('link', { name: /Eigenvalues/ })).toHaveCount(0);
+  await expect(row).toHaveCount(0);
 });
 
 test('an upload shows its progress, and can be cancelled', async ({

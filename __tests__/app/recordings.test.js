@@ -19,6 +19,7 @@ const lecture = {
   courseId: 'calculus',
   courseCode: 'MTH 103',
   courseTitle: 'Calculus I',
+  universityName: 'Zayed University',
   professorId: null,
   title: 'Limits',
   durationSec: 3725,

@@ -1,16 +1,24 @@
-import { IconButton, ListRow, PagedList, ScreenHeader } from '@/components/ui';
+import {
+  IconButton,
+  ListRow,
+  PagedList,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
 import { toClockTime } from '@/domain/recordings';
 import {
   useAllRecordings,
   useDeleteRecording,
 } from '@/hooks/recordings/useRecordings';
 import { useDetailLine } from '@/hooks/useDetailLine';
+import { useLocalName } from '@/hooks/useLocale';
 import { useTranslation } from '@/hooks/useTranslation';
 import { confirm } from '@/lib/feedback/confirm';
 
 export function RecordingLibraryScreen() {
   const { t } = useTranslation();
   const detailLine = useDetailLine();
+  const localName = useLocalName();
   const recordings = useAllRecordings();
   const remove = useDeleteRecording();
   const add = {
@@ -59,7 +67,11 @@ export function RecordingLibraryScreen() {
                 onPress={() => askToDelete(recording)}
               />
             }
-          />
+          >
+            <Text variant="detail" color="muted" numberOfLines={1}>
+              {localName(recording.universityName, recording.universityNameAr)}
+            </Text>
+          </ListRow>
         )}
       />
     </>

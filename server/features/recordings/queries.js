@@ -5,6 +5,7 @@ const selectRecordings = (db, userId) =>
   db
     .selectFrom('recordings')
     .innerJoin('courses', 'courses.id', 'recordings.courseId')
+    .innerJoin('universities', 'universities.id', 'courses.universityId')
     .leftJoin('professors', (join) =>
       join
         .onRef('professors.id', '=', 'recordings.professorId')
@@ -25,6 +26,8 @@ const selectRecordings = (db, userId) =>
       'recordings.createdAt',
       'courses.code as courseCode',
       'courses.title as courseTitle',
+      'universities.name as universityName',
+      'universities.nameAr as universityNameAr',
       'professors.name as professorName',
       'watchProgress.positionSec',
     ]);

@@ -7,6 +7,8 @@ export const recording = z.object({
   courseId: z.string(),
   courseCode: z.string(),
   courseTitle: z.string(),
+  universityName: z.string(),
+  universityNameAr: optionalText,
   professorId: optionalText,
   professorName: optionalText,
   title: z.string(),

@@ -6,6 +6,8 @@ export const presentRecording = (row, tier) => ({
   courseId: row.courseId,
   courseCode: row.courseCode,
   courseTitle: row.courseTitle,
+  universityName: row.universityName,
+  universityNameAr: row.universityNameAr,
   title: row.title,
   durationSec: row.durationSec,
   minTier: row.minTier,
