@@ -49,6 +49,7 @@ function UniversityChoices({
       (!emirate || university.emirate === emirate)
   );
   const nameOf = ({ name, nameAr }) => localName(name, nameAr);
+  const nameEmirate = (name) => t(`emirates.${name}`);
   // The shorter a matching name, the more of it was typed.
   const byLength = (a, b) => nameOf(a).length - nameOf(b).length;
   const byName = (a, b) => alphabet.compare(nameOf(a), nameOf(b));
@@ -65,7 +66,7 @@ function UniversityChoices({
       </Column>
       <SheetList
         query={universities}
-        items={filterUniversities(offered, typed)}
+        items={filterUniversities(offered, typed, nameEmirate)}
         header={
           clearLabel && !typed ? (
             <OptionRow
@@ -83,7 +84,7 @@ function UniversityChoices({
         renderItem={(university) => (
           <OptionRow
             title={nameOf(university)}
-            subtitle={t(`emirates.${university.emirate}`)}
+            subtitle={nameEmirate(university.emirate)}
             selected={university.id === value}
             onPress={() => onPick(university)}
           />
