@@ -25,3 +25,7 @@ export function textDirection(value) {
 /** Arabic keyboards type ٠١٢ or ۰۱۲ where 012 is meant. */
 export const toWesternDigits = (value) =>
   value.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
+/** Wide letters, other digits and invisible characters change nothing for a reader. */
+export const asRead = (value) =>
+  toWesternDigits(value.normalize('NFKC').replace(/\p{Cf}/gu, ''));

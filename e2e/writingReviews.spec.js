@@ -127,7 +127,7 @@ test('a refused text names the words, and is published once they are gone', asyn
 }) => {
   const { path } = await addClass(server);
   const page = await open(`${path}/review`, { user: await server.signUp() });
-  await fillProfessorReview(page, `${MY_TEXT} Call 050 123 4567`);
+  await fillProfessorReview(page, `${MY_TEXT} Call ٠٥٠ 123 4567`);
   await button(page, 'Publish').click();
 
   const advice = page

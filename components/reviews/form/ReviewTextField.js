@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { Column, Field, Notice } from '@/components/ui';
 import { REVIEW_LENGTH } from '@/domain/reviews';
-import { textLength } from '@/domain/text';
+import { asRead, textLength } from '@/domain/text';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** The text, and what to rephrase in it for as long as those words are there. */
@@ -9,7 +9,8 @@ export function ReviewTextField({ form, type, problems }) {
   const { t } = useTranslation();
   const text = useWatch({ control: form.control, name: 'text' });
   const missing = REVIEW_LENGTH.min - textLength(text.trim());
-  const isInText = (word) => text.toLowerCase().includes(word.toLowerCase());
+  const plain = asRead(text).toLowerCase();
+  const isInText = (word) => plain.includes(word.toLowerCase());
   const remaining = problems
     .map(({ kind, words }) => ({ kind, words: words.filter(isInText) }))
     .filter(({ words }) => words.length > 0);

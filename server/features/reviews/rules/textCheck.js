@@ -1,4 +1,4 @@
-import { toWesternDigits } from '#domain/text.js';
+import { asRead } from '#domain/text.js';
 import { ApiError } from '#server/support/errors.js';
 import { findArabicAbuse } from './textCheck/arabic.js';
 import { findArabiziAbuse } from './textCheck/arabizi.js';
@@ -14,8 +14,7 @@ const ADVICE = {
 
 /** What keeps a text from being published, as `[{ kind, words }]`. */
 export function findProblems(text) {
-  // Wide letters and invisible characters change nothing for a reader.
-  const plain = toWesternDigits(text.normalize('NFKC').replace(/\p{Cf}/gu, ''));
+  const plain = asRead(text);
   return Object.entries({
     abuse: [
       ...findEnglishAbuse(plain),
