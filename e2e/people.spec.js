@@ -24,8 +24,11 @@ test('two classmates find each other, connect live and open their chat', async (
   await expect(shown(asking, 'Pending')).toBeVisible();
 
   await expect(asked.getByRole('tab', { name: /People.*1/ })).toBeVisible();
+  const waiting = asked.getByRole('tab', { name: '1 waiting to connect' });
+  await expect(waiting).toBeVisible();
   await expectAccessible(asked);
   await button(asked, 'Accept Noor Halwani').click();
+  await expect(waiting).toBeHidden();
   await expect(shown(asking, '1 connection', { exact: true })).toBeVisible();
   await button(asking, 'Message Zaid Qarmouti').click();
   await expect(asking).toHaveURL(/\/conversations\//);

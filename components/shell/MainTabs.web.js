@@ -34,10 +34,7 @@ export function MainTabs({ badges }) {
             title: t(`tabs.${name}`),
             tabBarBadge: badges[name],
             tabBarAccessibilityLabel: badges[name]
-              ? t('tabs.unread', {
-                  tab: t(`tabs.${name}`),
-                  total: badges[name],
-                })
+              ? t(`tabs.withBadge.${name}`, { total: badges[name] })
               : t(`tabs.${name}`),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} color={focused ? 'brand' : 'muted'} />
