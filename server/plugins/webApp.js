@@ -19,7 +19,7 @@ export async function serveWebApp(pages) {
   if (built) {
     await pages.register(fastifyStatic, {
       root: WEB_BUILD,
-      wildcard: false,
+      dotfiles: 'ignore',
       preCompressed: true,
       cacheControl: false,
       setHeaders(reply, file) {
