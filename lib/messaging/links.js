@@ -35,11 +35,13 @@ function splitLinks(text) {
   return [...parts, { text: text.slice(done) }].filter((part) => part.text);
 }
 
-/** The first link of ours becomes the `page` of a card, and leaves the text's `parts`. */
+/** The first link of ours becomes the `page` of a card, and leaves the text's `parts` if it opens or ends them. */
 export function readLinks(text) {
   const parts = splitLinks(text);
   const card = parts.find(({ page }) => page);
   if (!card) return { page: null, parts };
+  const isInside = card !== parts[0] && card !== parts.at(-1);
+  if (isInside) return { page: card.page, parts };
   const rest = parts.map((part) => (part === card ? '' : part.text)).join('');
   return { page: card.page, parts: splitLinks(rest.trim()) };
 }
