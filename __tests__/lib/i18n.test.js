@@ -37,6 +37,14 @@ test('known errors are translated, and others fall back to the server’s words'
   );
 });
 
+test('any field says when contact details were refused', () => {
+  const messageFor = (kind) =>
+    fieldMessage({ code: 'text_refused', problems: [{ kind, words: ['x'] }] });
+  expect(messageFor('phone')).toMatch(/phone number/);
+  expect(messageFor('email')).toMatch(/email address/);
+  expect(messageFor('abuse')).toMatch(/rephrase/);
+});
+
 test('Gulf time reads the same in any time zone', () => {
   const { time, date, inGulfTime } = FORMATTERS.en;
   const start = inGulfTime('2027-03-09T21:30:00Z');

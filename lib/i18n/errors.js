@@ -8,10 +8,11 @@ export function errorMessage(error) {
   return isRefusal ? error.message : i18n.t('errors.server_error');
 }
 
-/** The same for one entry of `fields`. `min` or `max` picks the plural form. */
+/** The same for one entry of `fields`. `min` or `max` picks the plural form, and a refused text's first problem the wording. */
 export function fieldMessage({ code, message, ...params }, language) {
   return i18n.t([`errors.field.${code}`, `errors.${code}`], {
     count: params.min ?? params.max,
+    context: params.problems?.[0].kind,
     ...params,
     defaultValue: message,
     lng: language,
