@@ -24,7 +24,7 @@ test('two classmates find each other, connect live and open their chat', async (
   await expect(shown(asking, 'Pending')).toBeVisible();
 
   await expect(asked.getByRole('tab', { name: /People.*1/ })).toBeVisible();
-  const waiting = asked.getByRole('tab', { name: '1 waiting to connect' });
+  const waiting = asked.getByRole('tab', { name: '1 waiting for your answer' });
   await expect(waiting).toBeVisible();
   await expectAccessible(asked);
   await button(asked, 'Accept Noor Halwani').click();

@@ -19,7 +19,7 @@ test('a requested slot that the tutor accepts is confirmed, and opens a chat for
     tutor,
     startOfGulfDay(server.clock.now()) + 2 * DAY + 16 * HOUR
   );
-  const teaching = await open('/me/tutoring', { user: tutor });
+  const teaching = await open('/explore', { user: tutor });
   const learning = await open('/tutors', {
     user: student,
     timezoneId: 'Europe/London',
@@ -34,6 +34,8 @@ test('a requested slot that the tutor accepts is confirmed, and opens a chat for
   await expect(shown(learning, 'Requested', { exact: true })).toBeVisible();
   await expect(shown(learning, '16:00–17:00 Gulf time')).toBeVisible();
 
+  await teaching.getByRole('tab', { name: 'Profile, 1 waiting' }).click();
+  await teaching.getByRole('link', { name: /Tutoring.*1/ }).click();
   await teaching.getByRole('link', { name: /Idris Fannan.*Requested/ }).click();
   await expect(shown(teaching, 'Limits, please')).toBeVisible();
   await expectAccessible(teaching);

@@ -1,5 +1,5 @@
 import { MainTabs } from '@/components/shell/MainTabs';
-import { useConnectionCounts } from '@/hooks/connections/useConnections';
+import { useWaitingRequests } from '@/hooks/accounts/useWaitingRequests';
 import { useUnreadTotal } from '@/hooks/messaging/useUnreadTotal';
 
 const MAX_BADGE = 99;
@@ -11,6 +11,7 @@ function badgeFor(count) {
 
 export default function TabsLayout() {
   const messages = badgeFor(useUnreadTotal());
-  const profile = badgeFor(useConnectionCounts().data?.incoming);
+  const { connections, lessons } = useWaitingRequests();
+  const profile = badgeFor(connections + lessons);
   return <MainTabs badges={{ messages, profile }} />;
 }

@@ -14,7 +14,7 @@ import {
   TileGroup,
 } from '@/components/ui';
 import { useMe } from '@/hooks/accounts/useMe';
-import { useConnectionCounts } from '@/hooks/connections/useConnections';
+import { useWaitingRequests } from '@/hooks/accounts/useWaitingRequests';
 import { useTranslation } from '@/hooks/useTranslation';
 import { reloadAll } from '@/lib/query/client';
 import { MyCourses } from './MyCourses';
@@ -23,7 +23,7 @@ import { ProfileSummary } from './ProfileSummary';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const requests = useConnectionCounts().data?.incoming;
+  const waiting = useWaitingRequests();
   const tile = (name, icon, count) => (
     <IconTile
       icon={icon}
@@ -54,10 +54,10 @@ export function ProfileScreen() {
       <TileGroup title={t('profile.groups.activity')}>
         {tile('reviews', 'rate-review')}
         {tile('saved', 'bookmark')}
-        {tile('connections', 'group', requests)}
+        {tile('connections', 'group', waiting.connections)}
         {tile('bookings', 'event')}
         {tile('plans', 'checklist')}
-        {tile('tutoring', 'school')}
+        {tile('tutoring', 'school', waiting.lessons)}
       </TileGroup>
       <SuggestedReviews />
       <TileGroup title={t('profile.groups.account')}>

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMe } from '@/hooks/accounts/useMe';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useWrite } from '@/hooks/useWrite';
 import { invalidate, queryClient } from '@/lib/query/client';
@@ -6,6 +7,7 @@ import { REVIEW_KEYS } from '@/lib/reviews/cache';
 import {
   actOnBooking,
   fetchBooking,
+  fetchBookingCounts,
   fetchBookings,
   requestBooking,
 } from '@/lib/tutoring/service';
@@ -19,6 +21,15 @@ export const useBookings = (filters) =>
     queryKey: [...TUTORING_KEY, 'bookings', filters],
     fetchPage: (cursor) => fetchBookings(filters, cursor),
   });
+
+export function useBookingCounts() {
+  const { role } = useMe();
+  return useQuery({
+    queryKey: [...TUTORING_KEY, 'counts'],
+    queryFn: fetchBookingCounts,
+    enabled: role !== 'student',
+  });
+}
 
 export const useBooking = (id) =>
   useQuery({ queryKey: bookingKey(id), queryFn: () => fetchBooking(id) });

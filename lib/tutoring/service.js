@@ -10,6 +10,7 @@ export const removeSlot = (id) => api.delete(`/slots/${id}`);
 
 export const fetchBookings = (filters, cursor) =>
   api.get('/bookings', { ...filters, cursor });
+export const fetchBookingCounts = () => api.get('/bookings/counts');
 export const fetchBooking = (id) => api.get(`/bookings/${id}`);
 export const requestBooking = (request) => api.post('/bookings', request);
 /** `action` is accept, decline, cancel or review. */

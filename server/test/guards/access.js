@@ -84,6 +84,7 @@ export const ACCESS = {
     'GET /me/tutoring',
     'PUT /me/tutoring',
     'GET /bookings',
+    'GET /bookings/counts',
     'POST /bookings',
 
     'GET /courses/:id/recordings',

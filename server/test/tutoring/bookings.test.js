@@ -45,6 +45,20 @@ test('an accepted request is confirmed, and opens a chat for both', async () => 
   await live.close();
 });
 
+test('a request counts as waiting for its tutor, until it is answered or begins', async () => {
+  const waitingFor = async (user) =>
+    (await user.ok.get('/bookings/counts')).requested;
+  const answered = await addRequest(server);
+  assert.equal(await waitingFor(answered.tutor), 1);
+  assert.equal(await waitingFor(answered.student), 0);
+  await answered.tutor.ok.post(`${answered.path}/accept`);
+  assert.equal(await waitingFor(answered.tutor), 0);
+
+  const { tutor, path } = await addRequest(server);
+  clock.freeze((await tutor.ok.get(path)).start);
+  assert.equal(await waitingFor(tutor), 0);
+});
+
 test('of students who request one slot at once, one gets it', async () => {
   const tutor = await addTutor(server);
   const { id: slotId } = await addSlot(tutor, clock.now() + DAY);

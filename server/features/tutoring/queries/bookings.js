@@ -46,6 +46,18 @@ export const listBookings = {
   tutor: listsFor('tutorId'),
 };
 
+const selectRequestCount = precompile((db, { tutorId, now }) =>
+  db
+    .selectFrom('bookings')
+    .select(db.fn.countAll().as('requested'))
+    .where('tutorId', '=', tutorId)
+    .where('start', '>', now)
+    .where('state', '=', 'requested')
+);
+
+export const countRequests = async (db, tutorId, now) =>
+  (await selectRequestCount(db, { tutorId, now }))[0];
+
 export const listAllBookings = (db, userId) =>
   selectOwn(db, userId).orderBy('start').execute();
 

@@ -14,7 +14,11 @@ import {
   rateBooking,
   requestBooking,
 } from '../rules/bookings.js';
-import { readBooking, readBookings } from '../rules/bookingViews.js';
+import {
+  readBooking,
+  readBookingCounts,
+  readBookings,
+} from '../rules/bookingViews.js';
 
 const listQuery = pageQuery(numberKey, textKey).extend({
   role: z.enum(['student', 'tutor']).default('student'),
@@ -31,6 +35,14 @@ export function bookingRoutes(app, context) {
       response: { 200: pageOf(booking) },
     },
     handler: ({ user, query }) => readBookings(context, user.id, query),
+  });
+
+  app.get('/bookings/counts', {
+    schema: {
+      summary: 'How many requests wait for my answer as a tutor',
+      response: { 200: z.object({ requested: z.int() }) },
+    },
+    handler: ({ user }) => readBookingCounts(context, user.id),
   });
 
   app.post('/bookings', {

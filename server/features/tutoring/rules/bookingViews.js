@@ -7,7 +7,11 @@ import {
 } from '#domain/tutoring.js';
 import { found } from '#server/support/errors.js';
 import { toPage } from '#server/support/paging.js';
-import { findBooking, listBookings } from '../queries/bookings.js';
+import {
+  countRequests,
+  findBooking,
+  listBookings,
+} from '../queries/bookings.js';
 
 const LONGEST_OPEN = Math.max(...DURATIONS) * MINUTE + COMPLETES_AFTER;
 
@@ -63,3 +67,6 @@ export async function readBookings({ db, clock }, userId, query) {
     (row) => presentBooking(row, userId, now)
   );
 }
+
+export const readBookingCounts = ({ db, clock }, userId) =>
+  countRequests(db, userId, clock.now());
