@@ -30,8 +30,13 @@ test('the best match waits unseen, and another result still opens its own page',
   await expect(page).toHaveTitle(/^Explore/);
   await expectAccessible(page);
 
+  const held = [];
+  await page.route(`**/api${other.path}*`, (route) => held.push(route));
   await link(page, /Lina Veltrian/).click();
   await expect(page).toHaveURL(other.path);
+  await expect(teaching(page, '4.0')).toBeHidden();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
   await expect(teaching(page, '2.0')).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('searchbox')).toHaveValue('Veltri');

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useOnline } from './useOnline';
 
 // A row that moved between two requests can arrive on both pages.
@@ -13,16 +13,21 @@ function flatten({ pages }) {
 /**
  * A list that the server pages as `{ items, nextCursor }`. `data` is the first
  * page's body with the items of all pages; its `firstPage` stays the same object
- * as more arrive. `keepPrevious` keeps the last rows on screen while a changed key loads.
+ * as more arrive. `keepPrevious` keeps the last rows on screen while a changed key
+ * loads: always if `true`, or if as a function it accepts their key.
  */
 export function usePagedQuery({ fetchPage, keepPrevious, ...options }) {
   // Offline the last rows would stay for good, as if they were the new key's.
   const isOnline = useOnline();
+  const previousRows = (data, query) =>
+    query && (keepPrevious === true || keepPrevious(query.queryKey))
+      ? data
+      : undefined;
   return useInfiniteQuery({
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPrevious && isOnline ? keepPreviousData : undefined,
+    placeholderData: keepPrevious && isOnline ? previousRows : undefined,
     select: flatten,
     ...options,
   });

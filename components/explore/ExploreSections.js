@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { PageRehearsal } from '@/components/pages/PageRehearsal';
 import {
   IconButton,
   ScreenHeader,
@@ -45,7 +44,6 @@ export function ExploreSections() {
           </>
         }
       />
-      <PageRehearsal />
       <QueryField />
       <SectionTabs
         tabs={[

@@ -11,7 +11,6 @@ export function ProfessorScreen() {
   const { id, courseId } = useLocalSearchParams();
   return (
     <RatedPage
-      key={id}
       type="professor"
       id={id}
       courseId={courseId || undefined}

@@ -38,6 +38,7 @@ export function RatedPage({ type, id, courseId, Overview }) {
   if (isPainted)
     return (
       <WholePage
+        key={id}
         type={type}
         courseId={courseId}
         query={query}

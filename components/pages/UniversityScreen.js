@@ -17,14 +17,7 @@ import { RatedPage } from './RatedPage';
 
 export function UniversityScreen() {
   const { id } = useLocalSearchParams();
-  return (
-    <RatedPage
-      key={id}
-      type="university"
-      id={id}
-      Overview={UniversityOverview}
-    />
-  );
+  return <RatedPage type="university" id={id} Overview={UniversityOverview} />;
 }
 
 function UniversityOverview({ page }) {

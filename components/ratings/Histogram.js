@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Column, ProgressBar, Row, Text } from '@/components/ui';
+import { Column, Icon, ProgressBar, Row, Text } from '@/components/ui';
+import { SPACE } from '@/constants/layout';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** `counts` holds the reviews with one star, then two, up to five. */
@@ -20,8 +21,11 @@ export function Histogram({ counts }) {
   return (
     <Column gap="xs" grow accessible role="img" aria-label={spoken}>
       {bars.map(({ stars, count }) => (
-        <Row key={stars}>
-          <Text variant="caption" style={styles.digits}>{`${stars}★`}</Text>
+        <Row key={stars} gap="none">
+          <Text variant="caption" style={styles.digits}>
+            {stars}
+          </Text>
+          <Icon name="star" size={12} color="muted" />
           <ProgressBar
             value={count / tallest}
             color="star"
@@ -41,6 +45,6 @@ export function Histogram({ counts }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1 },
+  bar: { flex: 1, marginHorizontal: SPACE.sm },
   digits: { fontVariant: ['tabular-nums'] },
 });

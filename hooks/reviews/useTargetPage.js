@@ -21,7 +21,7 @@ function describePage(type, id, { courseId, sort = 'newest' } = {}) {
 export const useTargetPage = (type, id, filters, options) =>
   usePagedQuery({
     ...describePage(type, id, filters),
-    keepPrevious: true,
+    keepPrevious: (key) => key.includes(id),
     ...options,
   });
 
