@@ -16,6 +16,8 @@ async function loadPage(request) {
 }
 
 self.addEventListener('install', (event) => {
+  // Else every call of the API would wait for this worker to wake and pass it on.
+  event.addRoutes?.({ condition: { urlPattern: '/api/*' }, source: 'network' });
   event.waitUntil(openCache().then((cache) => cache.add(PAGE)));
 });
 
