@@ -16,8 +16,8 @@ export function SearchResults({ search }) {
   const better = useBetterMatches(search);
   const hasOwn = results.data?.items.length > 0;
   const hasAny = hasOwn || better.length > 0;
-  const best = better[0] ?? results.data?.items[0];
-  useLikelyProfessor(best?.type === 'professor' ? best.id : null);
+  const matches = [...better, ...(results.data?.items ?? [])];
+  useLikelyProfessor(matches.find((match) => match.type === 'professor')?.id);
 
   const widen = Boolean(emirate || universityId) && (
     <Button
