@@ -50,7 +50,7 @@ function Scroller({ onScroll, ...view }) {
 }
 
 // A recycled row is drawn at its new place, but would keep its old one in the page.
-function Cell({ index, ref, ...view }) {
+function Cell({ index, ref, style, ...view }) {
   useEffect(() => {
     const rows = ref.current.parentNode;
     const timer = setTimeout(() => {
@@ -61,7 +61,14 @@ function Cell({ index, ref, ...view }) {
     return () => clearTimeout(timer);
   }, [index, ref]);
 
-  return <View ref={ref} dataSet={{ index }} {...view} />;
+  return (
+    <View
+      ref={ref}
+      dataSet={{ index }}
+      style={[styles.cell, style]}
+      {...view}
+    />
+  );
 }
 
 // Tab alone never leaves a list that loads more as it scrolls.
@@ -82,6 +89,8 @@ function SkipButton({ onPress }) {
 }
 
 const styles = StyleSheet.create({
+  // On a layer of its own, a row that only shifts is not painted again.
+  cell: { willChange: 'transform' },
   aboveRows: { zIndex: 1 },
   skip: { position: 'absolute', top: '100%', start: GUTTER },
   unseen: { opacity: 0, pointerEvents: 'none' },
