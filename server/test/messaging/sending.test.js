@@ -84,6 +84,7 @@ test('frames sent without waiting are stored and delivered in order', async () =
   await b.live.say(id, 'go on');
   const texts = Array.from({ length: 450 }, (_, index) => `n${index}`);
   await Promise.all(texts.map((text) => a.live.say(id, text)));
+  await b.live.next('message', ({ message }) => message.text === texts.at(-1));
   await b.live.next('unread', ({ total }) => total === 450);
 
   const received = b.live.all('message').map(({ message }) => message.text);
@@ -109,8 +110,10 @@ test('a burst of the longest messages does not drop a healthy reader', async () 
   const { a, b, id } = await startChat(server);
   await b.live.say(id, 'go on');
   const text = 'ش'.repeat(4000);
-  await Promise.all(Array.from({ length: 400 }, () => a.live.say(id, text)));
-  await b.live.next('conversation', (f) => f.conversation.unreadCount === 400);
+  const sent = await Promise.all(
+    Array.from({ length: 400 }, () => a.live.say(id, text))
+  );
+  await b.live.next('message', ({ message }) => message.id === sent.at(-1).id);
   assert.equal(b.live.all('message').length, 401);
 });
 
