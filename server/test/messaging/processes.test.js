@@ -102,6 +102,7 @@ describe('two processes on one PostgreSQL', { skip }, () => {
     await b.live.next('unread', ({ total }) => total === 2);
     await a.live.next('resync');
     await a.live.say(id, 'after');
+    await b.live.next('message', ({ message }) => message.text === 'after');
     await b.live.next('unread', ({ total }) => total === 3);
     assert.deepEqual(textsIn(b.live), ['before', 'during', 'after']);
   });
