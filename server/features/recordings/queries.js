@@ -1,5 +1,6 @@
 import { precompile } from '#server/db/precompile.js';
 import { precompilePage } from '#server/db/precompilePage.js';
+import { UNIVERSITY_NAMES } from '#server/features/catalog/queries/columns.js';
 
 const selectRecordings = (db, userId) =>
   db
@@ -26,8 +27,7 @@ const selectRecordings = (db, userId) =>
       'recordings.createdAt',
       'courses.code as courseCode',
       'courses.title as courseTitle',
-      'universities.name as universityName',
-      'universities.nameAr as universityNameAr',
+      ...UNIVERSITY_NAMES,
       'professors.name as professorName',
       'watchProgress.positionSec',
     ]);

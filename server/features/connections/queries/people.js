@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { inJson } from '#server/db/batchSql.js';
 import { precompile } from '#server/db/precompile.js';
 import { precompilePage } from '#server/db/precompilePage.js';
+import { UNIVERSITY_NAMES } from '#server/features/catalog/queries/columns.js';
 import { blockedEitherWay, connectionState } from './relations.js';
 
 export const THEM = sql.ref('users.id');
@@ -14,8 +15,7 @@ const PUBLIC_COLUMNS = [
   'users.universityId',
   'users.major',
   'users.year',
-  'universities.name as universityName',
-  'universities.nameAr as universityNameAr',
+  ...UNIVERSITY_NAMES,
 ];
 
 /** Adds a person's public columns to a query that has `users`. */

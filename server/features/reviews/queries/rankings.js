@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { departmentKey, LISTED_STATUSES } from '#domain/catalog.js';
 import { pageBy } from '#server/db/pageBy.js';
+import { UNIVERSITY_NAMES } from '#server/features/catalog/queries/columns.js';
 import { WHOLE } from './totals.js';
 
 // Literals, so that both planners see that the partial indexes apply.
@@ -32,10 +33,7 @@ export const listRankedProfessors = (
     .innerJoin('professors', 'professors.id', 'targetId')
     .innerJoin('universities', 'universities.id', 'professors.universityId')
     .select(['professors.id', 'professors.name', 'department'])
-    .select([
-      'universities.name as universityName',
-      'nameAr as universityNameAr',
-    ])
+    .select(UNIVERSITY_NAMES)
     .where('professors.status', 'in', LISTED_STATUSES)
     .where((row) =>
       universityId

@@ -3,6 +3,7 @@ import { insertRows } from '#server/db/insertRows.js';
 import { moveRows } from '#server/db/moveRows.js';
 import { pageBy } from '#server/db/pageBy.js';
 import { precompile } from '#server/db/precompile.js';
+import { UNIVERSITY_NAMES } from '#server/features/catalog/queries/columns.js';
 import { withRating } from './totals.js';
 
 const findSaved = precompile((db, { userId, entryId }) =>
@@ -52,8 +53,7 @@ export const listSaved = (db, userId, { type, ...page } = {}) =>
     .select([
       sql`coalesce(professors.name, title)`.as('name'),
       'universities.id as universityId',
-      'universities.name as universityName',
-      'nameAr as universityNameAr',
+      ...UNIVERSITY_NAMES,
     ])
     .where('userId', '=', userId)
     .where(sql`coalesce(professors.status, '')`, '<>', 'withdrawn')
