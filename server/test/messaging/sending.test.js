@@ -114,6 +114,7 @@ test('a burst of the longest messages does not drop a healthy reader', async () 
     Array.from({ length: 400 }, () => a.live.say(id, text))
   );
   await b.live.next('message', ({ message }) => message.id === sent.at(-1).id);
+  await b.live.next('conversation', (f) => f.conversation.unreadCount === 400);
   assert.equal(b.live.all('message').length, 401);
 });
 
