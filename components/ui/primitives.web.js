@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     ...CLAMPED,
     display: '-webkit-box',
     // Chromium puts the ellipsis past the edge of a line that is aligned to its end.
-    // It fits the gap there once the line's last space is dropped.
+    // Dropping the line's last space shortens that overhang.
     overflowY: 'clip',
     whiteSpace: 'pre-line',
     WebkitBoxOrient: 'vertical',
